@@ -1,0 +1,4 @@
+export * from './guards'
+export * from './readers'
+export * from './targets'
+export * from './viewer'

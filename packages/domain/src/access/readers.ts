@@ -1,0 +1,46 @@
+import type { World } from '../engine'
+import {
+  type FamilyState,
+  type GroupState,
+  parseScopeKey,
+  type ScopeKey,
+  type ScopeState,
+  scopeKey,
+  type UserState,
+} from '../model'
+
+export function familyIdsOf(user: UserState): string[] {
+  return Object.values(user.familyMembers)
+    .sort((a, b) => a.joinedAt - b.joinedAt)
+    .map((member) => member.familyId)
+}
+
+export function groupIdsOf(family: FamilyState): string[] {
+  return Object.values(family.groupFamilies)
+    .filter((membership) => membership.leftAt === null)
+    .map((membership) => membership.groupId)
+}
+
+/** The scopes that an adult's devices hold. */
+export function scopesReadBy(world: World, userId: string): ScopeKey[] {
+  const user = world.findUser(userId)
+  if (!user) return []
+  const familyIds = familyIdsOf(user)
+  world.need('family', familyIds)
+  const groupIds = new Set(familyIds.flatMap((familyId) => groupIdsOf(world.family(familyId))))
+  return [
+    scopeKey('user', userId),
+    ...familyIds.map((familyId) => scopeKey('family', familyId)),
+    ...[...groupIds].map((groupId) => scopeKey('group', groupId)),
+  ]
+}
+
+/** The adults who hold a scope: `scopesReadBy` from the other side. */
+export function readersOf(key: ScopeKey, state: ScopeState): string[] {
+  if (!state.info) return []
+  const { kind, id } = parseScopeKey(key)
+  if (kind === 'user') return [id]
+  const adults =
+    kind === 'group' ? (state as GroupState).groupAdults : (state as FamilyState).familyMembers
+  return [...new Set(Object.values(adults).map((adult) => adult.userId))]
+}

@@ -1,0 +1,48 @@
+import type { World } from '../engine'
+import type { AlertTopic, User } from '../model'
+
+const INBOX_SIZE = 100
+
+export interface Alert {
+  topic: AlertTopic
+  title: string
+  body: string
+  groupId?: string
+  occurrenceId?: string
+  /** Worth waking someone for. */
+  urgent?: boolean
+}
+
+/** Puts an alert in each adult's inbox, but never that of the person who acted. */
+export function notify(
+  world: World,
+  userIds: string[],
+  alert: Alert | ((recipient: User) => Alert),
+): void {
+  // A device cannot see into other people's inboxes, and has nothing to predict here.
+  if (!world.isServer) return
+  const actorId = world.actor.kind === 'user' ? world.actor.userId : null
+  const recipientIds = [...new Set(userIds)].filter((userId) => userId !== actorId)
+  world.need('user', recipientIds)
+
+  for (const userId of recipientIds) {
+    const user = world.findUser(userId)
+    if (!user) continue
+    const { topic, title, body, groupId, occurrenceId, urgent } =
+      typeof alert === 'function' ? alert(user.info) : alert
+    world.add('notifications', {
+      id: world.newId(),
+      userId,
+      topic,
+      title,
+      body,
+      groupId: groupId ?? null,
+      occurrenceId: occurrenceId ?? null,
+      urgent: urgent ?? false,
+      createdAt: world.now,
+      readAt: null,
+    })
+    const newestFirst = Object.values(user.notifications).sort((a, b) => b.createdAt - a.createdAt)
+    for (const old of newestFirst.slice(INBOX_SIZE)) world.remove('notifications', old)
+  }
+}

@@ -1,0 +1,5 @@
+export * from './context'
+export * from './operation'
+export * from './refusal'
+export * from './scope-changes'
+export * from './world'

@@ -1,0 +1,212 @@
+import { sha256 } from '@noble/hashes/sha2.js'
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js'
+import { dequal } from 'dequal/lite'
+import { type Draft, Immer } from 'immer'
+import {
+  type FamilyState,
+  type GroupState,
+  type KeyState,
+  type Row,
+  type Rows,
+  type ScopeKey,
+  type ScopeKind,
+  type ScopeState,
+  scopeKey,
+  scopesHolding,
+  specOf,
+  type Table,
+  type UserState,
+  writeRow,
+} from '../model'
+import { type Actor, actorKey, type Context, NotAtHand, type ServerServices } from './context'
+
+const { produce } = new Immer({ autoFreeze: false })
+
+export interface Change<T extends Table = Table> {
+  table: T
+  id: string
+  before: Row<T> | null
+  after: Row<T> | null
+  /** The row as it was stored away, if it left its scope but stays in the database. */
+  archived?: Row<T>
+}
+
+/** Deletes archived rows, which no scope holds. */
+export interface Purge {
+  table: Table
+  where: Record<string, string>
+}
+
+/**
+ * What a rule reads and writes: a private working copy of the scopes that it touches, and a record
+ * of its changes. A state that it returns stays current as rows change; a row is a fixed value.
+ */
+export class World {
+  readonly now: number
+  readonly actor: Actor
+  readonly purges: Purge[] = []
+  private readonly opened = new Map<ScopeKey, { original: ScopeState; copy: ScopeState }>()
+  private readonly log = new Map<string, Change>()
+  private idCount = 0
+
+  constructor(
+    private readonly source: (key: ScopeKey) => ScopeState | undefined,
+    private readonly context: Context,
+  ) {
+    this.now = context.now
+    this.actor = context.actor
+  }
+
+  /** False while a device predicts what the server will do. */
+  get isServer(): boolean {
+    return this.context.server !== undefined
+  }
+
+  get server(): ServerServices {
+    if (!this.context.server) throw new NotAtHand([])
+    return this.context.server
+  }
+
+  /** The same on the device and the server, and beyond anyone's choosing. */
+  newId(): string {
+    const seed = `${actorKey(this.actor)}:${this.context.commandId}:${this.idCount++}`
+    return bytesToHex(sha256(utf8ToBytes(seed))).slice(0, 20)
+  }
+
+  findUser(id: string): UserState | undefined {
+    return this.find('user', id) as UserState | undefined
+  }
+  findFamily(id: string): FamilyState | undefined {
+    return this.find('family', id) as FamilyState | undefined
+  }
+  findGroup(id: string): GroupState | undefined {
+    return this.find('group', id) as GroupState | undefined
+  }
+  user(id: string): UserState {
+    return existing(this.findUser(id), 'user')
+  }
+  family(id: string): FamilyState {
+    return existing(this.findFamily(id), 'family')
+  }
+  group(id: string): GroupState {
+    return existing(this.findGroup(id), 'group')
+  }
+  key(key: string): KeyState {
+    return this.state(scopeKey('key', key)) as KeyState
+  }
+
+  /** Whether a scope can be read here. The server can read them all. */
+  holds(kind: ScopeKind, id: string): boolean {
+    return this.isServer || this.source(scopeKey(kind, id)) !== undefined
+  }
+
+  /** Asks for many scopes at once, ahead of a loop that would ask for them one by one. */
+  need(kind: ScopeKind, ids: string[]): void {
+    const absent = ids.map((id) => scopeKey(kind, id)).filter((key) => !this.source(key))
+    if (absent.length > 0) throw new NotAtHand(absent)
+  }
+
+  /** Adds a row that must be new. */
+  add<T extends Table>(table: T, row: Row<T>): void {
+    if (this.current(table, row)) throw new Error(`A row of ${table} exists already`)
+    this.write(table, row, row)
+  }
+
+  /** Adds or replaces a row. One that is the same already is left alone. */
+  put<T extends Table>(table: T, row: Row<T>): void {
+    if (!dequal(this.current(table, row), row)) this.write(table, row, row)
+  }
+
+  /** Changes the row as it now stands, even if `row` is an older copy, and returns the result. */
+  edit<T extends Table>(
+    table: T,
+    row: Row<T>,
+    change: Partial<Row<T>> | ((draft: Draft<Row<T>>) => void),
+  ): Row<T> {
+    const current = existing(this.current(table, row), `row of ${table}`)
+    const next =
+      typeof change === 'function'
+        ? produce(current, (draft: Draft<Row<T>>) => void change(draft))
+        : { ...current, ...change }
+    if (dequal(current, next)) return current
+    this.write(table, row, next)
+    return next
+  }
+
+  remove<T extends Table>(table: T, row: Row<T>): void {
+    if (this.current(table, row)) this.write(table, row, null)
+  }
+
+  /** Makes a scope's `rows` into `wanted`, touching only those that differ. */
+  replace<T extends Table>(table: T, rows: Rows<T>, wanted: Row<T>[]): void {
+    const ids = new Set(wanted.map(({ id }) => id))
+    for (const row of Object.values(rows)) if (!ids.has(row.id)) this.remove(table, row)
+    for (const row of wanted) this.put(table, row)
+  }
+
+  /** Takes a row out of its scope, and leaves it in the database as history. */
+  archive<T extends Table>(table: T, row: Row<T>): void {
+    const archived = existing(this.current(table, row), `row of ${table}`)
+    this.write(table, row, null).archived = archived
+  }
+
+  changes(): Change[] {
+    return [...this.log.values()].filter(isReal)
+  }
+
+  changed<T extends Table>(table: T): Change<T>[] {
+    const changes = [...this.log.values()].filter((change) => change.table === table)
+    return changes.filter(isReal) as Change<T>[]
+  }
+
+  /** A scope as it stood before this command. */
+  stateBefore(key: ScopeKey): ScopeState {
+    return this.open(key).original
+  }
+
+  state(key: ScopeKey): ScopeState {
+    return this.open(key).copy
+  }
+
+  private open(key: ScopeKey): { original: ScopeState; copy: ScopeState } {
+    const opened = this.opened.get(key)
+    if (opened) return opened
+    const original = this.source(key)
+    if (!original) throw new NotAtHand([key])
+    const scope = { original, copy: { ...original } }
+    this.opened.set(key, scope)
+    return scope
+  }
+
+  private find(kind: ScopeKind, id: string): ScopeState | undefined {
+    const state = this.state(scopeKey(kind, id))
+    return state.info ? state : undefined
+  }
+
+  private current<T extends Table>(table: T, row: Row<T>): Row<T> | undefined {
+    const state = this.state(existing(scopesHolding(table, row)[0], 'scope'))
+    return ((specOf(table).root ? state.info : state[table]?.[row.id]) ?? undefined) as Row<T>
+  }
+
+  private write<T extends Table>(table: T, row: Row<T>, after: Row<T> | null): Change {
+    const key = `${table}/${row.id}`
+    const earlier = this.log.get(key)
+    const before = earlier ? earlier.before : (this.current(table, row) ?? null)
+    for (const scope of scopesHolding(table, row)) {
+      const { copy, original } = this.open(scope)
+      writeRow(copy, original, { table, id: row.id, row: after })
+    }
+    const change = { table, id: row.id, before, after }
+    this.log.set(key, change)
+    return change
+  }
+}
+
+function isReal(change: Change): boolean {
+  return change.archived !== undefined || !dequal(change.before, change.after)
+}
+
+function existing<T>(value: T | undefined, what: string): T {
+  if (value === undefined) throw new Error(`Expected a ${what}`)
+  return value
+}

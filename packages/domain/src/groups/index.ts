@@ -1,0 +1,6 @@
+export * from './group-commands'
+export * from './invites'
+export * from './joining'
+export * from './members'
+export * from './membership'
+export * from './roster'

@@ -1,0 +1,63 @@
+import { z } from 'zod'
+import { groupIdsOf, mustOrganise, onFamily, onGroup } from '../access'
+import { notify } from '../alerts/notify'
+import { isRefusal, missing, overLimit } from '../engine'
+import { field, LIMITS } from '../model'
+import { mayTakeOnAGroup } from './group-commands'
+import { inviteCode, liveInvite, UNKNOWN_CODE } from './invites'
+import { currentFamilies, familyIn, organiserIdsOf } from './members'
+import { admitFamily, welcome } from './membership'
+
+export const NO_SUCH_FAMILY = missing('no_such_family', 'That family is no longer in this group.')
+
+export const groupInvite = onGroup.view({
+  summary: "The group's invite code, if it has a live one",
+  input: {},
+  output: z.object({ code: z.string(), expiresAt: field.instant }).nullable(),
+  guard: mustOrganise,
+  read({ world, group }) {
+    const invite = Object.values(group.invites).find(({ expiresAt }) => expiresAt > world.now)
+    return invite ? { code: invite.id, expiresAt: invite.expiresAt } : null
+  },
+})
+
+export const joinGroup = onFamily.command({
+  summary: 'Join a group with its code',
+  input: {
+    code: inviteCode,
+    regularChildIds: z.array(field.id).max(LIMITS.childrenPerFamily).optional(),
+  },
+  offline: 'refuse',
+  guessable: true,
+  guard: mayTakeOnAGroup,
+  run({ world, family }, { code, regularChildIds }) {
+    const invite = liveInvite(world, code)
+    if (isRefusal(invite)) return invite
+    if (invite.groupId === null) return UNKNOWN_CODE
+    const group = world.group(invite.groupId)
+    if (groupIdsOf(family).includes(group.id)) return { id: group.id }
+    const families = currentFamilies(group).length + 1
+    const refusal = overLimit(families, LIMITS.familiesPerGroup, 'families in a group')
+    if (refusal) return refusal
+
+    admitFamily(world, group, family.id, regularChildIds)
+    notify(world, organiserIdsOf(group), {
+      topic: 'people',
+      title: `${family.info.name} joined ${group.info.name}`,
+      body: 'Welcome them if you know them. Until then they see no addresses and do not drive.',
+      groupId: group.id,
+    })
+    return { id: group.id }
+  },
+})
+
+export const welcomeFamily = onGroup.command({
+  summary: 'Welcome a family that joined, so that it can drive and see stops',
+  input: { familyId: field.id },
+  offline: 'refuse',
+  guard: mustOrganise,
+  run({ world, group }, { familyId }) {
+    if (familyIn(group, familyId)?.leftAt !== null) return NO_SUCH_FAMILY
+    return welcome(world, group, familyId)
+  },
+})

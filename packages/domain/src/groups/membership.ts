@@ -1,0 +1,41 @@
+import type { World } from '../engine'
+import { type GroupState, linkId } from '../model'
+import { childIn, familyIn } from './members'
+import { syncRoster } from './roster'
+
+/** Puts a family in a group. One that comes back takes up its old tally. */
+export function admitFamily(
+  world: World,
+  group: GroupState,
+  familyId: string,
+  regularChildIds?: string[],
+): void {
+  const family = world.family(familyId)
+  world.put('groupFamilies', {
+    id: linkId(group.id, familyId),
+    groupId: group.id,
+    familyId,
+    name: family.info.name,
+    joinedAt: world.now,
+    welcomedAt: null,
+    leftAt: null,
+    excused: false,
+    tally: familyIn(group, familyId)?.tally ?? {
+      drives: 0,
+      ridersCarried: 0,
+      fairShare: '0',
+      lastDroveAt: null,
+    },
+  })
+  syncRoster(world, group)
+  for (const childId of Object.keys(family.children)) {
+    const child = childIn(group, childId)
+    const regular = regularChildIds?.includes(childId) ?? true
+    if (child) world.edit('groupChildren', child, { regular })
+  }
+}
+
+export function welcome(world: World, group: GroupState, familyId: string): void {
+  const family = familyIn(group, familyId)
+  if (family?.welcomedAt === null) world.edit('groupFamilies', family, { welcomedAt: world.now })
+}

@@ -1,0 +1,86 @@
+import { z } from 'zod'
+import { place } from '../places/place'
+import { familyRole } from './family-rows'
+import { day, id, instant } from './fields'
+
+export const groupType = z.enum(['drive', 'walk'])
+
+export const groupRow = z.object({
+  id,
+  name: z.string(),
+  type: groupType,
+  organiserId: id,
+  coOrganiserIds: z.array(id),
+  destination: place,
+  zone: z.string(),
+  /** What a family's share of the driving goes by. */
+  shareBy: z.enum(['children', 'rides']),
+  /** How early an "arrive by" trip aims to be. */
+  marginMinutes: z.number().int(),
+  createdAt: instant,
+})
+export type Group = z.infer<typeof groupRow>
+
+/** A family's place in a group. The row outlives the membership, to keep its share of history. */
+export const groupFamilyRow = z.object({
+  id: z.string(),
+  groupId: id,
+  familyId: id,
+  name: z.string(),
+  joinedAt: instant,
+  welcomedAt: instant.nullable(),
+  leftAt: instant.nullable(),
+  excused: z.boolean(),
+  /** Totals over the archived occurrences. Recent ones are added when standings are shown. */
+  tally: z.object({
+    drives: z.number().int(),
+    ridersCarried: z.number().int(),
+    fairShare: z.string(),
+    lastDroveAt: instant.nullable(),
+  }),
+})
+export type GroupFamily = z.infer<typeof groupFamilyRow>
+
+/** What every member may know of an adult, copied from their family. */
+export const groupAdultRow = z.object({
+  id: z.string(),
+  groupId: id,
+  familyId: id,
+  userId: id,
+  name: z.string(),
+  role: familyRole,
+  seats: z.number().int().nullable(),
+})
+export type GroupAdult = z.infer<typeof groupAdultRow>
+
+/** What every member may know of a child, copied from their family. */
+export const groupChildRow = z.object({
+  id: z.string(),
+  groupId: id,
+  familyId: id,
+  childId: id,
+  firstName: z.string(),
+  /** Regular riders count toward their family's share of the driving. */
+  regular: z.boolean(),
+})
+export type GroupChild = z.infer<typeof groupChildRow>
+
+export const skipRangeRow = z.object({
+  id,
+  groupId: id,
+  label: z.string(),
+  firstDate: day,
+  lastDate: day,
+})
+export type SkipRange = z.infer<typeof skipRangeRow>
+
+export const messageRow = z.object({
+  id,
+  groupId: id,
+  senderId: id,
+  text: z.string(),
+  sentAt: instant,
+  /** Rises with each message in the group. */
+  position: z.number().int(),
+})
+export type Message = z.infer<typeof messageRow>

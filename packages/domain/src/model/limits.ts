@@ -1,0 +1,11 @@
+/** Each is well above real use. Past one, a command is refused at once. */
+export const LIMITS = {
+  familiesPerAdult: 20,
+  adultsPerFamily: 20,
+  childrenPerFamily: 20,
+  groupsPerFamily: 50,
+  familiesPerGroup: 200,
+  seriesPerGroup: 100,
+  occurrencesPerGroup: 5000,
+  ridersPerTrip: 400,
+} as const

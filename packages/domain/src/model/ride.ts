@@ -1,0 +1,75 @@
+import { z } from 'zod'
+import { id, instant } from './fields'
+
+export const riderState = z.enum(['expected', 'picked_up', 'dropped_off', 'absent'])
+export type RiderState = z.infer<typeof riderState>
+
+export const rider = z.object({
+  childId: id,
+  /** The family that this trip counts for, and whose door it uses. */
+  familyId: id,
+  /** Null while the child has no seat, or is not riding. */
+  rideId: id.nullable(),
+  state: riderState,
+  /** Their family said that they are not riding. */
+  withdrawn: z.boolean(),
+  /** When their family was told that the car is near. It is told once. */
+  approachedAt: instant.nullable(),
+})
+export type Rider = z.infer<typeof rider>
+
+export const crewMember = z.object({
+  userId: id,
+  /** The family that the drive counts for. */
+  familyId: id,
+  assignedBy: z.enum(['hand', 'rotation']),
+  confirmedAt: instant.nullable(),
+})
+export type CrewMember = z.infer<typeof crewMember>
+
+export const plannedStop = z.object({
+  id: z.string(),
+  kind: z.enum(['pickup', 'dropoff']),
+  childIds: z.array(id),
+  /** From the stop before, or from the driver's home. */
+  travelSeconds: z.number(),
+  at: instant,
+})
+export type PlannedStop = z.infer<typeof plannedStop>
+
+/** A ride's order and times. It holds no address, so every member may see it. */
+export const plan = z.object({
+  /** A keyed digest of the places and choices that the order was worked out from. */
+  digest: z.string(),
+  /** `fallback` means that the router failed, and straight lines stand in for it. */
+  times: z.enum(['roads', 'estimate', 'fallback']),
+  order: z.enum(['shortest', 'approximate', 'by_hand']),
+  departAt: instant,
+  stops: z.array(plannedStop),
+})
+export type Plan = z.infer<typeof plan>
+
+export const rideEvent = z.object({
+  id,
+  type: z.enum(['started', 'approaching', 'picked_up', 'dropped_off', 'absent', 'ended']),
+  childId: id.nullable(),
+  at: instant,
+})
+export type RideEvent = z.infer<typeof rideEvent>
+
+/** One car, or one walk, of an occurrence. */
+export const ride = z.object({
+  id,
+  status: z.enum(['scheduled', 'in_progress', 'completed']),
+  /** Overrides the driver's usual number for this ride. */
+  seats: z.number().int().nullable(),
+  /** The first is the driver, or the walk's lead. */
+  crew: z.array(crewMember),
+  /** Stop ids, when the driver has chosen the order. */
+  handOrder: z.array(z.string()).nullable(),
+  plan: plan.nullable(),
+  startedAt: instant.nullable(),
+  endedAt: instant.nullable(),
+  events: z.array(rideEvent),
+})
+export type Ride = z.infer<typeof ride>

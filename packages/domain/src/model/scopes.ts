@@ -1,0 +1,89 @@
+import { type Row, type ScopeKind, specOf, TABLE_NAMES, type TABLES, type Table } from './tables'
+
+/** A scope is the unit of locking, versioning and sync: one user, family or group. */
+export type ScopeKey = `${ScopeKind}:${string}`
+
+export type Rows<T extends Table> = Readonly<Record<string, Row<T>>>
+
+type TablesIn<Kind extends ScopeKind> = {
+  [T in Table]: (typeof TABLES)[T] extends { root: true }
+    ? never
+    : Kind extends keyof (typeof TABLES)[T]['in']
+      ? T
+      : never
+}[Table]
+
+type StateOf<Kind extends ScopeKind> = { readonly id: string } & {
+  readonly [T in TablesIn<Kind>]: Rows<T>
+}
+
+export type UserState = StateOf<'user'> & { readonly info: Row<'users'> }
+export type FamilyState = StateOf<'family'> & { readonly info: Row<'families'> }
+export type GroupState = StateOf<'group'> & { readonly info: Row<'groups'> }
+export type KeyState = StateOf<'key'>
+
+/** Any scope's state. `info` is null before the scope is made and after it is deleted. */
+export type ScopeState = { id: string; info: Row | null } & { [T in Table]?: Record<string, Row> }
+
+/** A row as it now stands in a scope, or null if it has left. */
+export interface RowChange {
+  table: Table
+  id: string
+  row: Row | null
+}
+
+export function scopeKey(kind: ScopeKind, id: string): ScopeKey {
+  return `${kind}:${id}`
+}
+
+export function parseScopeKey(key: ScopeKey): { kind: ScopeKind; id: string } {
+  const colon = key.indexOf(':')
+  return { kind: key.slice(0, colon) as ScopeKind, id: key.slice(colon + 1) }
+}
+
+export function tablesIn(kind: ScopeKind): Table[] {
+  return TABLE_NAMES.filter((table) => kind in specOf(table).in)
+}
+
+export function scopesHolding(table: Table, row: Row): ScopeKey[] {
+  const columns: Record<string, unknown> = row
+  return Object.entries(specOf(table).in).flatMap(([kind, names]) =>
+    names.flatMap((name) => {
+      const id = columns[name]
+      return typeof id === 'string' ? [scopeKey(kind as ScopeKind, id)] : []
+    }),
+  )
+}
+
+export function emptyState(key: ScopeKey): ScopeState {
+  const { kind, id } = parseScopeKey(key)
+  const state: ScopeState = { id, info: null }
+  for (const table of tablesIn(kind)) if (!specOf(table).root) state[table] = {}
+  return state
+}
+
+/** The state after the changes. Tables and rows that they do not touch keep their identity. */
+export function applyChanges(state: ScopeState, changes: RowChange[]): ScopeState {
+  const next = { ...state }
+  for (const change of changes) writeRow(next, state, change)
+  return next
+}
+
+/** Changes `copy` in place, cloning a table first if it is still shared with `original`. */
+export function writeRow(copy: ScopeState, original: ScopeState, change: RowChange): void {
+  const { table, id, row } = change
+  if (specOf(table).root) {
+    copy.info = row
+    return
+  }
+  const rows = (copy[table] === original[table] ? undefined : copy[table]) ?? { ...original[table] }
+  if (row) rows[id] = row
+  else delete rows[id]
+  copy[table] = rows
+}
+
+export function withoutSecrets(state: ScopeState): ScopeState {
+  const shown = { ...state }
+  for (const table of TABLE_NAMES) if (specOf(table).secret && shown[table]) shown[table] = {}
+  return shown
+}

@@ -1,0 +1,3 @@
+export * from './family-commands'
+export * from './family-members'
+export * from './new-user'

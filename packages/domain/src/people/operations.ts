@@ -1,0 +1,3 @@
+import { createFamily } from './family-commands'
+
+export const peopleCommands = { createFamily }

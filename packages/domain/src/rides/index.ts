@@ -1,0 +1,3 @@
+export * from './bookings'
+export * from './crew'
+export * from './ride-state'

@@ -1,0 +1,3 @@
+import { setDriver } from './crew'
+
+export const rideCommands = { setDriver }

@@ -1,0 +1,47 @@
+import type { Draft } from 'immer'
+import type { World } from '../engine'
+import type { Occurrence, Ride } from '../model'
+import { HOUR_MS, MINUTE_MS } from '../time'
+
+export const START_WINDOW_MS = 60 * MINUTE_MS
+export const SHARING_LIMIT_MS = 3 * HOUR_MS
+
+export function departureOf(occurrence: Occurrence, ride: Ride): number {
+  return ride.plan?.departAt ?? occurrence.at
+}
+
+export function arrivalOf(occurrence: Occurrence, ride: Ride): number {
+  return ride.plan?.stops.at(-1)?.at ?? occurrence.at
+}
+
+export function sharingEndsAt(occurrence: Occurrence, ride: Ride): number {
+  return departureOf(occurrence, ride) + SHARING_LIMIT_MS
+}
+
+export function isSharing(occurrence: Occurrence, ride: Ride, now: number): boolean {
+  return ride.status === 'in_progress' && now < sharingEndsAt(occurrence, ride)
+}
+
+/** Not started, and not too late to be. */
+export function isAhead(occurrence: Occurrence, ride: Ride, now: number): boolean {
+  return ride.status === 'scheduled' && now < sharingEndsAt(occurrence, ride)
+}
+
+/** Whether some ride of it is still to come or under way. Anything else is history. */
+export function isOpen(occurrence: Occurrence, now: number): boolean {
+  return occurrence.rides.some(
+    (ride) => ride.status === 'in_progress' || isAhead(occurrence, ride, now),
+  )
+}
+
+export function editRide(
+  world: World,
+  occurrence: Occurrence,
+  ride: Ride,
+  change: (ride: Draft<Ride>, occurrence: Draft<Occurrence>) => void,
+): Occurrence {
+  return world.edit('occurrences', occurrence, (draft) => {
+    const target = draft.rides.find(({ id }) => id === ride.id)
+    if (target) change(target, draft)
+  })
+}

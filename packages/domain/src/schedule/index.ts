@@ -1,0 +1,5 @@
+export * from './add-trip'
+export * from './new-occurrence'
+export * from './occurrences'
+export * from './recurrence'
+export * from './riders'

@@ -1,0 +1,46 @@
+import type { World } from '../engine'
+import type { Occurrence, Ride, TripDetails } from '../model'
+import { type Day, instantOf } from '../time'
+
+export function detailsOf(trip: TripDetails): TripDetails {
+  const { title, direction, time, timeIs, zone, place, meetingPoint, rotation } = trip
+  return { title, direction, time, timeIs, zone, place, meetingPoint, rotation }
+}
+
+export function newRide(world: World): Ride {
+  return {
+    id: world.newId(),
+    status: 'scheduled',
+    seats: null,
+    crew: [],
+    handOrder: null,
+    plan: null,
+    startedAt: null,
+    endedAt: null,
+    events: [],
+  }
+}
+
+export function newOccurrence(
+  world: World,
+  groupId: string,
+  trip: TripDetails,
+  date: Day,
+): Occurrence {
+  return {
+    ...detailsOf(trip),
+    id: world.newId(),
+    groupId,
+    seriesId: null,
+    originalDate: date,
+    date,
+    at: instantOf(date, trip.time, trip.zone),
+    isException: false,
+    cancelledBy: null,
+    addedChildIds: [],
+    removedChildIds: [],
+    riders: [],
+    rides: [newRide(world)],
+    weights: null,
+  }
+}

@@ -1,0 +1,3 @@
+import { addTrip } from './add-trip'
+
+export const scheduleCommands = { addTrip }

@@ -1,0 +1,73 @@
+import type { World } from '../engine'
+import { childIn } from '../groups/members'
+import type { Absence, GroupState, Occurrence, Rider, Series } from '../model'
+import { isOpen } from '../rides/ride-state'
+import { weekdayOf } from '../time'
+
+export function seriesRidersOn(series: Series, occurrence: Occurrence): string[] {
+  const weekday = weekdayOf(occurrence.originalDate)
+  return series.riders
+    .filter((rider) => rider.weekdays?.includes(weekday) ?? true)
+    .map((rider) => rider.childId)
+}
+
+export function absenceCovers(absence: Absence, occurrence: Occurrence): boolean {
+  if (absence.occurrenceId !== null) return absence.occurrenceId === occurrence.id
+  return (
+    occurrence.date >= absence.firstDate &&
+    occurrence.date <= absence.lastDate &&
+    (absence.direction ?? occurrence.direction) === occurrence.direction
+  )
+}
+
+function listedChildIds(group: GroupState, occurrence: Occurrence): string[] {
+  const series = occurrence.seriesId === null ? undefined : group.series[occurrence.seriesId]
+  const regulars = series ? seriesRidersOn(series, occurrence) : []
+  return [...new Set([...regulars, ...occurrence.addedChildIds])].filter(
+    (childId) => !occurrence.removedChildIds.includes(childId),
+  )
+}
+
+/** Who should be on an occurrence now. What has happened to a child already is never rewritten. */
+function ridersFor(world: World, group: GroupState, occurrence: Occurrence): Rider[] {
+  const before = new Map(occurrence.riders.map((rider) => [rider.childId, rider]))
+  const onlyRide = occurrence.rides.length === 1 ? occurrence.rides[0] : undefined
+  const marked = occurrence.riders.filter((rider) => rider.state !== 'expected')
+  const childIds = new Set([...listedChildIds(group, occurrence), ...marked.map((r) => r.childId)])
+
+  return [...childIds].flatMap((childId): Rider[] => {
+    const rider = before.get(childId)
+    if (rider && rider.state !== 'expected') return [rider]
+    const child = childIn(group, childId)
+    if (!child) return []
+    // A device sees only its own families' absences, and keeps what it was told of the others.
+    const withdrawn = world.holds('family', child.familyId)
+      ? Object.values(world.family(child.familyId).absences).some(
+          (absence) => absence.childId === childId && absenceCovers(absence, occurrence),
+        )
+      : (rider?.withdrawn ?? false)
+    return [
+      {
+        approachedAt: null,
+        ...rider,
+        childId,
+        familyId: child.familyId,
+        state: 'expected',
+        withdrawn,
+        rideId: withdrawn ? null : (onlyRide?.id ?? rider?.rideId ?? null),
+      },
+    ]
+  })
+}
+
+/** Works out each open occurrence's riders from its series, its own changes and the absences. */
+export function syncRiders(world: World, group: GroupState): void {
+  for (const series of Object.values(group.series)) {
+    const riders = series.riders.filter(({ childId }) => childIn(group, childId))
+    world.edit('series', series, { riders })
+  }
+  for (const occurrence of Object.values(group.occurrences)) {
+    if (!isOpen(occurrence, world.now)) continue
+    world.edit('occurrences', occurrence, { riders: ridersFor(world, group, occurrence) })
+  }
+}

@@ -1,0 +1,3 @@
+export * from './run-command'
+export * from './settle'
+export * from './tend'

@@ -1,0 +1,56 @@
+import { familyIdsOf, groupIdsOf } from '../access'
+import { changesByScope, type World } from '../engine'
+import { syncRoster } from '../groups/roster'
+import { type GroupState, parseScopeKey } from '../model'
+import { syncFamilyMembers } from '../people/family-members'
+import { syncBookings } from '../rides/bookings'
+import { releaseDepartedCrew } from '../rides/crew'
+import { topUp } from '../schedule/recurrence'
+import { syncRiders } from '../schedule/riders'
+
+/**
+ * Commands record what people decided. These stages work out all that follows, in order. Each looks
+ * only at the state, and changes nothing when it is already right, so no command needs to know
+ * which of them it affects.
+ */
+const GROUP_STAGES: ((world: World, group: GroupState) => void)[] = [
+  syncRoster,
+  topUp,
+  syncRiders,
+  releaseDepartedCrew,
+]
+
+/** Each looks at what changed, whoever or whatever changed it. */
+const REACTIONS: ((world: World) => void)[] = [syncBookings]
+
+/** The groups that changed, and those of each family and adult that changed. */
+function affectedGroupIds(world: World): string[] {
+  const groupsOf = (familyId: string): string[] => {
+    const family = world.findFamily(familyId)
+    return family ? groupIdsOf(family) : []
+  }
+  const changes = world.changes().filter(({ table }) => table !== 'notifications')
+  return [...changesByScope(changes).keys()].map(parseScopeKey).flatMap(({ kind, id }) => {
+    if (kind === 'group') return [id]
+    if (kind === 'family') return groupsOf(id)
+    const user = kind === 'user' ? world.findUser(id) : undefined
+    return user ? familyIdsOf(user).flatMap(groupsOf) : []
+  })
+}
+
+export function settleGroups(world: World, groupIds: string[]): void {
+  world.need('group', groupIds)
+  for (const groupId of new Set(groupIds)) {
+    const group = world.findGroup(groupId)
+    if (group) for (const stage of GROUP_STAGES) stage(world, group)
+  }
+}
+
+export function settle(world: World): void {
+  syncFamilyMembers(world)
+  settleGroups(world, affectedGroupIds(world))
+}
+
+export function react(world: World): void {
+  for (const reaction of REACTIONS) reaction(world)
+}

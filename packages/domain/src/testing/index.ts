@@ -1,0 +1,3 @@
+export * from './carpool'
+export * from './cast'
+export * from './town'
