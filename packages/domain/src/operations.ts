@@ -1,8 +1,10 @@
 import type { z } from 'zod'
+import { chatCommands } from './chat/operations'
 import type { Command, View } from './engine'
 import { groupCommands, groupViews } from './groups/operations'
 import { peopleCommands } from './people/operations'
-import { rideCommands } from './rides/operations'
+import { rideCommands, rideViews } from './rides/operations'
+import { rotationCommands } from './rotation/operations'
 import { scheduleCommands } from './schedule/operations'
 
 /** Every write that a person can make. Endpoints, the client's types and the outbox follow from it. */
@@ -11,11 +13,14 @@ export const COMMANDS = {
   ...groupCommands,
   ...scheduleCommands,
   ...rideCommands,
+  ...rotationCommands,
+  ...chatCommands,
 }
 
 /** Every read that is filtered for its viewer. */
 export const VIEWS = {
   ...groupViews,
+  ...rideViews,
 }
 
 export type CommandName = keyof typeof COMMANDS

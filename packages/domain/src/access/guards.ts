@@ -1,4 +1,5 @@
 import { forbidden, type Refusal } from '../engine'
+import { isCrew } from '../rides/ride-state'
 import type { FamilySubject, GroupSubject, RideSubject } from './targets'
 
 /** For operations open to everyone whom their target admits. */
@@ -32,6 +33,6 @@ export function mustOwn({ viewer }: GroupSubject): Refusal | undefined {
 }
 
 export function mustBeCrew({ viewer, ride }: RideSubject): Refusal | undefined {
-  if (ride.crew.some(({ userId }) => userId === viewer.userId)) return undefined
+  if (isCrew(ride, viewer.userId)) return undefined
   return forbidden('driver_only', "Only this ride's driver can do that.")
 }

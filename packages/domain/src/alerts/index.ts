@@ -1,1 +1,6 @@
+export * from './about-ride'
 export * from './notify'
+export * from './ride-alerts'
+export * from './schedule-alerts'
+export * from './schedule-news'
+export * from './words'

@@ -1,7 +1,15 @@
 import type { World } from '../engine'
 import type { AlertTopic, User } from '../model'
+import { addDays, instantOf, wallTimeAt } from '../time'
 
 const INBOX_SIZE = 100
+const NIGHT = { from: '21:00', until: '07:00' }
+
+function outsideNight(now: number, zone: string): number {
+  const { date, time } = wallTimeAt(now, zone)
+  if (time >= NIGHT.until && time < NIGHT.from) return now
+  return instantOf(time < NIGHT.until ? date : addDays(date, 1), NIGHT.until, zone)
+}
 
 export interface Alert {
   topic: AlertTopic
@@ -21,8 +29,7 @@ export function notify(
 ): void {
   // A device cannot see into other people's inboxes, and has nothing to predict here.
   if (!world.isServer) return
-  const actorId = world.actor.kind === 'user' ? world.actor.userId : null
-  const recipientIds = [...new Set(userIds)].filter((userId) => userId !== actorId)
+  const recipientIds = [...new Set(userIds)].filter((userId) => userId !== world.userId)
   world.need('user', recipientIds)
 
   for (const userId of recipientIds) {
@@ -30,6 +37,7 @@ export function notify(
     if (!user) continue
     const { topic, title, body, groupId, occurrenceId, urgent } =
       typeof alert === 'function' ? alert(user.info) : alert
+    const nightZone = groupId && world.group(groupId).info.zone
     world.add('notifications', {
       id: world.newId(),
       userId,
@@ -40,6 +48,7 @@ export function notify(
       occurrenceId: occurrenceId ?? null,
       urgent: urgent ?? false,
       createdAt: world.now,
+      deliverAt: urgent || !nightZone ? world.now : outsideNight(world.now, nightZone),
       readAt: null,
     })
     const newestFirst = Object.values(user.notifications).sort((a, b) => b.createdAt - a.createdAt)

@@ -12,8 +12,10 @@ export interface TravelTimes {
 export interface ServerServices {
   /** A hex digest under the server's own key: repeatable there, and unguessable elsewhere. */
   digest(text: string): string
-  /** The best times known now between these points. */
-  travel(points: Point[], mode: TravelMode): TravelTimes
+  /** Whether a router may yet improve on straight-line times. */
+  readonly hasRoads: boolean
+  /** The best times known now. If better ones arrive later, the group is settled again. */
+  travel(points: Point[], mode: TravelMode, groupId: string): TravelTimes
 }
 
 export interface Context {

@@ -94,15 +94,17 @@ export class Target<Ids extends z.ZodRawShape, Subject> {
     }
   }
 
-  // The input holds both the ids and the operation's own fields, which the types cannot see here.
   private guarded<Input, Result>(
     world: World,
-    input: unknown,
+    input: object,
     guard: Guard<Subject>,
     then: (subject: Subject, input: Input) => Result,
   ): Result | Refusal {
     const subject = this.resolve(world, input as Values<Ids>)
     if (isRefusal(subject)) return subject
-    return guard(subject) ?? then(subject, input as Input)
+    const own = Object.entries(input).filter(
+      ([name, value]) => !(name in this.ids) && value !== undefined,
+    )
+    return guard(subject) ?? then(subject, Object.fromEntries(own) as Input)
   }
 }

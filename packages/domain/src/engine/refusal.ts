@@ -3,7 +3,7 @@
  * `conflict` about the state of things, and `invalid` about what was sent.
  */
 export interface Refusal {
-  refused: 'invalid' | 'forbidden' | 'missing' | 'conflict'
+  refused: 'invalid' | 'unknown' | 'forbidden' | 'missing' | 'conflict' | 'throttled'
   code: string
   message: string
   /** The input that it concerns, as a dotted path. */

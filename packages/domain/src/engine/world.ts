@@ -15,6 +15,7 @@ import {
   scopesHolding,
   specOf,
   type Table,
+  tablesIn,
   type UserState,
   writeRow,
 } from '../model'
@@ -60,6 +61,11 @@ export class World {
   /** False while a device predicts what the server will do. */
   get isServer(): boolean {
     return this.context.server !== undefined
+  }
+
+  /** The person acting, if it is a person. */
+  get userId(): string | null {
+    return this.actor.kind === 'user' ? this.actor.userId : null
   }
 
   get server(): ServerServices {
@@ -135,6 +141,15 @@ export class World {
 
   remove<T extends Table>(table: T, row: Row<T>): void {
     if (this.current(table, row)) this.write(table, row, null)
+  }
+
+  /** Removes a scope with every row in it. The database drops what it had archived. */
+  removeScope(kind: ScopeKind, id: string, except: Table[] = []): void {
+    const state = this.state(scopeKey(kind, id))
+    for (const table of tablesIn(kind).filter((it) => !except.includes(it))) {
+      const rows = specOf(table).root ? [state.info] : Object.values(state[table] ?? {})
+      for (const row of rows) if (row) this.remove(table, row)
+    }
   }
 
   /** Makes a scope's `rows` into `wanted`, touching only those that differ. */

@@ -1,8 +1,17 @@
 import { z } from 'zod'
-import { type FamilySubject, groupIdsOf, mustBeGuardian, onFamily } from '../access'
+import {
+  type FamilySubject,
+  groupIdsOf,
+  mustBeGuardian,
+  mustOrganise,
+  mustOwn,
+  onFamily,
+  onGroup,
+} from '../access'
 import { overLimit, type Refusal } from '../engine'
 import { field, groupType, LIMITS } from '../model'
 import { issueInvite } from './invites'
+import { dissolveGroup } from './leaving'
 import { admitFamily, welcome } from './membership'
 
 const DEFAULT_MARGIN_MINUTES = 10
@@ -35,6 +44,8 @@ export const createGroup = onFamily.command({
       coOrganiserIds: [],
       shareBy: 'children',
       marginMinutes: DEFAULT_MARGIN_MINUTES,
+      route: [],
+      childrenPerAdult: null,
       createdAt: world.now,
     })
     admitFamily(world, world.group(id), family.id)
@@ -42,4 +53,27 @@ export const createGroup = onFamily.command({
     issueInvite(world, { kind: 'group', groupId: id })
     return { id }
   },
+})
+
+export const editGroup = onGroup.command({
+  summary: "Change a group's details or settings",
+  input: {
+    ...groupDetails.partial().shape,
+    shareBy: z.enum(['children', 'rides']).optional(),
+    marginMinutes: z.number().int().min(0).max(60).optional(),
+    childrenPerAdult: z.number().int().min(1).max(30).nullable().optional(),
+  },
+  offline: 'queue',
+  guard: mustOrganise,
+  run({ world, group }, changes) {
+    world.edit('groups', group.info, changes)
+  },
+})
+
+export const deleteGroup = onGroup.command({
+  summary: 'Delete a group, with its schedule, chat and history',
+  input: {},
+  offline: 'refuse',
+  guard: mustOwn,
+  run: ({ world, group }) => dissolveGroup(world, group),
 })

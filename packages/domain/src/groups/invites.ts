@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { missing, type Refusal, type World } from '../engine'
-import type { Invite } from '../model'
+import type { GroupState, Invite } from '../model'
 import { DAY_MS } from '../time'
 
 /** No 0, O, 1, I or L, which people mistake for each other. */
@@ -46,4 +46,9 @@ export function issueInvite(
 export function liveInvite(world: World, code: string): Invite | Refusal {
   const invite = world.key(code).invites[code]
   return invite && invite.expiresAt > world.now ? invite : UNKNOWN_CODE
+}
+
+export function renewGroupInvite(world: World, group: GroupState): void {
+  for (const old of Object.values(group.invites)) world.remove('invites', old)
+  issueInvite(world, { kind: 'group', groupId: group.id })
 }

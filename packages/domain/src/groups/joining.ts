@@ -1,14 +1,12 @@
 import { z } from 'zod'
-import { groupIdsOf, mustOrganise, onFamily, onGroup } from '../access'
+import { anyMember, groupIdsOf, mustOrganise, onAccount, onFamily, onGroup } from '../access'
 import { notify } from '../alerts/notify'
-import { isRefusal, missing, overLimit } from '../engine'
-import { field, LIMITS } from '../model'
+import { isRefusal, overLimit } from '../engine'
+import { field, groupType, inviteRow, LIMITS } from '../model'
 import { mayTakeOnAGroup } from './group-commands'
-import { inviteCode, liveInvite, UNKNOWN_CODE } from './invites'
+import { inviteCode, liveInvite, renewGroupInvite, UNKNOWN_CODE } from './invites'
 import { currentFamilies, familyIn, organiserIdsOf } from './members'
-import { admitFamily, welcome } from './membership'
-
-export const NO_SUCH_FAMILY = missing('no_such_family', 'That family is no longer in this group.')
+import { admitFamily, NO_SUCH_FAMILY, welcome } from './membership'
 
 export const groupInvite = onGroup.view({
   summary: "The group's invite code, if it has a live one",
@@ -59,5 +57,45 @@ export const welcomeFamily = onGroup.command({
   run({ world, group }, { familyId }) {
     if (familyIn(group, familyId)?.leftAt !== null) return NO_SUCH_FAMILY
     return welcome(world, group, familyId)
+  },
+})
+
+export const renewInvite = onGroup.command({
+  summary: "Replace the group's invite code. The old one stops working",
+  input: {},
+  offline: 'refuse',
+  settles: false,
+  guard: mustOrganise,
+  run: ({ world, group }) => renewGroupInvite(world, group),
+})
+
+export const previewCode = onAccount.view({
+  summary: 'What a code would let the caller join',
+  input: { code: inviteCode },
+  output: z.object({
+    kind: inviteRow.shape.kind,
+    /** The family that is inviting: for a group, its organiser's. */
+    familyName: z.string(),
+    group: z
+      .object({ id: field.id, name: z.string(), type: groupType, families: z.number() })
+      .nullable(),
+  }),
+  guessable: true,
+  guard: anyMember,
+  read({ world }, { code }) {
+    const invite = liveInvite(world, code)
+    if (isRefusal(invite)) return invite
+    const { kind, groupId, familyId } = invite
+    if (groupId === null)
+      return { kind, familyName: world.family(familyId ?? '').info.name, group: null }
+    const group = world.group(groupId)
+    const { name, type, organiserId } = group.info
+    const organiser = Object.values(group.groupAdults).find(({ userId }) => userId === organiserId)
+    const familyName = familyIn(group, organiser?.familyId ?? '')?.name ?? ''
+    return {
+      kind,
+      familyName,
+      group: { id: groupId, name, type, families: currentFamilies(group).length },
+    }
   },
 })

@@ -5,6 +5,7 @@ import {
   type GroupState,
   linkId,
 } from '../model'
+import type { TravelMode } from '../places'
 
 /** The families in the group today, in the order they joined. */
 export function currentFamilies(group: GroupState): GroupFamily[] {
@@ -30,6 +31,29 @@ export function adultIn(
 
 export function adultsOf(group: GroupState, familyIds: string[]): GroupAdult[] {
   return Object.values(group.groupAdults).filter((adult) => familyIds.includes(adult.familyId))
+}
+
+export function userIdsOf(group: GroupState, familyIds: string[]): string[] {
+  return [...new Set(adultsOf(group, familyIds).map((adult) => adult.userId))]
+}
+
+export function welcomedFamilyIds(group: GroupState): string[] {
+  return currentFamilies(group)
+    .filter((family) => family.welcomedAt !== null)
+    .map((family) => family.familyId)
+}
+
+export function adultName(group: GroupState, userId: string): string {
+  const adult = Object.values(group.groupAdults).find((it) => it.userId === userId)
+  return adult?.name ?? 'A former member'
+}
+
+export function childName(group: GroupState, childId: string): string {
+  return childIn(group, childId)?.firstName ?? 'A former rider'
+}
+
+export function travelModeOf(group: GroupState): TravelMode {
+  return group.info.type === 'walk' ? 'foot' : 'car'
 }
 
 export function organiserIdsOf(group: GroupState): string[] {

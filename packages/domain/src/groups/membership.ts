@@ -1,7 +1,10 @@
-import type { World } from '../engine'
+import { missing, type World } from '../engine'
+import { EMPTY_TALLY } from '../fairness/ledger'
 import { type GroupState, linkId } from '../model'
 import { childIn, familyIn } from './members'
 import { syncRoster } from './roster'
+
+export const NO_SUCH_FAMILY = missing('no_such_family', 'That family is no longer in this group.')
 
 /** Puts a family in a group. One that comes back takes up its old tally. */
 export function admitFamily(
@@ -20,12 +23,7 @@ export function admitFamily(
     welcomedAt: null,
     leftAt: null,
     excused: false,
-    tally: familyIn(group, familyId)?.tally ?? {
-      drives: 0,
-      ridersCarried: 0,
-      fairShare: '0',
-      lastDroveAt: null,
-    },
+    tally: familyIn(group, familyId)?.tally ?? EMPTY_TALLY,
   })
   syncRoster(world, group)
   for (const childId of Object.keys(family.children)) {

@@ -43,6 +43,7 @@ export function syncRoster(world: World, group: GroupState): void {
         childId: id,
         firstName,
         regular: childIn(group, id)?.regular ?? false,
+        routeStopId: childIn(group, id)?.routeStopId ?? null,
       }),
     )
   world.replace('groupChildren', group.groupChildren, children)

@@ -57,3 +57,7 @@ export const chosenPlace = z.object(
   { ...point.shape, label: line(200, 'Enter the address or a name for this place.') },
   'Choose a place.',
 )
+
+export const locale = z
+  .string()
+  .regex(/^[a-z]{2,3}(-[A-Z][a-z]{3})?(-([A-Z]{2}|\d{3}))?$/, 'That language is not known.')

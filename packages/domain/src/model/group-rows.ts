@@ -5,6 +5,9 @@ import { day, id, instant } from './fields'
 
 export const groupType = z.enum(['drive', 'walk'])
 
+export const routeStop = z.object({ id, place, minute: z.number().int() })
+export type RouteStop = z.infer<typeof routeStop>
+
 export const groupRow = z.object({
   id,
   name: z.string(),
@@ -17,6 +20,10 @@ export const groupRow = z.object({
   shareBy: z.enum(['children', 'rides']),
   /** How early an "arrive by" trip aims to be. */
   marginMinutes: z.number().int(),
+  /** A walking bus's fixed stops, in order, each timed from the first. Empty for door to door. */
+  route: z.array(routeStop),
+  /** How many children one adult may walk. Null means one adult a walk. */
+  childrenPerAdult: z.number().int().nullable(),
   createdAt: instant,
 })
 export type Group = z.infer<typeof groupRow>
@@ -62,6 +69,8 @@ export const groupChildRow = z.object({
   firstName: z.string(),
   /** Regular riders count toward their family's share of the driving. */
   regular: z.boolean(),
+  /** Where they join a fixed route. Null means the stop nearest their door. */
+  routeStopId: id.nullable(),
 })
 export type GroupChild = z.infer<typeof groupChildRow>
 
@@ -79,8 +88,7 @@ export const messageRow = z.object({
   groupId: id,
   senderId: id,
   text: z.string(),
+  /** Never the same twice in a group, so it also orders and pages the chat. */
   sentAt: instant,
-  /** Rises with each message in the group. */
-  position: z.number().int(),
 })
 export type Message = z.infer<typeof messageRow>

@@ -8,4 +8,9 @@ export const LIMITS = {
   seriesPerGroup: 100,
   occurrencesPerGroup: 5000,
   ridersPerTrip: 400,
+  absencesPerFamily: 500,
+  unavailabilityPerAdult: 100,
+  skipRangesPerGroup: 200,
+  codesPerFamily: 20,
+  routeStops: 30,
 } as const

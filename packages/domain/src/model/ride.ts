@@ -15,6 +15,8 @@ export const rider = z.object({
   withdrawn: z.boolean(),
   /** When their family was told that the car is near. It is told once. */
   approachedAt: instant.nullable(),
+  /** The time at their door that their family last knew. */
+  toldDoorAt: instant.nullable(),
 })
 export type Rider = z.infer<typeof rider>
 
@@ -22,7 +24,7 @@ export const crewMember = z.object({
   userId: id,
   /** The family that the drive counts for. */
   familyId: id,
-  assignedBy: z.enum(['hand', 'rotation']),
+  assignedBy: z.enum(['hand', 'rotation', 'turn']),
   confirmedAt: instant.nullable(),
 })
 export type CrewMember = z.infer<typeof crewMember>
@@ -30,6 +32,8 @@ export type CrewMember = z.infer<typeof crewMember>
 export const plannedStop = z.object({
   id: z.string(),
   kind: z.enum(['pickup', 'dropoff']),
+  /** A family's own door, a stop that several share, or where the trip goes. */
+  place: z.enum(['door', 'shared', 'destination']),
   childIds: z.array(id),
   /** From the stop before, or from the driver's home. */
   travelSeconds: z.number(),
@@ -65,6 +69,10 @@ export const ride = z.object({
   seats: z.number().int().nullable(),
   /** The first is the driver, or the walk's lead. */
   crew: z.array(crewMember),
+  /** One of the crew has asked for someone to take their place. It is theirs until then. */
+  cover: z.object({ userId: id, askedAt: instant }).nullable(),
+  /** Another driver offers their ride in exchange for this one. */
+  trade: z.object({ userId: id, occurrenceId: id, rideId: id }).nullable(),
   /** Stop ids, when the driver has chosen the order. */
   handOrder: z.array(z.string()).nullable(),
   plan: plan.nullable(),

@@ -26,6 +26,8 @@ export const seriesRow = tripDetails.extend({
   endDate: day.nullable(),
   /** A rider with no weekdays of their own rides on all of the series'. */
   riders: z.array(z.object({ childId: id, weekdays: z.array(weekday).nullable() })),
+  /** Standing turns: a family drives this trip on that weekday, and rotation works around it. */
+  turns: z.array(z.object({ weekday, familyId: id })),
   createdAt: instant,
 })
 export type Series = z.infer<typeof seriesRow>
@@ -50,5 +52,9 @@ export const occurrenceRow = tripDetails.extend({
   rides: z.array(ride),
   /** Each family's weight in sharing out its drives, frozen when its first ride completes. */
   weights: z.record(z.string(), z.number()).nullable(),
+  /** The reminders and warnings that have gone out, so that each goes once. */
+  raised: z.array(z.string()),
+  /** Its latest change on the day itself, and which families have seen that. */
+  notice: z.object({ at: instant, seenByFamilyIds: z.array(id) }).nullable(),
 })
 export type Occurrence = z.infer<typeof occurrenceRow>

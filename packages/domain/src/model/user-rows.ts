@@ -10,7 +10,6 @@ export const alertTopic = z.enum([
   'driver',
   'reminder',
   'people',
-  'chat',
 ])
 export type AlertTopic = z.infer<typeof alertTopic>
 
@@ -63,6 +62,8 @@ export const notificationRow = z.object({
   occurrenceId: id.nullable(),
   urgent: z.boolean(),
   createdAt: instant,
+  /** When it goes to phones and inboxes outside the app: what can wait does not come at night. */
+  deliverAt: instant,
   readAt: instant.nullable(),
 })
 export type Notification = z.infer<typeof notificationRow>
@@ -72,6 +73,6 @@ export const readMarkRow = z.object({
   id: z.string(),
   userId: id,
   groupId: id,
-  position: z.number().int(),
+  readThrough: instant,
 })
 export type ReadMark = z.infer<typeof readMarkRow>

@@ -1,3 +1,7 @@
+export * from './adults'
+export * from './delete-account'
+export * from './dissolve-family'
 export * from './family-commands'
 export * from './family-members'
 export * from './new-user'
+export * from './profile'

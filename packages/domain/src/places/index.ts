@@ -1,2 +1,3 @@
+export * from './pasted-point'
 export * from './place'
 export * from './straight-line'

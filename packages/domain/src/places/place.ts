@@ -11,3 +11,7 @@ export const place = point.extend({ label: z.string() })
 export type Place = z.infer<typeof place>
 
 export type TravelMode = 'car' | 'foot'
+
+/** A street or a town is only a place to start looking: someone still has to put the pin. */
+export const placeMatch = place.extend({ kind: z.enum(['address', 'place', 'street', 'town']) })
+export type PlaceMatch = z.infer<typeof placeMatch>

@@ -1,15 +1,13 @@
 import type { World } from '../engine'
 import { type Booking, linkId, type Occurrence, type Ride, type UserState } from '../model'
 import { MINUTE_MS } from '../time'
-import { arrivalOf, departureOf } from './ride-state'
-
-const SHORTEST_BOOKING_MS = 15 * MINUTE_MS
 
 export type Span = Pick<Booking, 'startsAt' | 'endsAt'>
 
-export function spanOf(occurrence: Occurrence, ride: Ride): Span {
-  const startsAt = departureOf(occurrence, ride)
-  return { startsAt, endsAt: Math.max(arrivalOf(occurrence, ride), startsAt + SHORTEST_BOOKING_MS) }
+/** Roughly when a trip keeps its driver busy. It is the same whoever drives, so plans stay put. */
+export function spanOf({ at, direction, timeIs }: Occurrence): Span {
+  const [before, after] = direction === 'from' ? [10, 25] : timeIs === 'arrive' ? [35, 0] : [0, 30]
+  return { startsAt: at - before * MINUTE_MS, endsAt: at + after * MINUTE_MS }
 }
 
 export function overlap(a: Span, b: Span): boolean {
@@ -18,7 +16,7 @@ export function overlap(a: Span, b: Span): boolean {
 
 /** Whether an adult drives some other ride, in any group, at the time of this one. */
 export function drivesElsewhere(user: UserState, occurrence: Occurrence, ride: Ride): boolean {
-  const span = spanOf(occurrence, ride)
+  const span = spanOf(occurrence)
   return Object.values(user.bookings).some((it) => it.rideId !== ride.id && overlap(it, span))
 }
 
@@ -28,7 +26,7 @@ function bookingsFor(occurrence: Occurrence | null): Booking[] {
     .filter((ride) => ride.status !== 'completed')
     .flatMap((ride) =>
       ride.crew.map(({ userId }) => ({
-        ...spanOf(occurrence, ride),
+        ...spanOf(occurrence),
         id: linkId(ride.id, userId),
         userId,
         groupId: occurrence.groupId,
@@ -45,6 +43,6 @@ export function syncBookings(world: World): void {
     for (const booking of bookingsFor(before)) {
       if (!wanted.some(({ id }) => id === booking.id)) world.remove('bookings', booking)
     }
-    for (const booking of wanted) world.put('bookings', booking)
+    for (const booking of wanted) if (world.findUser(booking.userId)) world.put('bookings', booking)
   }
 }

@@ -1,18 +1,32 @@
+import type { Draft } from 'immer'
 import { z } from 'zod'
 import { isWelcomed, mustBeWelcomed, onRide, type RideSubject } from '../access'
 import { conflict, forbidden, invalid, type Refusal, type World } from '../engine'
-import { adultIn } from '../groups/members'
+import { adultIn, adultName } from '../groups/members'
 import { welcome } from '../groups/membership'
-import { field, type GroupState } from '../model'
+import { type CrewMember, field, type GroupState, type Ride } from '../model'
+import { CANCELLED, STARTED } from '../schedule/edit-occurrence'
 import { drivesElsewhere } from './bookings'
 import { editRide, isAhead } from './ride-state'
 
-export const RIDE_CANCELLED = conflict('cancelled', 'This ride has been cancelled.')
-
 export function mustBeScheduled({ occurrence, ride }: RideSubject): Refusal | undefined {
-  if (occurrence.cancelledBy !== null) return RIDE_CANCELLED
-  if (ride.status === 'scheduled') return undefined
-  return conflict('started', 'This ride has already started.')
+  if (occurrence.cancelledBy !== null) return CANCELLED
+  return ride.status === 'scheduled' ? undefined : STARTED
+}
+
+/** Gives a ride a new crew. What belonged to the old one goes with them. */
+export function assignCrew(ride: Draft<Ride>, crew: CrewMember[]): void {
+  if (ride.crew[0]?.userId !== crew[0]?.userId) ride.seats = ride.handOrder = ride.trade = null
+  if (!crew.some(({ userId }) => userId === ride.cover?.userId)) ride.cover = null
+  ride.crew = crew
+}
+
+export function refuseClash(subject: RideSubject, userId: string): Refusal | undefined {
+  const { world, group, occurrence, ride } = subject
+  if (!world.holds('user', userId) || !drivesElsewhere(world.user(userId), occurrence, ride))
+    return undefined
+  const who = userId === world.userId ? 'You are' : `${adultName(group, userId)} is`
+  return conflict('driver_busy', `${who} driving another ride at that time.`)
 }
 
 export const setDriver = onRide.command({
@@ -24,7 +38,8 @@ export const setDriver = onRide.command({
   },
   offline: 'queue',
   guard: (subject) => mustBeWelcomed(subject) ?? mustBeScheduled(subject),
-  run({ world, group, viewer, occurrence, ride }, { driver, despiteClash }) {
+  run(subject, { driver, despiteClash }) {
+    const { world, group, viewer, occurrence, ride } = subject
     if (driver) {
       const adult = adultIn(group, driver)
       if (!adult) return invalid('driver', 'That person is no longer in this group.')
@@ -32,19 +47,15 @@ export const setDriver = onRide.command({
       if (!isWelcomed(group, driver.familyId)) {
         return forbidden('driver_not_welcomed', `An organiser has to welcome ${adult.name} first.`)
       }
-      const known = !despiteClash && world.holds('user', driver.userId)
-      if (known && drivesElsewhere(world.user(driver.userId), occurrence, ride)) {
-        return conflict('driver_busy', `${adult.name} is driving another ride at that time.`)
-      }
+      const clash = despiteClash ? undefined : refuseClash(subject, driver.userId)
+      if (clash) return clash
     }
-    editRide(world, occurrence, ride, (draft) => {
-      const [lead, ...rest] = draft.crew
-      const others = rest.filter(({ userId }) => userId !== driver?.userId)
-      if (lead?.userId !== driver?.userId) draft.seats = draft.handOrder = null
-      const confirmedAt = driver?.userId === viewer.userId ? world.now : null
-      draft.crew = driver ? [{ ...driver, assignedBy: 'hand', confirmedAt }, ...others] : others
-    })
-    return undefined
+    const others = ride.crew.slice(1).filter(({ userId }) => userId !== driver?.userId)
+    const confirmedAt = driver?.userId === viewer.userId ? world.now : null
+    const crew: CrewMember[] = driver
+      ? [{ ...driver, assignedBy: 'hand', confirmedAt }, ...others]
+      : others
+    return void editRide(world, occurrence, ride, (draft) => assignCrew(draft, crew))
   },
 })
 
@@ -54,9 +65,7 @@ export function releaseDepartedCrew(world: World, group: GroupState): void {
     for (const ride of occurrence.rides) {
       const crew = ride.crew.filter((member) => adultIn(group, member))
       if (crew.length === ride.crew.length || !isAhead(occurrence, ride, world.now)) continue
-      editRide(world, occurrence, ride, (draft) => {
-        draft.crew = crew
-      })
+      editRide(world, occurrence, ride, (draft) => assignCrew(draft, crew))
     }
   }
 }

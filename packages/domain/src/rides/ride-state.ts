@@ -6,6 +6,16 @@ import { HOUR_MS, MINUTE_MS } from '../time'
 export const START_WINDOW_MS = 60 * MINUTE_MS
 export const SHARING_LIMIT_MS = 3 * HOUR_MS
 
+export interface RideIds {
+  groupId: string
+  occurrenceId: string
+  rideId: string
+}
+
+export function idsOf(occurrence: Occurrence, ride: Ride): RideIds {
+  return { groupId: occurrence.groupId, occurrenceId: occurrence.id, rideId: ride.id }
+}
+
 export function departureOf(occurrence: Occurrence, ride: Ride): number {
   return ride.plan?.departAt ?? occurrence.at
 }
@@ -20,6 +30,15 @@ export function sharingEndsAt(occurrence: Occurrence, ride: Ride): number {
 
 export function isSharing(occurrence: Occurrence, ride: Ride, now: number): boolean {
   return ride.status === 'in_progress' && now < sharingEndsAt(occurrence, ride)
+}
+
+/** Left running past the time when sharing stops. */
+export function needsClosing(occurrence: Occurrence, ride: Ride, now: number): boolean {
+  return ride.status === 'in_progress' && !isSharing(occurrence, ride, now)
+}
+
+export function isCrew(ride: Ride, userId: string): boolean {
+  return ride.crew.some((member) => member.userId === userId)
 }
 
 /** Not started, and not too late to be. */

@@ -10,6 +10,11 @@ import { WINDOW_DAYS } from './recurrence'
 
 const HORIZON_DAYS = 366
 
+export const END_BEFORE_START = invalid(
+  'endDate',
+  'The end date must be on or after the start date.',
+)
+
 export const tripInput = z.object({
   title: field.line(60, 'Give the trip a name.'),
   direction: field.direction.default('to'),
@@ -58,7 +63,7 @@ function checkTrip(group: GroupState, input: TripInput, now: number): Refusal | 
   const { date, repeat, time, homeTime, direction } = input
   const { zone } = group.info
   if (repeat?.endDate && repeat.endDate < date) {
-    return invalid('repeat.endDate', 'The end date must be on or after the start date.')
+    return END_BEFORE_START
   }
   if (homeTime !== null && (direction === 'from' || homeTime <= time)) {
     return invalid('homeTime', 'The ride home must be later than the ride there.')
@@ -92,6 +97,7 @@ function add(world: World, groupId: string, trip: TripDetails, input: TripInput)
     groupId,
     startDate: input.date,
     riders: childIds.map((childId) => ({ childId, weekdays: null })),
+    turns: [],
     createdAt: world.now,
   })
   return id

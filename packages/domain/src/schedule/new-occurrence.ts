@@ -13,6 +13,8 @@ export function newRide(world: World): Ride {
     status: 'scheduled',
     seats: null,
     crew: [],
+    cover: null,
+    trade: null,
     handOrder: null,
     plan: null,
     startedAt: null,
@@ -42,5 +44,7 @@ export function newOccurrence(
     riders: [],
     rides: [newRide(world)],
     weights: null,
+    raised: [],
+    notice: null,
   }
 }

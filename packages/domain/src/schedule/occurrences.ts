@@ -1,4 +1,4 @@
-import type { GroupState, Occurrence, Ride, Rider } from '../model'
+import type { GroupState, Occurrence, Ride, Rider, Series } from '../model'
 
 export type OccurrenceStatus = 'scheduled' | 'cancelled' | 'in_progress' | 'completed'
 
@@ -10,6 +10,10 @@ export function statusOf(occurrence: Occurrence): OccurrenceStatus {
   if (occurrence.cancelledBy !== null) return 'cancelled'
   if (occurrence.rides.every((ride) => ride.status === 'completed')) return 'completed'
   return hasStarted(occurrence) ? 'in_progress' : 'scheduled'
+}
+
+export function seriesOf(group: GroupState, occurrence: Occurrence): Series | undefined {
+  return occurrence.seriesId === null ? undefined : group.series[occurrence.seriesId]
 }
 
 export function byTime(a: Occurrence, b: Occurrence): number {

@@ -1,5 +1,5 @@
 import type { World } from '../engine'
-import { type GroupState, linkId, type Series } from '../model'
+import { type GroupState, linkId, type Series, type SkipRange } from '../model'
 import { addDays, type Day, dayAt, daysFrom, instantOf, weekdayOf } from '../time'
 import { newOccurrence } from './new-occurrence'
 
@@ -11,6 +11,10 @@ export function runsOn(series: Series, date: Day): boolean {
     (series.endDate === null || date <= series.endDate) &&
     series.weekdays.includes(weekdayOf(date))
   )
+}
+
+export function skipRangeOn(group: GroupState, date: Day): SkipRange | undefined {
+  return Object.values(group.skipRanges).find((it) => it.firstDate <= date && date <= it.lastDate)
 }
 
 /** The dates on which a series should have an occurrence now. */
@@ -30,7 +34,8 @@ export function topUp(world: World, group: GroupState): void {
     for (const date of upcomingDates(series, world.now)) {
       if (taken.has(linkId(series.id, date))) continue
       const occurrence = newOccurrence(world, group.id, series, date)
-      world.add('occurrences', { ...occurrence, seriesId: series.id })
+      const cancelledBy = skipRangeOn(group, date)?.id ?? null
+      world.add('occurrences', { ...occurrence, seriesId: series.id, cancelledBy })
     }
   }
 }

@@ -2,10 +2,11 @@ import type { World } from '../engine'
 import { childIn } from '../groups/members'
 import type { Absence, GroupState, Occurrence, Rider, Series } from '../model'
 import { isOpen } from '../rides/ride-state'
-import { weekdayOf } from '../time'
+import { type Day, weekdayOf } from '../time'
+import { seriesOf } from './occurrences'
 
-export function seriesRidersOn(series: Series, occurrence: Occurrence): string[] {
-  const weekday = weekdayOf(occurrence.originalDate)
+export function seriesRidersOn(series: Series, date: Day): string[] {
+  const weekday = weekdayOf(date)
   return series.riders
     .filter((rider) => rider.weekdays?.includes(weekday) ?? true)
     .map((rider) => rider.childId)
@@ -20,16 +21,16 @@ export function absenceCovers(absence: Absence, occurrence: Occurrence): boolean
   )
 }
 
-function listedChildIds(group: GroupState, occurrence: Occurrence): string[] {
-  const series = occurrence.seriesId === null ? undefined : group.series[occurrence.seriesId]
-  const regulars = series ? seriesRidersOn(series, occurrence) : []
+export function listedChildIds(group: GroupState, occurrence: Occurrence): string[] {
+  const series = seriesOf(group, occurrence)
+  const regulars = series ? seriesRidersOn(series, occurrence.originalDate) : []
   return [...new Set([...regulars, ...occurrence.addedChildIds])].filter(
     (childId) => !occurrence.removedChildIds.includes(childId),
   )
 }
 
 /** Who should be on an occurrence now. What has happened to a child already is never rewritten. */
-function ridersFor(world: World, group: GroupState, occurrence: Occurrence): Rider[] {
+export function ridersFor(world: World, group: GroupState, occurrence: Occurrence): Rider[] {
   const before = new Map(occurrence.riders.map((rider) => [rider.childId, rider]))
   const onlyRide = occurrence.rides.length === 1 ? occurrence.rides[0] : undefined
   const marked = occurrence.riders.filter((rider) => rider.state !== 'expected')
@@ -49,6 +50,7 @@ function ridersFor(world: World, group: GroupState, occurrence: Occurrence): Rid
     return [
       {
         approachedAt: null,
+        toldDoorAt: null,
         ...rider,
         childId,
         familyId: child.familyId,

@@ -1,12 +1,18 @@
 import { familyIdsOf, groupIdsOf } from '../access'
+import { alertRideProgress } from '../alerts/ride-alerts'
+import { alertScheduleChanges } from '../alerts/schedule-alerts'
 import { changesByScope, type World } from '../engine'
+import { forgetLostGroups } from '../groups/leaving'
 import { syncRoster } from '../groups/roster'
 import { type GroupState, parseScopeKey } from '../model'
 import { syncFamilyMembers } from '../people/family-members'
 import { syncBookings } from '../rides/bookings'
 import { releaseDepartedCrew } from '../rides/crew'
+import { planRides } from '../rides/plan-rides'
+import { rotate } from '../rotation/rotate'
 import { topUp } from '../schedule/recurrence'
 import { syncRiders } from '../schedule/riders'
+import { rearmWatch } from '../watch/keep-watch'
 
 /**
  * Commands record what people decided. These stages work out all that follows, in order. Each looks
@@ -18,10 +24,18 @@ const GROUP_STAGES: ((world: World, group: GroupState) => void)[] = [
   topUp,
   syncRiders,
   releaseDepartedCrew,
+  rotate,
+  planRides,
+  rearmWatch,
 ]
 
 /** Each looks at what changed, whoever or whatever changed it. */
-const REACTIONS: ((world: World) => void)[] = [syncBookings]
+const REACTIONS: ((world: World) => void)[] = [
+  syncBookings,
+  alertRideProgress,
+  alertScheduleChanges,
+  forgetLostGroups,
+]
 
 /** The groups that changed, and those of each family and adult that changed. */
 function affectedGroupIds(world: World): string[] {

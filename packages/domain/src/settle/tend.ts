@@ -1,6 +1,8 @@
 import type { World } from '../engine'
+import { addToHistory } from '../fairness/standings'
 import type { GroupState, Occurrence } from '../model'
 import { addDays, DAY_MS, dayAt } from '../time'
+import { dutiesOf, keepWatch } from '../watch/keep-watch'
 import { settleGroups } from './settle'
 
 export const RECENT_DAYS = 14
@@ -16,8 +18,17 @@ function isOld(occurrence: Occurrence, cutoff: string): boolean {
 /** Moves what is old out of the group's scope, so that nothing daily grows with history. */
 function archiveOld(world: World, group: GroupState): void {
   const cutoff = addDays(dayAt(world.now, group.info.zone), -RECENT_DAYS)
-  for (const occurrence of Object.values(group.occurrences)) {
-    if (isOld(occurrence, cutoff)) world.archive('occurrences', occurrence)
+  const old = Object.values(group.occurrences).filter((occurrence) => isOld(occurrence, cutoff))
+  addToHistory(world, group, old)
+  for (const occurrence of old) world.archive('occurrences', occurrence)
+
+  const inUse = new Set(Object.values(group.occurrences).map(({ seriesId }) => seriesId))
+  for (const series of Object.values(group.series)) {
+    if (series.endDate !== null && series.endDate < cutoff && !inUse.has(series.id))
+      world.remove('series', series)
+  }
+  for (const range of Object.values(group.skipRanges)) {
+    if (range.lastDate < cutoff) world.remove('skipRanges', range)
   }
   for (const invite of Object.values(group.invites)) {
     if (invite.expiresAt <= world.now) world.remove('invites', invite)
@@ -30,12 +41,15 @@ export function tendGroup(world: World, groupId: string): void {
   if (!group) return
   archiveOld(world, group)
   settleGroups(world, [groupId])
+  keepWatch(world, group)
 }
 
-/** When a group next needs tending: a series' window moves as each ride's time passes. */
+/** When a group next needs tending: for a duty, or because a ride's time passes and its series moves on. */
 export function nextTendAt(group: GroupState, now: number): number {
-  return Object.values(group.occurrences).reduce(
-    (soonest, { at }) => (at > now ? Math.min(soonest, at) : soonest),
-    now + DAY_MS,
-  )
+  let soonest = now + DAY_MS
+  for (const occurrence of Object.values(group.occurrences)) {
+    if (occurrence.at > now) soonest = Math.min(soonest, occurrence.at)
+    for (const duty of dutiesOf(group, occurrence, now)) soonest = Math.min(soonest, duty.at)
+  }
+  return soonest
 }

@@ -1,14 +1,8 @@
 import { isRefusal } from '../engine'
-import type { Direction, GroupState, Occurrence } from '../model'
+import type { Direction, GroupState, Occurrence, Ride } from '../model'
+import { idsOf, type RideIds } from '../rides'
 import { occurrencesOf } from '../schedule'
-import {
-  familyInput,
-  groupInput,
-  HOUSEHOLDS,
-  type Household,
-  MONDAY_MORNING,
-  type RideIds,
-} from './cast'
+import { familyInput, groupInput, HOUSEHOLDS, type Household, MONDAY_MORNING } from './cast'
 import { Town } from './town'
 
 export interface Parent {
@@ -55,6 +49,5 @@ export function occurrenceOn(
 }
 
 export function rideIds(occurrence: Occurrence, car = 0): RideIds {
-  const { groupId, id, rides } = occurrence
-  return { groupId, occurrenceId: id, rideId: rides[car]?.id ?? '' }
+  return idsOf(occurrence, occurrence.rides[car] as Ride)
 }

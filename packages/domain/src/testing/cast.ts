@@ -71,9 +71,3 @@ export function schoolRun(groupId: string, childIds: string[]): CommandInput<'ad
     rotation: false,
   }
 }
-
-export interface RideIds {
-  groupId: string
-  occurrenceId: string
-  rideId: string
-}

@@ -1,3 +1,4 @@
 export * from './carpool'
 export * from './cast'
+export * from './school-year'
 export * from './town'

@@ -37,6 +37,7 @@ export class Town {
   readonly archived: { table: Table; row: Row }[] = []
   readonly server: ServerServices = {
     digest: (text) => bytesToHex(sha256(utf8ToBytes(text))),
+    hasRoads: false,
     travel: (points, mode) => ({ seconds: straightLineMatrix(points, mode), source: 'estimate' }),
   }
   private readonly scopes = new Map<ScopeKey, ScopeState>()

@@ -1,0 +1,38 @@
+import { mkdirSync } from 'node:fs'
+import { join } from 'node:path'
+import { CamelCasePlugin, type Dialect, Kysely, PostgresDialect } from 'kysely'
+import type { Pool } from 'pg'
+import type { Config } from '../config'
+import type { Db, Schema } from './schema'
+import { openSqliteFile, SqliteFileDialect } from './sqlite'
+
+export interface Database {
+  db: Db
+  /** Present on PostgreSQL, where other processes may share the data. */
+  pool?: Pool
+}
+
+const kysely = (dialect: Dialect): Db =>
+  new Kysely<Schema>({ dialect, plugins: [new CamelCasePlugin()] })
+
+export function openSqlite(file: string): Database {
+  return { db: kysely(new SqliteFileDialect(openSqliteFile(file))) }
+}
+
+async function openPostgres(connectionString: string): Promise<Database> {
+  const { default: pg } = await import('pg')
+  pg.types.setTypeParser(pg.types.builtins.INT8, Number)
+  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 5000 })
+  // A connection that breaks is replaced, and a query that was on it fails by itself.
+  pool.on('error', () => {})
+  pool.on('connect', (client) => client.on('error', () => {}))
+  return { db: kysely(new PostgresDialect({ pool })), pool }
+}
+
+export async function openDatabase(
+  config: Pick<Config, 'DATABASE_URL' | 'DATA_DIR'>,
+): Promise<Database> {
+  mkdirSync(config.DATA_DIR, { recursive: true, mode: 0o700 })
+  if (config.DATABASE_URL) return openPostgres(config.DATABASE_URL)
+  return openSqlite(join(config.DATA_DIR, 'carpool.db'))
+}

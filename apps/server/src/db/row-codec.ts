@@ -1,0 +1,43 @@
+import { type Row, specOf, TABLE_NAMES, type Table } from '@carpool/domain'
+import { z } from 'zod'
+import type { StoredRow } from './schema'
+
+type Storage = 'plain' | 'boolean' | 'json'
+
+function storageOf(schema: z.core.$ZodType): Storage {
+  if (schema instanceof z.ZodNullable) return storageOf(schema.unwrap())
+  const { type } = schema._zod.def
+  if (type === 'boolean') return 'boolean'
+  return type === 'object' || type === 'array' || type === 'record' ? 'json' : 'plain'
+}
+
+const COLUMNS = new Map(
+  TABLE_NAMES.map((table) => [
+    table,
+    Object.entries(specOf(table).row.shape).map(([name, schema]) => ({
+      name,
+      storage: storageOf(schema),
+    })),
+  ]),
+)
+
+export function encodeRow(table: Table, row: Row): StoredRow {
+  const values: Record<string, unknown> = row
+  const stored: StoredRow = {}
+  for (const { name, storage } of COLUMNS.get(table) ?? []) {
+    const value = values[name]
+    if (value === null || storage === 'plain') stored[name] = value as StoredRow[string]
+    else stored[name] = storage === 'json' ? JSON.stringify(value) : Number(value)
+  }
+  return stored
+}
+
+export function decodeRow<T extends Table>(table: T, stored: StoredRow): Row<T> {
+  const row: Record<string, unknown> = {}
+  for (const { name, storage } of COLUMNS.get(table) ?? []) {
+    const value = stored[name]
+    if (value === null || storage === 'plain') row[name] = value
+    else row[name] = storage === 'json' ? JSON.parse(String(value)) : value === 1
+  }
+  return row as Row<T>
+}

@@ -1,0 +1,40 @@
+import type { ScopeUpdate } from '@carpool/contract'
+import { applyChanges, type ScopeKey } from '@carpool/domain'
+import { LRUCache } from 'lru-cache'
+import type { Scope } from './scope-store'
+
+/** An occurrence takes about 2 KB, so this is roughly 120 MB. */
+const CAPACITY_OCCURRENCES = 60_000
+
+function sizeOf({ state }: Scope): number {
+  const count = (rows = {}): number => Object.keys(rows).length
+  const small = count(state.notifications) + count(state.bookings) + count(state.messages)
+  return 1 + count(state.occurrences) + Math.ceil(small / 4)
+}
+
+/** Recently used scopes. Nothing trusts one without checking its version against the database. */
+export class ScopeCache {
+  private readonly scopes = new LRUCache<ScopeKey, Scope>({
+    maxSize: CAPACITY_OCCURRENCES,
+    sizeCalculation: sizeOf,
+  })
+
+  get(key: ScopeKey): Scope | undefined {
+    return this.scopes.get(key)
+  }
+
+  keep(key: ScopeKey, scope: Scope): void {
+    if (scope.version > (this.scopes.peek(key)?.version ?? 0)) this.scopes.set(key, scope)
+  }
+
+  drop(key: ScopeKey): void {
+    this.scopes.delete(key)
+  }
+
+  /** Follows another process's commit, which saves loading the scope again. */
+  follow({ scope: key, version, changes }: ScopeUpdate): void {
+    const scope = this.scopes.peek(key)
+    if (scope?.version !== version - 1) return
+    this.scopes.set(key, { version, state: applyChanges(scope.state, changes) })
+  }
+}

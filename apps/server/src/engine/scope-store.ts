@@ -1,0 +1,107 @@
+import {
+  emptyState,
+  parseScopeKey,
+  type ScopeKey,
+  type ScopeKind,
+  type ScopeState,
+  scopeKey,
+  specOf,
+  tablesIn,
+} from '@carpool/domain'
+import { chunksOf } from '../db/chunks'
+import { decodeRow } from '../db/row-codec'
+import { type Db, untyped } from '../db/schema'
+
+/** A scope that was never written has version 0. */
+export interface Scope {
+  version: number
+  state: ScopeState
+}
+
+export async function readVersions(
+  db: Db,
+  keys: ScopeKey[],
+  lock = false,
+): Promise<Map<string, number>> {
+  const versions = new Map<string, number>()
+  // Locks are taken in one order everywhere.
+  for (const chunk of chunksOf([...keys].sort())) {
+    const rows = await db
+      .selectFrom('scopes')
+      .select(['key', 'version'])
+      .where('key', 'in', chunk)
+      .$if(lock, (query) => query.orderBy('key').forUpdate())
+      .execute()
+    for (const { key, version } of rows) versions.set(key, version)
+  }
+  return versions
+}
+
+async function fill(
+  db: Db,
+  kind: ScopeKind,
+  ids: string[],
+  scopes: Map<ScopeKey, Scope>,
+): Promise<void> {
+  for (const table of tablesIn(kind)) {
+    const spec = specOf(table)
+    for (const column of spec.in[kind] ?? []) {
+      const stored = await untyped(db)
+        .selectFrom(table)
+        .selectAll()
+        .where(column, 'in', ids)
+        .$if(spec.archives === true, (query) => query.where('archived', '=', 0))
+        .execute()
+      for (const values of stored) {
+        const row = decodeRow(table, values)
+        const state = scopes.get(scopeKey(kind, String(values[column])))?.state
+        const rows = state?.[table]
+        if (rows) rows[row.id] = row
+        else if (state) state.info = row
+      }
+    }
+  }
+}
+
+/** Versions are read first, so a scope that changes meanwhile fails its next version check. */
+export async function loadScopes(db: Db, keys: ScopeKey[]): Promise<Map<ScopeKey, Scope>> {
+  const versions = await readVersions(db, keys)
+  const scopes = new Map(
+    keys.map((key) => [key, { version: versions.get(key) ?? 0, state: emptyState(key) }]),
+  )
+  const stored = [...scopes.keys()].filter((key) => versions.has(key)).map(parseScopeKey)
+  for (const kind of new Set(stored.map((scope) => scope.kind))) {
+    const ids = stored.filter((scope) => scope.kind === kind).map((scope) => scope.id)
+    for (const chunk of chunksOf(ids)) await fill(db, kind, chunk, scopes)
+  }
+  return scopes
+}
+
+export async function groupsToTend(db: Db, now: number, limit: number): Promise<string[]> {
+  const rows = await db
+    .selectFrom('scopes')
+    .select('key')
+    .where('tendAt', '<=', now)
+    .orderBy('tendAt')
+    .limit(limit)
+    .execute()
+  return rows.map(({ key }) => parseScopeKey(key as ScopeKey).id)
+}
+
+export async function setTendAt(db: Db, groupId: string, tendAt: number | null): Promise<void> {
+  await db
+    .updateTable('scopes')
+    .set({ tendAt })
+    .where('key', '=', scopeKey('group', groupId))
+    .execute()
+}
+
+/** Brings a group's next tending forward. Only tending itself puts it later. */
+export async function tendBy(db: Db, groupId: string, tendAt: number): Promise<void> {
+  await db
+    .updateTable('scopes')
+    .set({ tendAt })
+    .where('key', '=', scopeKey('group', groupId))
+    .where((is) => is.or([is('tendAt', 'is', null), is('tendAt', '>', tendAt)]))
+    .execute()
+}

@@ -1,0 +1,57 @@
+import { type Context, NotAtHand, type ScopeKey, World } from '@carpool/domain'
+import type { Db } from '../db/schema'
+import type { ScopeCache } from './scope-cache'
+import { loadScopes, readVersions, type Scope } from './scope-store'
+
+/** The scopes that one read, or one batch of commands, has looked at. */
+export class WorkingSet {
+  private readonly seen = new Map<ScopeKey, Scope>()
+  /** The scopes as the batch's commands so far have left them. */
+  readonly written = new Map<ScopeKey, Scope>()
+
+  constructor(
+    private readonly db: Db,
+    private readonly cache: ScopeCache,
+  ) {}
+
+  scope(key: ScopeKey): Scope | undefined {
+    const known = this.written.get(key) ?? this.seen.get(key)
+    if (known) return known
+    const cached = this.cache.get(key)
+    if (cached) this.seen.set(key, cached)
+    return cached
+  }
+
+  /** Runs a pure rule, from the start again each time that it needs more scopes loaded. */
+  async run<Result>(
+    context: Context,
+    rule: (world: World) => Result,
+  ): Promise<{ world: World; result: Result }> {
+    for (;;) {
+      const world = new World((key) => this.scope(key)?.state, context)
+      try {
+        return { world, result: rule(world) }
+      } catch (error) {
+        if (!(error instanceof NotAtHand)) throw error
+        for (const [key, scope] of await loadScopes(this.db, error.scopes)) {
+          this.seen.set(key, scope)
+          this.cache.keep(key, scope)
+        }
+      }
+    }
+  }
+
+  /** Whether all that was seen is still so. If not, the stale part is forgotten for another try. */
+  async isCurrent(lock: boolean): Promise<boolean> {
+    const versions = await readVersions(this.db, [...this.seen.keys()], lock)
+    const stale = [...this.seen].filter(
+      ([key, { version }]) => version !== (versions.get(key) ?? 0),
+    )
+    for (const [key] of stale) {
+      this.seen.delete(key)
+      if (this.cache.get(key)?.version !== versions.get(key)) this.cache.drop(key)
+    }
+    if (stale.length > 0) this.written.clear()
+    return stale.length === 0
+  }
+}

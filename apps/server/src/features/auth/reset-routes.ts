@@ -1,0 +1,50 @@
+import { AUTH } from '@carpool/contract'
+import { isRefusal, missing } from '@carpool/domain'
+import type { Router } from '../../http/router'
+import type { Services } from '../../services'
+import { findAccount, savePassword, spendResetToken } from './account-store'
+import { hashPassword, refuseCommon } from './passwords'
+import { createResetLink } from './reset-link'
+import { hashToken } from './tokens'
+
+const DEAD_LINK = missing('dead_link', 'That link has expired or been used. Ask for a new one.')
+
+export function resetRoutes(router: Router, services: Services): void {
+  const { db, mailer, attempts, sessions, clock, log } = services
+
+  async function mailLink(email: string): Promise<void> {
+    const link = await createResetLink(db, email, services.publicUrl(), clock.now())
+    if (!link) return
+    await mailer?.send({
+      to: email,
+      subject: 'Reset your Carpool Organizer password',
+      text: `Choose a new password here, within an hour:\n\n${link}\n\nIf you did not ask for this, ignore it and your password stays as it is.`,
+    })
+  }
+
+  router.open(AUTH.askForReset, async ({ email }, { address }) => {
+    if (!mailer) return { canMail: false }
+    const keys = { resetByAccount: email, resetByAddress: address }
+    const allowed = await attempts.limit(
+      keys,
+      async () => true,
+      () => true,
+    )
+    if (isRefusal(allowed)) return allowed
+    // Not awaited, so that the answer takes no longer when the account exists.
+    mailLink(email).catch((err) => log.error({ err }, 'reset mail failed'))
+    return { canMail: true }
+  })
+
+  router.open(AUTH.resetPassword, async ({ token, password }) => {
+    const common = await refuseCommon(password, 'password')
+    if (common) return common
+    const userId = await spendResetToken(db, hashToken(token), clock.now())
+    const account = userId === undefined ? undefined : await findAccount(db, { id: userId })
+    if (!account) return DEAD_LINK
+    const { user } = account
+    await savePassword(db, user.id, await hashPassword(password))
+    await sessions.endAll(user.id)
+    return { token: await sessions.start(user.id), user }
+  })
+}

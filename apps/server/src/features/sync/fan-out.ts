@@ -1,0 +1,33 @@
+import { CLOSE } from '@carpool/contract'
+import type { Router } from '../../http/router'
+import { shownUpdate } from '../../realtime/hub'
+import type { Services } from '../../services'
+
+/** Passes what any process commits to the sockets of this one. */
+export function fanOut(_router: Router, { bus, hub }: Services): void {
+  bus.on('commit', async ({ commandId, updates }) => {
+    const byReader = new Map<string, string[]>()
+    for (const update of updates) {
+      const readers = update.readers.filter((userId) => hub.has(userId))
+      const json = readers.length > 0 ? JSON.stringify(shownUpdate(update)) : ''
+      for (const userId of readers) byReader.set(userId, [...(byReader.get(userId) ?? []), json])
+    }
+    const head = `{"type":"changes","commandId":${JSON.stringify(commandId)},"updates":`
+    for (const [userId, parts] of byReader) hub.send(userId, `${head}[${parts.join(',')}]}`)
+
+    const formerReaders = new Set(updates.flatMap((update) => update.formerReaders))
+    await Promise.all(
+      [...formerReaders].flatMap((userId) => [...hub.of(userId)].map((it) => it.beat())),
+    )
+  })
+
+  bus.on('signedOut', ({ userId, deviceIds }) => {
+    for (const connection of hub.of(userId)) {
+      if (deviceIds.includes(connection.deviceId)) hub.close(connection, CLOSE.signedOut)
+    }
+  })
+
+  bus.on('gap', async () => {
+    for (const connection of hub.all()) await connection.beat()
+  })
+}

@@ -1,0 +1,58 @@
+import { DAY_MS, MINUTE_MS, nextTendAt, tendGroup } from '@carpool/domain'
+import { JOB } from '../../engine/engine'
+import { deleteReceiptsBefore } from '../../engine/receipt-store'
+import { groupsToTend, setTendAt, tendBy } from '../../engine/scope-store'
+import type { Router } from '../../http/router'
+import type { Services } from '../../services'
+
+const GROUPS_AT_ONCE = 8
+const RETRY_MS = 10 * MINUTE_MS
+/** A phone that stays offline for longer than this could have a command carried out twice. */
+const RECEIPT_LIFETIME_MS = 180 * DAY_MS
+
+/** Each group says when it next needs attention, so one small sweep does all the timed work. */
+export function tendingJobs(_router: Router, { engine, db, clock, jobs, log }: Services): void {
+  engine.hooks.push(async (trx, world) => {
+    const groupIds = new Set([
+      ...world.changed('groups').map(({ id }) => id),
+      ...world.changed('occurrences').flatMap(({ after }) => after?.groupId ?? []),
+    ])
+    for (const groupId of groupIds) {
+      const group = world.findGroup(groupId)
+      if (group) await tendBy(trx, groupId, nextTendAt(group, world.now))
+    }
+  })
+
+  async function tend(groupId: string): Promise<void> {
+    try {
+      await engine.perform(
+        JOB,
+        (world) => tendGroup(world, groupId),
+        (trx, world) => {
+          const group = world.findGroup(groupId)
+          return setTendAt(trx, groupId, group ? nextTendAt(group, world.now) : null)
+        },
+      )
+    } catch (err) {
+      log.error({ err, groupId }, 'tending failed')
+      await setTendAt(db, groupId, clock.now() + RETRY_MS)
+    }
+  }
+
+  jobs.add('tend', '*/5 * * * * *', async () => {
+    const startedAt = clock.now()
+    const tended = new Set<string>()
+    while (!jobs.stopping) {
+      const due = (await groupsToTend(db, startedAt, GROUPS_AT_ONCE)).filter(
+        (id) => !tended.has(id),
+      )
+      if (due.length === 0) return
+      for (const groupId of due) tended.add(groupId)
+      await Promise.all(due.map(tend))
+    }
+  })
+
+  jobs.add('expire-receipts', '17 * * * *', () =>
+    deleteReceiptsBefore(db, clock.now() - RECEIPT_LIFETIME_MS),
+  )
+}

@@ -1,0 +1,75 @@
+import compress from '@fastify/compress'
+import cors from '@fastify/cors'
+import helmet from '@fastify/helmet'
+import swagger from '@fastify/swagger'
+import websocket from '@fastify/websocket'
+import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify'
+import { jsonSchemaTransform } from 'fastify-type-provider-zod'
+import type { z } from 'zod'
+import type { Config } from '../config'
+import { sendError } from './errors'
+
+const MAX_BODY_BYTES = 128 * 1024
+const MAX_FRAME_BYTES = 2 * 1024
+const REQUEST_TIMEOUT_MS = 30_000
+
+/** For faults that no form of ours can make, and that so have no words of their own. */
+const unworded = (): string => 'Something in that request is missing or not valid.'
+
+function contentSecurityPolicy(config: Config): Record<string, string[]> {
+  const outside = [config.MAP_STYLE_URL, config.MAP_DARK_STYLE_URL, config.SENTRY_DSN]
+  const origins = outside.flatMap((url) => (url && URL.canParse(url) ? [new URL(url).origin] : []))
+  return {
+    defaultSrc: ["'self'"],
+    connectSrc: ["'self'", ...origins],
+    imgSrc: ["'self'", 'data:', 'blob:'],
+    // React Native for the web writes its styles at run time.
+    styleSrc: ["'self'", "'unsafe-inline'"],
+    workerSrc: ["'self'", 'blob:'],
+    objectSrc: ["'none'"],
+    baseUri: ["'none'"],
+    formAction: ["'self'"],
+    frameAncestors: ["'none'"],
+  }
+}
+
+export async function createApp(config: Config, log: FastifyBaseLogger): Promise<FastifyInstance> {
+  const app = Fastify({
+    loggerInstance: log,
+    // A URL may hold a token, so requests are logged by their route alone.
+    disableRequestLogging: true,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: (_address, hop) => hop < config.TRUST_PROXY,
+    frameworkErrors: sendError,
+  })
+  app.setValidatorCompiler<z.ZodType>(({ schema }) => (data) => {
+    const parsed = schema.safeParse(data, { error: unworded })
+    return parsed.success ? { value: parsed.data } : { error: parsed.error }
+  })
+  app.setSerializerCompiler(() => (data) => JSON.stringify(data))
+  app.setErrorHandler(sendError)
+  app.addHook('onResponse', async ({ log, method, routeOptions }, { statusCode, elapsedTime }) => {
+    log.debug(
+      { method, route: routeOptions.url, statusCode, ms: Math.round(elapsedTime) },
+      'request',
+    )
+  })
+
+  const directives = contentSecurityPolicy(config)
+  await app.register(helmet, { contentSecurityPolicy: { useDefaults: false, directives } })
+  // Sign-in is a bearer token and never a cookie, so another origin gains nothing by asking.
+  await app.register(cors, { origin: '*' })
+  await app.register(compress, { encodings: ['gzip'], threshold: 8192, globalDecompression: false })
+  await app.register(websocket, { options: { maxPayload: MAX_FRAME_BYTES } })
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Carpool Organizer', version: '1' },
+      components: { securitySchemes: { token: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  })
+  app.get('/openapi.json', { schema: { summary: 'This document' } }, async () => app.swagger())
+  return app
+}

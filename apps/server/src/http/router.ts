@@ -1,0 +1,86 @@
+import { type Endpoint, errorBody } from '@carpool/contract'
+import { type Actor, isRefusal, type Refusal } from '@carpool/domain'
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify'
+import type { z } from 'zod'
+import { SIGNED_OUT, sendRefusal } from './errors'
+
+export interface Identity {
+  userId: string
+  deviceId: string
+}
+
+export interface Caller extends Identity {
+  actor: Actor
+  /** The network address that the request came from. */
+  address: string
+}
+
+type Handler<Input extends z.ZodType, Output extends z.ZodType, Who> = (
+  input: z.output<Input>,
+  who: Who,
+) => Promise<z.output<Output> | Refusal>
+
+/** Mounts the contract's endpoints. A route is for signed-in people unless it says otherwise. */
+export class Router {
+  private readonly identities = new WeakMap<FastifyRequest, Identity>()
+
+  constructor(
+    readonly app: FastifyInstance,
+    private readonly identify: (token: string) => Promise<Identity | undefined>,
+  ) {}
+
+  open<Input extends z.ZodType, Output extends z.ZodType>(
+    endpoint: Endpoint<Input, Output>,
+    handle: Handler<Input, Output, { address: string }>,
+  ): void {
+    this.mount(endpoint, false, (request) =>
+      handle(request.body as z.output<Input>, { address: request.ip }),
+    )
+  }
+
+  signedIn<Input extends z.ZodType, Output extends z.ZodType>(
+    endpoint: Endpoint<Input, Output>,
+    handle: Handler<Input, Output, Caller>,
+  ): void {
+    this.mount(endpoint, true, (request) => {
+      const identity = this.identities.get(request) as Identity
+      const actor: Actor = { kind: 'user', userId: identity.userId }
+      return handle(request.body as z.output<Input>, { ...identity, actor, address: request.ip })
+    })
+  }
+
+  private readonly authenticate = async (
+    request: FastifyRequest,
+    reply: FastifyReply,
+  ): Promise<unknown> => {
+    const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1]
+    const identity = token === undefined ? undefined : await this.identify(token)
+    if (!identity) return reply.status(401).send(SIGNED_OUT)
+    this.identities.set(request, identity)
+    return undefined
+  }
+
+  private mount(
+    endpoint: Endpoint,
+    signedIn: boolean,
+    handle: (request: FastifyRequest) => Promise<unknown>,
+  ): void {
+    this.app.route({
+      method: endpoint.method,
+      url: endpoint.path,
+      bodyLimit: endpoint.maxBytes,
+      schema: {
+        summary: endpoint.summary,
+        security: signedIn ? [{ token: [] }] : [],
+        ...(endpoint.method === 'POST' && { body: endpoint.input }),
+        response: { 200: endpoint.output, default: errorBody },
+      },
+      onRequest: signedIn ? this.authenticate : [],
+      async handler(request, reply) {
+        const result = await handle(request)
+        reply.header('cache-control', 'no-store')
+        return isRefusal(result) ? sendRefusal(reply, result) : reply.send(result)
+      },
+    })
+  }
+}

@@ -1,0 +1,12 @@
+import { type DestinationStream, type Logger, pino } from 'pino'
+import type { Config } from './config'
+
+/** An error's message may quote a name or an address, so only its kind and its frames are kept. */
+function withoutMessage(error: Error & { code?: unknown }): object {
+  const frames = error?.stack?.split('\n').filter((line) => /^ {4}at .*:\d+:\d+\)?$/.test(line))
+  return { type: error?.name, code: error?.code, frames: frames?.map((line) => line.trim()) }
+}
+
+export function createLog(level: Config['LOG_LEVEL'], destination?: DestinationStream): Logger {
+  return pino({ level, base: undefined, serializers: { err: withoutMessage } }, destination)
+}

@@ -1,0 +1,45 @@
+import { EventEmitter } from 'node:events'
+import type { ScopeUpdate } from '@carpool/contract'
+import type { LivePosition, RideIds, Track } from '@carpool/domain'
+
+export interface CommittedUpdate extends ScopeUpdate {
+  /** Who may hold the scope after this update, and who just lost it. */
+  readers: string[]
+  formerReaders: string[]
+}
+
+export interface BusEvents {
+  commit: { commandId: string; updates: CommittedUpdate[] }
+  signedOut: { userId: string; deviceIds: string[] }
+  fix: { ride: RideIds; track: Track; position: LivePosition }
+  /** Events from other processes may have been missed. It is never sent between them. */
+  gap: Record<string, never>
+}
+export type BusTopic = keyof BusEvents
+
+/** Tells every server process what happened. This one is for a process that runs alone. */
+export class Bus {
+  private readonly emitter = new EventEmitter()
+
+  constructor(protected readonly onError: (error: unknown) => void) {}
+
+  on<Topic extends BusTopic>(topic: Topic, listener: (event: BusEvents[Topic]) => unknown): void {
+    this.emitter.on(topic, async (event) => {
+      try {
+        await listener(event)
+      } catch (error) {
+        this.onError(error)
+      }
+    })
+  }
+
+  publish<Topic extends BusTopic>(topic: Topic, event: BusEvents[Topic]): void {
+    this.deliver(topic, event)
+  }
+
+  async close(): Promise<void> {}
+
+  protected deliver(topic: BusTopic, event: unknown): void {
+    this.emitter.emit(topic, event)
+  }
+}

@@ -1,0 +1,61 @@
+import { CLOSE, type ScopeUpdate } from '@carpool/contract'
+import { specOf } from '@carpool/domain'
+import type { WebSocket } from 'ws'
+import type { Identity } from '../http/router'
+import type { CommittedUpdate } from './bus'
+
+const MAX_SOCKETS_PER_USER = 20
+const MAX_UNREAD_BYTES = 4 * 1024 * 1024
+
+export interface Connection extends Identity {
+  socket: WebSocket
+  /** Checks the sign-in, and tells the device which versions it should have. */
+  beat(): Promise<void>
+}
+
+/** An update as a device may see it. The version moves on even if only secrets changed. */
+export function shownUpdate({ scope, version, changes }: CommittedUpdate): ScopeUpdate {
+  return { scope, version, changes: changes.filter(({ table }) => !specOf(table).secret) }
+}
+
+/** This process's sockets, by user. Nobody subscribes to anything: each event names its readers. */
+export class Hub {
+  private readonly byUser = new Map<string, Set<Connection>>()
+
+  add(connection: Connection): void {
+    const connections = this.byUser.get(connection.userId) ?? new Set()
+    this.byUser.set(connection.userId, connections.add(connection))
+    const [oldest] = connections
+    if (oldest && connections.size > MAX_SOCKETS_PER_USER) this.close(oldest, CLOSE.tooMany)
+  }
+
+  remove(connection: Connection): void {
+    const connections = this.byUser.get(connection.userId)
+    connections?.delete(connection)
+    if (connections?.size === 0) this.byUser.delete(connection.userId)
+  }
+
+  close(connection: Connection, code: number): void {
+    this.remove(connection)
+    connection.socket.close(code)
+  }
+
+  of(userId: string): Iterable<Connection> {
+    return this.byUser.get(userId) ?? []
+  }
+
+  has(userId: string): boolean {
+    return this.byUser.has(userId)
+  }
+
+  all(): Connection[] {
+    return [...this.byUser.values()].flatMap((connections) => [...connections])
+  }
+
+  send(userId: string, frame: string | Buffer): void {
+    for (const connection of this.of(userId)) {
+      if (connection.socket.bufferedAmount > MAX_UNREAD_BYTES) this.close(connection, CLOSE.tooSlow)
+      else connection.socket.send(frame, { binary: false })
+    }
+  }
+}

@@ -1,0 +1,6 @@
+export * from './auth'
+export * from './endpoint'
+export * from './errors'
+export * from './operations'
+export * from './socket'
+export * from './sync'

@@ -1,0 +1,73 @@
+import { viewerOf } from '../access'
+import type { World } from '../engine'
+import type { GroupState, Occurrence } from '../model'
+import { isOpen } from '../rides/ride-state'
+import { byTime } from '../schedule/occurrences'
+import { aboutRide, isImminent } from './about-ride'
+import { notify } from './notify'
+import { doorShifted, doorTimeFor, type News, newsOf } from './schedule-news'
+import { counted, dayAndClock } from './words'
+
+/** Keeps, on the occurrence, what its families have now been told. */
+function noteTold(world: World, group: GroupState, occurrence: Occurrence, news: News[]): void {
+  const major = news.some((it) => it.major)
+  const retimed = news.some((it) => it.major && it.topic === 'schedule')
+  const riders = occurrence.riders.map((rider) =>
+    rider.toldDoorAt === null || retimed || doorShifted(occurrence, rider)
+      ? { ...rider, toldDoorAt: doorTimeFor(occurrence, rider) }
+      : rider,
+  )
+  const seenByFamilyIds = (world.userId && viewerOf(group, world.userId)?.familyIds) || []
+  const notice =
+    major && isImminent(occurrence, world.now)
+      ? { at: world.now, seenByFamilyIds }
+      : occurrence.notice
+  world.edit('occurrences', occurrence, { riders, notice })
+}
+
+/** However much one command changed in a group, each person gets one alert for it. */
+function tell(world: World, group: GroupState, userId: string, all: News[]): void {
+  const [first] = [...all].sort((a, b) => byTime(a.occurrence, b.occurrence)) as [News]
+  const { occurrence, topic, title, summary } = first
+  const count = new Set(all.map((it) => it.occurrence.id)).size
+  if (count === 1) {
+    const rest = (ride: string, locale: string): string[] =>
+      all
+        .filter((it) => it !== first)
+        .map((it) => (it.topic === 'schedule' ? it.body(ride, locale) : `${it.title}.`))
+    const body: News['body'] = (ride, locale) =>
+      [first.body(ride, locale), ...rest(ride, locale)].join(' ')
+    return notify(world, [userId], aboutRide(world, occurrence, topic, title, body))
+  }
+  const alike = all.filter((it) => it.summary === summary).length === count
+  notify(world, [userId], ({ locale }) => ({
+    topic,
+    title: `${counted(count, 'ride')} ${alike ? summary : 'changed'}`,
+    body: `In ${group.info.name}, starting ${dayAndClock(occurrence.at, occurrence.zone, locale)}.`,
+    groupId: group.id,
+    urgent: isImminent(occurrence, world.now),
+  }))
+}
+
+/** Compares each occurrence with how it was, so that no command has to remember whom to tell. */
+export function alertScheduleChanges(world: World): void {
+  const byGroup = new Map<GroupState, Map<string, News[]>>()
+  for (const { before, after, archived } of world.changed('occurrences')) {
+    const occurrence = (after ?? before) as Occurrence
+    const group = world.findGroup(occurrence.groupId)
+    if (!group || archived || !isOpen(occurrence, world.now)) continue
+    const news = newsOf(world, group, before, after)
+    if (after) noteTold(world, group, after, news)
+
+    const byUser = byGroup.get(group) ?? new Map<string, News[]>()
+    byGroup.set(group, byUser)
+    for (const item of news) {
+      for (const userId of new Set(item.userIds))
+        byUser.set(userId, [...(byUser.get(userId) ?? []), item])
+    }
+  }
+  for (const [group, byUser] of byGroup) {
+    for (const [userId, news] of byUser)
+      if (viewerOf(group, userId)) tell(world, group, userId, news)
+  }
+}

@@ -1,0 +1,176 @@
+import { dequal } from 'dequal/lite'
+import type { World } from '../engine'
+import { adultName, childName, currentFamilies, userIdsOf } from '../groups/members'
+import type { AlertTopic, GroupState, Occurrence, Rider } from '../model'
+import { doorTimeOf } from '../rides/stops'
+import { ridingOn } from '../schedule/occurrences'
+import { DAY_MS, MINUTE_MS } from '../time'
+import { clock, dayAndClock, isOrAre, listed, tripName, wordsFor } from './words'
+
+const DOOR_SHIFT_MS = 5 * MINUTE_MS
+/** Further ahead than this, rotation fills rides without a word: they show on the schedule. */
+const ANNOUNCE_TURNS_WITHIN_MS = 14 * DAY_MS
+
+/** One thing that changed about one occurrence, and who should hear of it. */
+export interface News {
+  occurrence: Occurrence
+  userIds: string[]
+  topic: AlertTopic
+  title: string
+  /** What several of these at once are called: "3 rides cancelled". */
+  summary: string
+  body(ride: string, locale: string): string
+  /** Whether everyone on the ride needs to have seen it. */
+  major?: true
+}
+
+const crewOf = (occurrence: Occurrence | null): string[] =>
+  occurrence?.rides.flatMap((ride) => ride.crew.map(({ userId }) => userId)) ?? []
+
+const familiesOf = (riders: Rider[]): string[] => riders.map(({ familyId }) => familyId)
+
+export function doorTimeFor(occurrence: Occurrence, rider: Rider): number | null {
+  const ride = occurrence.rides.find(({ id }) => id === rider.rideId)
+  return (ride && doorTimeOf(ride, rider.childId)) ?? null
+}
+
+export function doorShifted(occurrence: Occurrence, rider: Rider): boolean {
+  const at = doorTimeFor(occurrence, rider)
+  const pending =
+    rider.state === 'expected' && occurrence.rides.every(({ status }) => status === 'scheduled')
+  return (
+    pending &&
+    at !== null &&
+    rider.toldDoorAt !== null &&
+    Math.abs(at - rider.toldDoorAt) >= DOOR_SHIFT_MS
+  )
+}
+
+function tripNews(
+  world: World,
+  group: GroupState,
+  before: Occurrence | null,
+  after: Occurrence | null,
+): News | undefined {
+  const occurrence = (after ?? before) as Occurrence
+  const riders = [...(before ? ridingOn(before) : []), ...ridingOn(occurrence)]
+  const userIds = [...userIdsOf(group, familiesOf(riders)), ...crewOf(before), ...crewOf(after)]
+  const news = (summary: string, body: News['body']): News => ({
+    occurrence,
+    userIds,
+    topic: 'schedule',
+    title: `${tripName(occurrence)} ${summary}`,
+    summary,
+    body,
+    major: true,
+  })
+  const wasOn = before?.cancelledBy === null
+  const isOn = after?.cancelledBy === null
+  if (wasOn && !isOn) return news('cancelled', (ride) => `${ride} is off.`)
+  if (!after || !isOn) return undefined
+  if (!before)
+    return {
+      ...news('added', (ride) => `${ride} is on the schedule.`),
+      major: undefined,
+      userIds: world.userId ? userIds : [],
+    }
+  if (!wasOn) return news('back on', (ride) => `${ride} is going ahead after all.`)
+  if (before.at !== after.at || before.timeIs !== after.timeIs) {
+    return news(
+      'moved',
+      (ride, locale) => `Now ${ride}. It was ${dayAndClock(before.at, before.zone, locale)}.`,
+    )
+  }
+  if (dequal(before.place, after.place) && dequal(before.meetingPoint, after.meetingPoint))
+    return undefined
+  return news('changed', (ride) => `${ride} has a new place. Open it to see where.`)
+}
+
+function driverNews(
+  world: World,
+  group: GroupState,
+  before: Occurrence,
+  after: Occurrence,
+): News[] {
+  const [was, now] = [crewOf(before), crewOf(after)]
+  const changed = [
+    ...was.filter((id) => !now.includes(id)),
+    ...now.filter((id) => !was.includes(id)),
+  ]
+  const soon = after.at - world.now < ANNOUNCE_TURNS_WITHIN_MS
+  const byHand = after.rides.some((ride) =>
+    ride.crew.some((it) => it.assignedBy === 'hand' && !was.includes(it.userId)),
+  )
+  if (changed.length === 0 || (was.length === 0 && !soon && !byHand)) return []
+  const families = byHand
+    ? currentFamilies(group).map(({ familyId }) => familyId)
+    : soon
+      ? familiesOf(ridingOn(after))
+      : []
+  const words = wordsFor(group)
+  const names = listed(now.map((userId) => adultName(group, userId)))
+  return [
+    {
+      occurrence: after,
+      userIds: [...userIdsOf(group, families), ...changed],
+      topic: 'driver',
+      title: names ? `${names} will ${words.drive}` : `No ${words.driver} now`,
+      summary: `with a new ${words.driver}`,
+      body: (ride) => `${ride}.`,
+      major: true,
+    },
+  ]
+}
+
+function riderNews(group: GroupState, before: Occurrence, after: Occurrence): News[] {
+  const only = (a: Occurrence, b: Occurrence): Rider[] =>
+    ridingOn(a).filter(
+      ({ childId, state }) =>
+        state === 'expected' && !ridingOn(b).some((it) => it.childId === childId),
+    )
+  const changes = [
+    ['not riding', only(before, after)],
+    ['riding', only(after, before)],
+  ] as const
+  return changes.flatMap(([what, riders]): News[] => {
+    if (riders.length === 0) return []
+    const names = listed(riders.map(({ childId }) => childName(group, childId)))
+    const empty = ridingOn(after).length === 0 ? ' Nobody is left to take.' : ''
+    return [
+      {
+        occurrence: after,
+        userIds: [...crewOf(after), ...userIdsOf(group, familiesOf(riders))],
+        topic: 'absence',
+        title: `${names} ${isOrAre(riders)} ${what}`,
+        summary: `where ${names} ${isOrAre(riders)} ${what}`,
+        body: (ride) => `${ride}.${empty}`,
+      },
+    ]
+  })
+}
+
+function doorNews(group: GroupState, after: Occurrence): News[] {
+  const shifted = ridingOn(after).filter((rider) => doorShifted(after, rider))
+  const what = after.direction === 'to' ? 'pickup' : 'drop-off'
+  return [...new Map(shifted.map((rider) => [rider.familyId, rider])).values()].map((rider) => ({
+    occurrence: after,
+    userIds: userIdsOf(group, [rider.familyId]),
+    topic: 'schedule',
+    title: `New ${what} time`,
+    summary: `with a new ${what} time`,
+    body: (ride, locale) =>
+      `Your ${what} is now at ${clock(doorTimeFor(after, rider) ?? after.at, after.zone, locale)}, for ${ride}.`,
+  }))
+}
+
+export function newsOf(
+  world: World,
+  group: GroupState,
+  before: Occurrence | null,
+  after: Occurrence | null,
+): News[] {
+  const trip = tripNews(world, group, before, after)
+  if (!before || !after || after.cancelledBy !== null) return trip ? [trip] : []
+  const people = [...driverNews(world, group, before, after), ...riderNews(group, before, after)]
+  return trip ? [trip, ...people] : [...people, ...doorNews(group, after)]
+}

@@ -1,0 +1,51 @@
+import { listed, tripName, wordsFor } from '../alerts/words'
+import { adultName, childName } from '../groups/members'
+import type { GroupState } from '../model'
+import { arrivalOf } from '../rides/ride-state'
+import { agendaOf } from '../schedule/agenda'
+import { MINUTE_MS } from '../time'
+
+const SHORTEST_EVENT_MS = 15 * MINUTE_MS
+
+export interface CalendarEvent {
+  occurrenceId: string
+  groupId: string
+  title: string
+  location: string
+  notes: string
+  startsAt: number
+  endsAt: number
+  zone: string
+}
+
+const OCCURRENCE_MARK = /Carpool ride ([0-9a-f]{20})/
+
+/** Finds our events again by their notes, even after a reinstall. */
+export function occurrenceIdIn(notes: string | null | undefined): string | undefined {
+  return notes?.match(OCCURRENCE_MARK)?.[1]
+}
+
+/** The events that an adult's calendar should hold: each ride that they drive or their child rides. */
+export function calendarEventsFor(groups: GroupState[], userId: string): CalendarEvent[] {
+  return agendaOf(groups, userId, ({ cancelledBy }) => cancelledBy === null).flatMap((item) => {
+    const { group, occurrence, ride, role, ownRiders, at } = item
+    const children = ownRiders
+      .filter((it) => !it.withdrawn)
+      .map(({ childId }) => childName(group, childId))
+    if (role !== 'driving' && children.length === 0) return []
+    const words = wordsFor(group)
+    const crew = listed(ride.crew.map((member) => adultName(group, member.userId)))
+    const startsAt = at - (at % MINUTE_MS)
+    const endsAt = Math.max(arrivalOf(occurrence, ride), startsAt + SHORTEST_EVENT_MS)
+    return {
+      occurrenceId: occurrence.id,
+      groupId: group.id,
+      title: `${role === 'driving' ? `You ${words.drive}` : listed(children)}: ${tripName(occurrence)}`,
+      location: occurrence.place.label,
+      notes: `${group.info.name}. ${words.Driver}: ${crew || 'nobody yet'}.\nCarpool ride ${occurrence.id}`,
+      startsAt,
+      endsAt: endsAt - (endsAt % MINUTE_MS),
+      zone: occurrence.zone,
+    }
+  })
+}

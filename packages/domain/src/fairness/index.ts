@@ -1,0 +1,5 @@
+export * from './ledger'
+export * from './outlook'
+export * from './shares'
+export * from './standings'
+export * from './weights'

@@ -1,0 +1,135 @@
+import { z } from 'zod'
+import { mustBeCrew, mustBeWelcomed, onRide, type RideSubject } from '../access'
+import { aboutRide } from '../alerts/about-ride'
+import { notify } from '../alerts/notify'
+import { listed, wordsFor } from '../alerts/words'
+import { conflict, invalid, type Refusal, type World } from '../engine'
+import { byTurn } from '../fairness/ledger'
+import { standingsOf } from '../fairness/standings'
+import { adultName, adultsOf } from '../groups/members'
+import { adultsNeeded } from '../groups/walking-route'
+import { type CrewMember, field, type GroupState, type Occurrence, type Ride } from '../model'
+import { isUnavailable } from '../rotation/availability'
+import { OVER } from '../schedule/edit-occurrence'
+import { drivesElsewhere } from './bookings'
+import { assignCrew, mustBeScheduled, refuseClash } from './crew'
+import { editRide, isAhead, isCrew } from './ride-state'
+
+const FAMILIES_ASKED_FIRST = 2
+
+export function mustBeAhead(subject: RideSubject): Refusal | undefined {
+  return (
+    mustBeScheduled(subject) ??
+    (isAhead(subject.occurrence, subject.ride, subject.world.now) ? undefined : OVER)
+  )
+}
+
+export const ownRideAhead = (subject: RideSubject): Refusal | undefined =>
+  mustBeCrew(subject) ?? mustBeAhead(subject)
+
+/** Whether someone could step in: it has too few adults, or one of them has asked for cover. */
+export function needsAdult(group: GroupState, occurrence: Occurrence, ride: Ride): boolean {
+  return ride.cover !== null || ride.crew.length < adultsNeeded(group, occurrence)
+}
+
+/** Asks the free adults of the families that owe most, and the driver's own. The watch asks the rest. */
+export function requestCover(
+  world: World,
+  group: GroupState,
+  occurrence: Occurrence,
+  ride: Ride,
+  userId: string,
+): void {
+  if (ride.cover) return
+  editRide(world, occurrence, ride, (draft) => {
+    draft.cover = { userId, askedAt: world.now }
+    for (const member of draft.crew) if (member.userId === userId) member.confirmedAt = null
+  })
+  if (!world.isServer) return
+
+  const freeIn = (familyId: string): string[] =>
+    adultsOf(group, [familyId])
+      .map((adult) => world.user(adult.userId))
+      .filter(
+        (user) =>
+          !isCrew(ride, user.id) &&
+          !isUnavailable(user, occurrence) &&
+          !drivesElsewhere(user, occurrence, ride),
+      )
+      .map((user) => user.id)
+  const own = ride.crew.find((member) => member.userId === userId)?.familyId ?? ''
+  const others = byTurn(standingsOf(group).filter((it) => it.canBeAsked && it.familyId !== own))
+    .map(({ familyId }) => freeIn(familyId))
+    .filter((userIds) => userIds.length > 0)
+  const { drive } = wordsFor(group)
+  notify(
+    world,
+    [...freeIn(own), ...others.slice(0, FAMILIES_ASKED_FIRST).flat()],
+    aboutRide(
+      world,
+      occurrence,
+      'driver',
+      `Can you ${drive}?`,
+      (ride) =>
+        `${adultName(group, userId)} can't ${drive} ${ride}. The first to say yes takes it.`,
+    ),
+  )
+}
+
+export const askForCover = onRide.command({
+  summary: 'Say that you cannot drive. The ride stays yours until someone takes it',
+  input: {},
+  offline: 'queue',
+  guard: (subject) =>
+    ownRideAhead(subject) ??
+    (subject.ride.cover ? conflict('asking', 'This ride is asking for cover already.') : undefined),
+  run: ({ world, group, viewer, occurrence, ride }) =>
+    requestCover(world, group, occurrence, ride, viewer.userId),
+})
+
+export const confirmRide = onRide.command({
+  summary: 'Confirm that you will drive, which also takes back your request for cover',
+  input: {},
+  offline: 'queue',
+  guard: ownRideAhead,
+  run({ world, viewer, occurrence, ride }) {
+    editRide(world, occurrence, ride, (draft) => {
+      if (draft.cover?.userId === viewer.userId) draft.cover = null
+      for (const member of draft.crew)
+        if (member.userId === viewer.userId) member.confirmedAt ??= world.now
+    })
+  },
+})
+
+export const takeRide = onRide.command({
+  summary: 'Take a ride that has no driver or asks for cover. The first to ask gets it',
+  input: { familyId: field.id.optional(), despiteClash: z.boolean().default(false) },
+  // An answer that came hours late would leave two people thinking that it is theirs.
+  offline: 'refuse',
+  guard(subject) {
+    const { group, viewer, occurrence, ride } = subject
+    const refusal = mustBeWelcomed(subject) ?? mustBeAhead(subject)
+    if (refusal) return refusal
+    if (isCrew(ride, viewer.userId)) return conflict('yours', 'This ride is yours already.')
+    if (needsAdult(group, occurrence, ride)) return undefined
+    const names = listed(ride.crew.map(({ userId }) => adultName(group, userId)))
+    return conflict('taken', `${names} got there first, and will ${wordsFor(group).drive}.`)
+  },
+  run(subject, { familyId = subject.viewer.welcomedFamilyIds[0] ?? '', despiteClash }) {
+    const { world, viewer, occurrence, ride } = subject
+    if (!viewer.welcomedFamilyIds.includes(familyId))
+      return invalid('familyId', 'Choose one of your families in this group.')
+    const clash = despiteClash ? undefined : refuseClash(subject, viewer.userId)
+    if (clash) return clash
+    const me: CrewMember = {
+      userId: viewer.userId,
+      familyId,
+      assignedBy: 'hand',
+      confirmedAt: world.now,
+    }
+    const crew = ride.cover
+      ? ride.crew.map((it) => (it.userId === ride.cover?.userId ? me : it))
+      : [...ride.crew, me]
+    return void editRide(world, occurrence, ride, (draft) => assignCrew(draft, crew))
+  },
+})

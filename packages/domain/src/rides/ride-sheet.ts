@@ -1,0 +1,66 @@
+import { z } from 'zod'
+import { anyMember, isWelcomed, onRide, type Viewer, viewerOf } from '../access'
+import { childIn, organiserIdsOf, userIdsOf } from '../groups/members'
+import { field, type GroupState, type Occurrence, type Ride } from '../model'
+import { place } from '../places'
+import { ridersIn } from '../schedule/occurrences'
+import { isCrew, isOpen } from './ride-state'
+import { DESTINATION_STOP, placesByStop, startOf } from './sites'
+
+/** The families that may see a ride's position and addresses, besides the organisers. */
+export function familiesFollowing(group: GroupState, occurrence: Occurrence, ride: Ride): string[] {
+  const familyIds = [...ridersIn(occurrence, ride), ...ride.crew].map(({ familyId }) => familyId)
+  return [...new Set(familyIds)].filter((familyId) => isWelcomed(group, familyId))
+}
+
+export function followersOf(group: GroupState, occurrence: Occurrence, ride: Ride): string[] {
+  const organisers = organiserIdsOf(group).filter((userId) => viewerOf(group, userId))
+  return [
+    ...new Set([...userIdsOf(group, familiesFollowing(group, occurrence, ride)), ...organisers]),
+  ]
+}
+
+export function mayFollow(
+  group: GroupState,
+  viewer: Viewer,
+  occurrence: Occurrence,
+  ride: Ride,
+): boolean {
+  return followersOf(group, occurrence, ride).includes(viewer.userId)
+}
+
+export const rideSheet = onRide.view({
+  summary: "A ride's addresses and its children's notes, as far as the caller may see them",
+  input: {},
+  output: z.object({
+    start: place.nullable(),
+    /** By stop id. */
+    places: z.record(z.string(), place),
+    children: z.array(
+      z.object({ childId: field.id, notes: z.string(), needsBooster: z.boolean() }),
+    ),
+  }),
+  guard: anyMember,
+  read({ world, group, viewer, occurrence, ride }) {
+    const current = isOpen(occurrence, world.now) && occurrence.cancelledBy === null
+    const follows = current && mayFollow(group, viewer, occurrence, ride)
+    const children = ridersIn(occurrence, ride)
+      .filter(
+        ({ familyId }) =>
+          viewer.familyIds.includes(familyId) || (current && isCrew(ride, viewer.userId)),
+      )
+      .filter(({ childId }) => childIn(group, childId))
+      .flatMap(({ familyId, childId }) => {
+        const child = world.family(familyId).children[childId]
+        return child ? [{ childId, notes: child.notes, needsBooster: child.needsBooster }] : []
+      })
+    const driverIsIn = ride.crew[0] && isWelcomed(group, ride.crew[0].familyId)
+    return {
+      start: (follows && driverIsIn && startOf(world, ride)) || null,
+      places: follows
+        ? placesByStop(world, group, occurrence, ride)
+        : { [DESTINATION_STOP]: occurrence.place },
+      children,
+    }
+  },
+})

@@ -1,0 +1,34 @@
+import type { World } from '../engine'
+import { upcomingOf } from '../fairness/outlook'
+import type { GroupState, Occurrence } from '../model'
+import { newOccurrence } from '../schedule/new-occurrence'
+import { byTime, ridingOn } from '../schedule/occurrences'
+import { skipRangeOn, upcomingDates, WINDOW_DAYS } from '../schedule/recurrence'
+import { ridersFor } from '../schedule/riders'
+import { DAY_MS } from '../time'
+
+/** Planning two weeks past what is published keeps the last published turns from being short-sighted. */
+const PLANNED_DAYS = WINDOW_DAYS + 14
+
+export function isPublished(group: GroupState, occurrence: Occurrence, now: number): boolean {
+  return occurrence.id in group.occurrences && occurrence.at <= now + (WINDOW_DAYS + 1) * DAY_MS
+}
+
+/** The trips that rotation plans over, in time order. The last ones are projected from their series. */
+export function horizonOf(world: World, group: GroupState): Occurrence[] {
+  const existing = Object.values(group.occurrences)
+  const projected = Object.values(group.series)
+    .filter((series) => series.rotation)
+    .flatMap((series) => {
+      const dates = new Set(
+        existing.filter((it) => it.seriesId === series.id).map((it) => it.originalDate),
+      )
+      return upcomingDates(series, world.now, PLANNED_DAYS)
+        .filter((date) => !dates.has(date) && !skipRangeOn(group, date))
+        .map((date) => ({ ...newOccurrence(world, group.id, series, date), seriesId: series.id }))
+        .map((occurrence) => ({ ...occurrence, riders: ridersFor(world, group, occurrence) }))
+    })
+  return [...upcomingOf(group, world.now), ...projected]
+    .filter((it) => it.at <= world.now + PLANNED_DAYS * DAY_MS && ridingOn(it).length > 0)
+    .sort(byTime)
+}

@@ -1,0 +1,6 @@
+export * from './availability'
+export * from './availability-commands'
+export * from './board'
+export * from './horizon'
+export * from './plan-rotation'
+export * from './rotate'

@@ -1,0 +1,79 @@
+import { Board, EPSILON, type RotationFamily, type RotationTrip } from './board'
+import { improve } from './improve'
+
+/** Gives each empty place, in time order, to the free family that will owe most by then. */
+function fillBlanks(board: Board): void {
+  const queue = board.families.map(({ deficit, lastDroveAt }, family) => ({
+    family,
+    owed: deficit,
+    lastTrip: -1,
+    lastDroveAt: lastDroveAt ?? -1,
+  }))
+  board.trips.forEach(({ shares, cars }, trip) => {
+    for (const entry of queue) entry.owed += shares[entry.family] ?? 0
+    const blanks = cars - board.driversOf(trip).length
+    if (blanks > 0) {
+      const free = queue.filter(({ family }) => board.canTake(trip, family))
+      free.sort(
+        (a, b) =>
+          (Math.abs(b.owed - a.owed) > EPSILON ? b.owed - a.owed : 0) ||
+          a.lastTrip - b.lastTrip ||
+          a.lastDroveAt - b.lastDroveAt ||
+          a.family - b.family,
+      )
+      for (const { family } of free.slice(0, blanks)) board.assigned[board.cell(trip, family)] = 1
+    }
+    for (const entry of queue) {
+      if (!board.drives(trip, entry.family)) continue
+      entry.owed -= 1
+      entry.lastTrip = trip
+    }
+  })
+}
+
+/** Swaps neighbouring new turns where that is just as fair, and evens out mornings and afternoons. */
+function evenOutDirections(board: Board): void {
+  const { trips, deficits, assigned, published } = board
+  const sign = (trip: number): number =>
+    ({ to: 1, from: -1, none: 0 })[trips[trip]?.direction ?? 'none']
+  const isNew = (trip: number, family: number): boolean => !published[board.cell(trip, family)]
+  const lean = board.families.map(() => 0)
+
+  for (let trip = 0; trip < trips.length; trip++) {
+    const next = trip + 1
+    const opposed = sign(trip) * sign(next) < 0
+    for (const first of opposed
+      ? board.driversOf(trip).filter((family) => isNew(trip, family))
+      : []) {
+      const owed = (family: number): number => deficits[board.cell(trip, family)] as number
+      const second = board
+        .driversOf(next)
+        .find(
+          (family) =>
+            isNew(next, family) &&
+            board.canTake(trip, family) &&
+            board.canTake(next, first) &&
+            owed(family) >= owed(first) + 1 - EPSILON &&
+            ((lean[first] as number) - (lean[family] as number)) * sign(trip) > 0,
+        )
+      if (second === undefined) continue
+      assigned[board.cell(trip, first)] = assigned[board.cell(next, second)] = 0
+      assigned[board.cell(trip, second)] = assigned[board.cell(next, first)] = 1
+      deficits[board.cell(trip, first)] = owed(first) + 1
+      deficits[board.cell(trip, second)] = owed(second) - 1
+    }
+    for (const family of board.driversOf(trip)) lean[family] = (lean[family] as number) + sign(trip)
+  }
+}
+
+/** Each trip's drivers. Trips are in time order, and a place that nobody can take stays empty. */
+export function planRotation(families: RotationFamily[], trips: RotationTrip[]): number[][] {
+  const board = new Board(families, trips)
+  fillBlanks(board)
+  improve(board)
+  evenOutDirections(board)
+  return trips.map(({ drivers }, trip) => {
+    const planned = board.driversOf(trip)
+    return [...new Set([...drivers.filter((family) => planned.includes(family)), ...planned])]
+  })
+}

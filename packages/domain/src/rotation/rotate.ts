@@ -1,0 +1,173 @@
+import { dequal } from 'dequal/lite'
+import type { World } from '../engine'
+import { sharesOf } from '../fairness/shares'
+import { type Standing, standingsOf } from '../fairness/standings'
+import { weightsFor } from '../fairness/weights'
+import { adultsOf, welcomedFamilyIds } from '../groups/members'
+import { adultsNeeded } from '../groups/walking-route'
+import type { Booking, CrewMember, GroupState, Occurrence, Ride, UserState } from '../model'
+import { overlap, spanOf } from '../rides/bookings'
+import { assignCrew } from '../rides/crew'
+import { editRide } from '../rides/ride-state'
+import { seriesOf } from '../schedule/occurrences'
+import { DAY_MS, HOUR_MS, weekdayOf } from '../time'
+import { isUnavailable } from './availability'
+import type { RotationTrip } from './board'
+import { horizonOf, isPublished } from './horizon'
+import { planRotation } from './plan-rotation'
+
+const CALM_MS = 7 * DAY_MS
+
+interface Household extends Standing {
+  /** Who rotation may pick, in order: the usual driver, then the guardians. */
+  drivers: { user: UserState; elsewhere: Booking[] }[]
+}
+
+/** Whether rotation must leave this person on this ride. */
+export function isSettled(
+  occurrence: Occurrence,
+  ride: Ride,
+  member: CrewMember,
+  now: number,
+): boolean {
+  return (
+    occurrence.at < now + CALM_MS ||
+    (!occurrence.rotation && member.assignedBy !== 'turn') ||
+    member.assignedBy === 'hand' ||
+    member.confirmedAt !== null ||
+    ride.cover?.userId === member.userId
+  )
+}
+
+function householdsOf(world: World, group: GroupState): Household[] {
+  const present = welcomedFamilyIds(group)
+  return standingsOf(group)
+    .filter(({ familyId }) => present.includes(familyId))
+    .map((standing) => {
+      const { usualDriverId } = world.family(standing.familyId).info
+      const rank = ({ userId, role }: { userId: string; role: string }): number =>
+        userId === usualDriverId ? 0 : ['admin', 'guardian'].indexOf(role) + 1 || -1
+      const drivers = adultsOf(group, [standing.familyId])
+        .filter((adult) => rank(adult) >= 0)
+        .sort((a, b) => rank(a) - rank(b) || a.userId.localeCompare(b.userId))
+        .map(({ userId }) => world.user(userId))
+        .map((user) => ({
+          user,
+          elsewhere: Object.values(user.bookings).filter((it) => it.groupId !== group.id),
+        }))
+      return { ...standing, drivers }
+    })
+}
+
+function freeDriverOf({ drivers }: Household, occurrence: Occurrence): string | undefined {
+  const span = spanOf(occurrence)
+  return drivers.find(
+    ({ user, elsewhere }) =>
+      !isUnavailable(user, occurrence) && !elsewhere.some((it) => overlap(it, span)),
+  )?.user.id
+}
+
+function turnOn(group: GroupState, occurrence: Occurrence): string | undefined {
+  const weekday = weekdayOf(occurrence.originalDate)
+  return seriesOf(group, occurrence)?.turns.find((turn) => turn.weekday === weekday)?.familyId
+}
+
+function tripOf(
+  group: GroupState,
+  occurrence: Occurrence,
+  households: Household[],
+  now: number,
+): RotationTrip {
+  const [ride] = occurrence.rides as [Ride]
+  const indexesOf = (members: { familyId: string | undefined }[]): number[] =>
+    households.flatMap(({ familyId }, index) =>
+      members.some((it) => it.familyId === familyId) ? [index] : [],
+    )
+  const settled =
+    ride.status === 'scheduled'
+      ? ride.crew.filter((it) => isSettled(occurrence, ride, it, now))
+      : ride.crew
+  const places =
+    ride.status === 'scheduled' ? Math.max(0, adultsNeeded(group, occurrence) - settled.length) : 0
+
+  const isFree = households.map((household) => freeDriverOf(household, occurrence) !== undefined)
+  const turn =
+    places > 0
+      ? indexesOf([{ familyId: turnOn(group, occurrence) }]).filter((index) => isFree[index])
+      : []
+  const pinned = [...new Set([...indexesOf(settled), ...turn])]
+  const cars = occurrence.rotation ? indexesOf(settled).length + places : pinned.length
+  const weights = weightsFor(group, occurrence)
+  const shares = sharesOf(weights, cars)
+  return {
+    cars,
+    pinned,
+    locked: false,
+    direction: occurrence.direction,
+    drivers: indexesOf(ride.crew),
+    shares: households.map(({ familyId }) => shares.get(familyId)?.valueOf() ?? 0),
+    canDrive: households.map(
+      (it, index) =>
+        isFree[index] === true && (it.canBeAsked || it.familyId in weights) && !it.excused,
+    ),
+  }
+}
+
+function clashesAmong(occurrences: Occurrence[]): number[][] {
+  const spans = occurrences.map(spanOf)
+  const clashes = spans.map((): number[] => [])
+  spans.forEach((span, first) => {
+    // They are in time order, so the search stops an hour or so on.
+    for (
+      let second = first + 1;
+      (spans[second]?.startsAt ?? Number.POSITIVE_INFINITY) < span.endsAt + HOUR_MS;
+      second++
+    ) {
+      if (!overlap(span, spans[second] as typeof span)) continue
+      clashes[first]?.push(second)
+      clashes[second]?.push(first)
+    }
+  })
+  return clashes
+}
+
+/** Fills the open places on rides with rotation or a standing turn, counting drives already assigned. */
+export function rotate(world: World, group: GroupState): void {
+  if (
+    !Object.values(group.occurrences).some(
+      (it) => it.rotation || turnOn(group, it) || it.rides[0]?.crew[0]?.assignedBy === 'turn',
+    )
+  )
+    return
+  const households = householdsOf(world, group)
+  const occurrences = horizonOf(world, group)
+  const clashes = clashesAmong(occurrences)
+  const plan = planRotation(
+    households.map(({ deficit, tally }) => ({ deficit, lastDroveAt: tally.lastDroveAt })),
+    occurrences.map((occurrence, index) => ({
+      ...tripOf(group, occurrence, households, world.now),
+      clashes: clashes[index],
+    })),
+  )
+
+  occurrences.forEach((occurrence, index) => {
+    const [ride] = occurrence.rides as [Ride]
+    if (ride.status !== 'scheduled' || !isPublished(group, occurrence, world.now)) return
+    const crew = ride.crew.filter((member) => isSettled(occurrence, ride, member, world.now))
+    for (const household of (plan[index] ?? []).map((family) => households[family] as Household)) {
+      const { familyId } = household
+      const userId = freeDriverOf(household, occurrence)
+      if (!userId || crew.some((it) => it.familyId === familyId || it.userId === userId)) continue
+      crew.push({
+        userId,
+        familyId,
+        assignedBy: turnOn(group, occurrence) === familyId ? 'turn' : 'rotation',
+        confirmedAt: null,
+      })
+    }
+    const leads = (member: CrewMember): number => Number(member.familyId === ride.crew[0]?.familyId)
+    crew.sort((a, b) => leads(b) - leads(a))
+    if (!dequal(crew, ride.crew))
+      editRide(world, occurrence, ride, (draft) => assignCrew(draft, crew))
+  })
+}

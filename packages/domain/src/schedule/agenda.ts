@@ -1,0 +1,57 @@
+import { type Viewer, viewerOf } from '../access'
+import type { GroupState, Occurrence, Ride, Rider } from '../model'
+import { departureOf, isCrew } from '../rides/ride-state'
+import { doorTimeOf } from '../rides/stops'
+import { byTime } from './occurrences'
+
+/** An occurrence as one adult meets it. */
+export interface AgendaItem {
+  group: GroupState
+  viewer: Viewer
+  occurrence: Occurrence
+  /** The car that they drive, or else the one that their children are in. */
+  ride: Ride
+  role: 'driving' | 'riding' | 'none'
+  /** Their own children on it, even those who are not riding this time. */
+  ownRiders: Rider[]
+  /** When they must act: set off, or have the children at the door. */
+  at: number
+}
+
+export function agendaItem(group: GroupState, viewer: Viewer, occurrence: Occurrence): AgendaItem {
+  const ownRiders = occurrence.riders.filter(({ familyId }) => viewer.familyIds.includes(familyId))
+  const riding = ownRiders.filter(({ withdrawn }) => !withdrawn)
+  const driven = occurrence.rides.find((it) => isCrew(it, viewer.userId))
+  const ride =
+    driven ??
+    occurrence.rides.find(({ id }) => id === riding[0]?.rideId) ??
+    (occurrence.rides[0] as Ride)
+  const doorAt =
+    occurrence.direction === 'to' && riding[0] ? doorTimeOf(ride, riding[0].childId) : undefined
+  return {
+    group,
+    viewer,
+    occurrence,
+    ride,
+    ownRiders,
+    role: driven ? 'driving' : ownRiders.length > 0 ? 'riding' : 'none',
+    at: driven ? departureOf(occurrence, ride) : (doorAt ?? occurrence.at),
+  }
+}
+
+/** Every occurrence across an adult's groups, in time order. */
+export function agendaOf(
+  groups: GroupState[],
+  userId: string,
+  keep: (occurrence: Occurrence) => boolean = () => true,
+): AgendaItem[] {
+  return groups
+    .flatMap((group) => {
+      const viewer = viewerOf(group, userId)
+      if (!viewer) return []
+      return Object.values(group.occurrences)
+        .filter(keep)
+        .map((occurrence) => agendaItem(group, viewer, occurrence))
+    })
+    .sort((a, b) => byTime(a.occurrence, b.occurrence))
+}

@@ -1,0 +1,182 @@
+import { z } from 'zod'
+import {
+  anyMember,
+  mustBeWelcomed,
+  mustOrganise,
+  type OccurrenceSubject,
+  onGroup,
+  onOccurrence,
+} from '../access'
+import {
+  conflict,
+  forbidden,
+  invalid,
+  isRefusal,
+  missing,
+  overLimit,
+  type Refusal,
+  type World,
+} from '../engine'
+import { welcome } from '../groups/membership'
+import { childToArrange } from '../groups/roles'
+import { field, type GroupState, LIMITS, type Occurrence, type Series } from '../model'
+import { isOpen } from '../rides/ride-state'
+import { addDays, type Day, daysBetween, daysFrom } from '../time'
+import { END_BEFORE_START, welcomeRiders } from './add-trip'
+import {
+  detailChanges,
+  NO_RIDERS,
+  OVER,
+  retimed,
+  riderChanges,
+  ridersOverride,
+  withDetails,
+} from './edit-occurrence'
+import { detailsOf } from './new-occurrence'
+import { hasStarted, occurrencesOf, seriesOf } from './occurrences'
+import { runsOn } from './recurrence'
+import { listedChildIds, seriesRidersOn, syncRiders } from './riders'
+
+const NO_SUCH_SERIES = missing('no_such_series', 'That trip is no longer on the schedule.')
+
+/** This occurrence and those after it in its series, going by the dates that the series gave them. */
+export function thisAndFollowing(group: GroupState, first: Occurrence): Occurrence[] {
+  return occurrencesOf(group).filter(
+    (it) => it.seriesId === first.seriesId && it.originalDate >= first.originalDate,
+  )
+}
+
+function mayEditSeries(subject: OccurrenceSubject): Refusal | undefined {
+  const { world, group, occurrence } = subject
+  const oneOff = seriesOf(group, occurrence)
+    ? undefined
+    : conflict('one_off', 'This trip does not repeat.')
+  return mustOrganise(subject) ?? oneOff ?? (isOpen(occurrence, world.now) ? undefined : OVER)
+}
+
+function runsBefore(series: Series, date: Day): boolean {
+  const days = Math.min(7, daysBetween(series.startDate, date))
+  return daysFrom(series.startDate, Math.max(0, days)).some((day) => runsOn(series, day))
+}
+
+/** The series that covers `from` onward: this one if that is its first date, or else a new one. */
+function splitAt(world: World, group: GroupState, series: Series, from: Day): Series {
+  const hasEarlier = Object.values(group.occurrences).some(
+    (it) => it.seriesId === series.id && it.originalDate < from,
+  )
+  if (!hasEarlier && !runsBefore(series, from)) return series
+  world.edit('series', series, { endDate: addDays(from, -1) })
+  return { ...series, id: world.newId(), startDate: from, createdAt: world.now }
+}
+
+function follow(world: World, occurrence: Occurrence, series: Series, childIds: string[]): void {
+  const moved = { ...occurrence, seriesId: series.id }
+  if (hasStarted(occurrence) || !isOpen(occurrence, world.now)) world.put('occurrences', moved)
+  else if (occurrence.isException) {
+    world.put('occurrences', {
+      ...moved,
+      ...ridersOverride(seriesRidersOn(series, occurrence.originalDate), childIds),
+    })
+  } else if (runsOn(series, occurrence.originalDate) || occurrence.cancelledBy !== null) {
+    world.put('occurrences', retimed({ ...moved, ...detailsOf(series) }))
+  } else world.remove('occurrences', occurrence)
+}
+
+export const editSeries = onOccurrence.command({
+  summary: 'Change this occurrence and those that follow it, which splits the series',
+  input: {
+    ...detailChanges.shape,
+    ...riderChanges.shape,
+    weekdays: field.weekdays.min(1, 'Choose at least one day.').optional(),
+    endDate: field.day.nullable().optional(),
+    rotation: z.boolean().optional(),
+  },
+  offline: 'queue',
+  guard: mayEditSeries,
+  run({ world, group, occurrence }, { addChildIds, removeChildIds, ...changes }) {
+    const old = seriesOf(group, occurrence) as Series
+    if (changes.endDate && changes.endDate < occurrence.originalDate) return END_BEFORE_START
+    const added = [...new Set(addChildIds)].filter(
+      (id) => !old.riders.some(({ childId }) => childId === id),
+    )
+    const riders = [...old.riders, ...added.map((childId) => ({ childId, weekdays: null }))].filter(
+      ({ childId }) => !removeChildIds.includes(childId),
+    )
+    if (riders.length === 0 && removeChildIds.length > 0) return NO_RIDERS
+
+    const following = thisAndFollowing(group, occurrence).map(
+      (it) => [it, listedChildIds(group, it)] as const,
+    )
+    const series = {
+      ...withDetails(splitAt(world, group, old, occurrence.originalDate), changes),
+      riders,
+    }
+    world.put('series', series)
+    for (const [each, childIds] of following) follow(world, each, series, childIds)
+    syncRiders(world, group)
+    const tooMany = overLimit(
+      Object.keys(group.series).length,
+      LIMITS.seriesPerGroup,
+      'repeating trips in a group',
+    )
+    return tooMany ?? welcomeRiders(world, group, added) ?? { id: series.id }
+  },
+})
+
+export const endSeries = onOccurrence.command({
+  summary: 'Take this occurrence and all that follow it off the schedule',
+  input: {},
+  offline: 'queue',
+  guard: mayEditSeries,
+  run({ world, group, occurrence }) {
+    const series = seriesOf(group, occurrence) as Series
+    for (const each of thisAndFollowing(group, occurrence))
+      if (!hasStarted(each)) world.remove('occurrences', each)
+    world.edit('series', series, { endDate: addDays(occurrence.originalDate, -1) })
+  },
+})
+
+export const setSeriesRider = onGroup.command({
+  summary: 'Choose the weekdays on which a child rides a repeating trip. None takes them off it',
+  input: { seriesId: field.id, childId: field.id, weekdays: field.weekdays },
+  offline: 'queue',
+  guard: anyMember,
+  run(subject, { seriesId, childId, weekdays }) {
+    const { world, group, viewer } = subject
+    const series = group.series[seriesId]
+    const child = childToArrange(subject, childId)
+    if (isRefusal(child)) return child
+    if (!series) return NO_SUCH_SERIES
+    const chosen = series.weekdays.filter((weekday) => weekdays.includes(weekday))
+    const others = series.riders.filter((rider) => rider.childId !== childId)
+    const rider = { childId, weekdays: chosen.length === series.weekdays.length ? null : chosen }
+    world.edit('series', series, { riders: chosen.length > 0 ? [...others, rider] : others })
+    if (viewer.organises && chosen.length > 0) welcome(world, group, child.familyId)
+    return syncRiders(world, group)
+  },
+})
+
+export const setStandingTurn = onGroup.command({
+  summary: 'Have a family always drive a repeating trip on one weekday, or stop',
+  input: { seriesId: field.id, weekday: field.weekday, familyId: field.id, taken: z.boolean() },
+  offline: 'queue',
+  guard: mustBeWelcomed,
+  run({ world, group, viewer }, { seriesId, weekday, familyId, taken }) {
+    const series = group.series[seriesId]
+    if (!series) return NO_SUCH_SERIES
+    if (!viewer.welcomedFamilyIds.includes(familyId) && (taken || !viewer.organises)) {
+      return forbidden('own_family_only', 'A family takes its own standing turns.')
+    }
+    if (!series.weekdays.includes(weekday))
+      return invalid('weekday', 'The trip does not run on that day.')
+    const others = series.turns.filter(
+      (turn) => turn.weekday !== weekday || turn.familyId !== familyId,
+    )
+    if (taken && others.some((turn) => turn.weekday === weekday)) {
+      return conflict('turn_taken', 'Another family has that turn already.')
+    }
+    return void world.edit('series', series, {
+      turns: taken ? [...others, { weekday, familyId }] : others,
+    })
+  },
+})

@@ -1,0 +1,6 @@
+export * from './eta'
+export * from './filters'
+export * from './fix'
+export * from './live-ride'
+export * from './record-progress'
+export * from './signal'

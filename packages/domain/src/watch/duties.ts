@@ -1,0 +1,200 @@
+import { viewerOf } from '../access'
+import { aboutRide } from '../alerts/about-ride'
+import { notify } from '../alerts/notify'
+import { clock, listed, wordsFor } from '../alerts/words'
+import type { World } from '../engine'
+import { adultName, childName, userIdsOf, welcomedFamilyIds } from '../groups/members'
+import type { GroupState, Occurrence, Ride, Rider } from '../model'
+import { needsAdult } from '../rides/cover'
+import { departureOf, isCrew, sharingEndsAt } from '../rides/ride-state'
+import { ridersIn, ridingOn } from '../schedule/occurrences'
+import { runsOn } from '../schedule/recurrence'
+import { seriesRidersOn } from '../schedule/riders'
+import { addDays, HOUR_MS, instantOf, MINUTE_MS } from '../time'
+
+const EVENING = '18:00'
+export const NUDGE_AFTER_MS = 5 * MINUTE_MS
+export const OVERDUE_AFTER_MS = 10 * MINUTE_MS
+const LONGEST_HEAD_START_MS = 2 * HOUR_MS
+
+/** Something to say once, at any moment from `at` until it is too late to be of use. */
+export interface Duty {
+  key: string
+  at: number
+  until: number
+  carryOut(world: World): void
+}
+
+export const OPEN_KEY_PREFIX = 'open:'
+
+const eveningBefore = ({ date, zone }: Occurrence): number =>
+  instantOf(addDays(date, -1), EVENING, zone)
+
+/** A ride without a driver is raised 48 hours ahead, the evening before, and an hour before. */
+export function openRideDuties(group: GroupState, occurrence: Occurrence, ride: Ride): Duty[] {
+  if (!needsAdult(group, occurrence, ride)) return []
+  const leavesAt = departureOf(occurrence, ride)
+  const { cover } = ride
+  // Those who were asked first get a head start, which shrinks as the ride gets near.
+  const everyoneAt = cover
+    ? cover.askedAt +
+      Math.round(Math.min(LONGEST_HEAD_START_MS, Math.max(0, leavesAt - cover.askedAt) / 12))
+    : 0
+  const stages: [string, number][] = [
+    ['2d', leavesAt - 48 * HOUR_MS],
+    ['eve', eveningBefore(occurrence)],
+    ['1h', leavesAt - HOUR_MS],
+  ]
+  const later = stages.filter(([, at]) => at > everyoneAt).sort((a, b) => a[1] - b[1])
+  const times = cover ? [['cover', everyoneAt] as const, ...later] : later
+
+  const words = wordsFor(group)
+  const title = cover
+    ? `${adultName(group, cover.userId)} still needs cover`
+    : ride.crew.length > 0
+      ? 'Another adult is needed'
+      : `No ${words.driver} yet`
+  return times.map(([stage, at], index) => ({
+    key: `${OPEN_KEY_PREFIX}${ride.id}:${stage}`,
+    at,
+    until: times[index + 1]?.[1] ?? leavesAt + HOUR_MS,
+    carryOut: (world) =>
+      notify(
+        world,
+        userIdsOf(group, [
+          ...welcomedFamilyIds(group),
+          ...ridingOn(occurrence).map(({ familyId }) => familyId),
+        ]),
+        aboutRide(
+          world,
+          occurrence,
+          'driver',
+          title,
+          (name) => `${name} needs someone to ${words.drive}. Can you?`,
+        ),
+      ),
+  }))
+}
+
+export function driverDuties(group: GroupState, occurrence: Occurrence, ride: Ride): Duty[] {
+  const leavesAt = departureOf(occurrence, ride)
+  const evening = eveningBefore(occurrence)
+  const words = wordsFor(group)
+  const crewIds = ride.crew.map(({ userId }) => userId)
+  const driver = listed(crewIds.map((userId) => adultName(group, userId)))
+  const familyIds = ridersIn(occurrence, ride).map(({ familyId }) => familyId)
+  return [
+    ...ride.crew
+      .filter(({ userId }) => userId !== ride.cover?.userId)
+      .map(
+        ({ userId, confirmedAt }): Duty => ({
+          key: `remind:${ride.id}:${userId}`,
+          at: evening,
+          until: evening + 3 * HOUR_MS,
+          carryOut: (world) =>
+            notify(
+              world,
+              [userId],
+              aboutRide(
+                world,
+                occurrence,
+                'reminder',
+                `You ${words.drive} tomorrow`,
+                (name, locale) =>
+                  `Leave at ${clock(leavesAt, occurrence.zone, locale)} for ${name}.${confirmedAt ? '' : ' Please confirm.'}`,
+              ),
+            ),
+        }),
+      ),
+    {
+      key: `nudge:${ride.id}`,
+      at: leavesAt + NUDGE_AFTER_MS,
+      until: leavesAt + HOUR_MS,
+      carryOut: (world) =>
+        notify(
+          world,
+          crewIds,
+          aboutRide(
+            world,
+            occurrence,
+            'reminder',
+            'Are you on your way?',
+            (name) => `${name} has not been started.`,
+          ),
+        ),
+    },
+    {
+      key: `overdue:${ride.id}`,
+      at: leavesAt + OVERDUE_AFTER_MS,
+      until: leavesAt + HOUR_MS,
+      carryOut: (world) =>
+        notify(
+          world,
+          userIdsOf(group, familyIds).filter((userId) => !isCrew(ride, userId)),
+          aboutRide(world, occurrence, 'driver', `The ${words.ride} has not started`, (name) =>
+            driver
+              ? `${driver} may just have forgotten to tap Start for ${name}. Open it to call them.`
+              : `Nobody is ${words.driving} ${name}.`,
+          ),
+        ),
+    },
+  ]
+}
+
+export function closingDuty(occurrence: Occurrence, ride: Ride): Duty {
+  const crewIds = ride.crew.map(({ userId }) => userId)
+  return {
+    key: `close:${ride.id}`,
+    at: sharingEndsAt(occurrence, ride),
+    until: Number.POSITIVE_INFINITY,
+    carryOut(world) {
+      const present = crewIds.filter((id) => viewerOf(world.group(occurrence.groupId), id))
+      const alert = aboutRide(
+        world,
+        occurrence,
+        'reminder',
+        'Is your ride over?',
+        (name) => `${name} was left running. Its location is no longer shared. Please close it.`,
+      )
+      notify(world, present, (user) => ({ ...alert(user), urgent: false }))
+    },
+  }
+}
+
+/** The children who ride there on this date, usually ride home too, and have no ride home. */
+export function withoutRideHome(group: GroupState, there: Occurrence): Rider[] {
+  if (there.direction !== 'to' || there.cancelledBy !== null) return []
+  const usual = Object.values(group.series)
+    .filter((series) => series.direction === 'from' && runsOn(series, there.date))
+    .flatMap((series) => seriesRidersOn(series, there.date))
+  const home = Object.values(group.occurrences)
+    .filter(
+      ({ direction, date, cancelledBy }) =>
+        direction === 'from' && date === there.date && cancelledBy === null,
+    )
+    .flatMap(ridingOn)
+  return ridingOn(there).filter(
+    ({ childId, state }) =>
+      state !== 'absent' && usual.includes(childId) && !home.some((it) => it.childId === childId),
+  )
+}
+
+export function rideHomeDuties(group: GroupState, occurrence: Occurrence): Duty[] {
+  return withoutRideHome(group, occurrence).map(({ childId, familyId }) => ({
+    key: `home:${childId}`,
+    at: eveningBefore(occurrence),
+    until: occurrence.at + 8 * HOUR_MS,
+    carryOut: (world) =>
+      notify(
+        world,
+        userIdsOf(group, [familyId]),
+        aboutRide(
+          world,
+          occurrence,
+          'reminder',
+          `${childName(group, childId)} has no ride home`,
+          (name) => `They are on ${name}, but not on a ride back that day.`,
+        ),
+      ),
+  }))
+}
