@@ -10,6 +10,11 @@ const url = (protocol: RegExp, example: string): z.ZodURL =>
   z.url({ protocol, error: `must be an address like ${example}` })
 const webUrl = url(/^https?$/, 'https://example.org')
 
+export const DEFAULT_MAP_STYLE = {
+  light: 'https://tiles.openfreemap.org/styles/liberty',
+  dark: 'https://tiles.openfreemap.org/styles/dark',
+}
+
 const settings = z.object({
   PORT: port.default(3000),
   HOST: z.string().default('127.0.0.1'),
@@ -32,14 +37,12 @@ const settings = z.object({
   MAIL_FROM: z.string().optional(),
   MAP_STYLE_URL: z
     .union([z.literal('none'), webUrl])
-    .default('https://tiles.openfreemap.org/styles/liberty'),
+    .default(DEFAULT_MAP_STYLE.light),
   MAP_DARK_STYLE_URL: webUrl.optional(),
   VALHALLA_URL: webUrl.optional(),
   PHOTON_URL: webUrl.optional(),
   EXPO_ACCESS_TOKEN: z.string().optional(),
   SENTRY_DSN: webUrl.optional(),
-  METRICS_PORT: port.optional(),
-  BACKUP_DAYS: z.coerce.number('must be a number of days').int().min(0).max(3650).default(14),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 })
 
@@ -61,4 +64,10 @@ export function readConfig(environment: Record<string, string | undefined> = pro
     ({ path, message }) => `Setting ${String(path[0])}: ${message}`,
   )
   throw new OperatorError(faults.join('\n'))
+}
+
+/** The address at which the server can be opened on its own machine. */
+export function localUrl({ HOST, PORT }: Config): string {
+  const host = HOST === '0.0.0.0' || HOST === '::' ? 'localhost' : HOST
+  return `http://${host.includes(':') ? `[${host}]` : host}:${PORT}`
 }

@@ -1,6 +1,6 @@
 import { field, userRow } from '@carpool/domain'
 import { z } from 'zod'
-import { endpoint } from './endpoint'
+import { endpoint, nothing } from './endpoint'
 
 const MAX_PASSWORD_LENGTH = 256
 
@@ -19,8 +19,6 @@ export type Account = z.infer<typeof account>
 
 const session = z.object({ token: z.string(), user: account })
 export type Session = z.infer<typeof session>
-
-export const nothing = z.object({})
 
 export const AUTH = {
   signUp: endpoint({

@@ -1,4 +1,6 @@
-import type { z } from 'zod'
+import { z } from 'zod'
+
+export const nothing = z.object({})
 
 /** One HTTP call, as the server mounts it and the client makes it. */
 export interface Endpoint<
@@ -11,8 +13,6 @@ export interface Endpoint<
   /** The JSON body. A GET has none, so that nothing personal lands in a URL. */
   input: Input
   output: Output
-  /** For the few calls that carry more than the usual limit. */
-  maxBytes?: number
 }
 
 export function endpoint<Input extends z.ZodType, Output extends z.ZodType>(

@@ -1,4 +1,6 @@
 import { z } from 'zod'
+import type { LivePosition } from '@carpool/domain'
+import { fixReport } from './positions'
 import type { ScopeUpdate, Versions } from './sync'
 
 export const SOCKET_PATH = '/api/socket'
@@ -10,9 +12,11 @@ export const CLOSE = { badFrame: 4400, signedOut: 4401, tooSlow: 4408, tooMany: 
 export const clientFrame = z.discriminatedUnion('type', [
   // The token comes in the first frame, since a URL would be logged.
   z.object({ type: z.literal('hello'), token: z.string().max(100) }),
+  fixReport.extend({ type: z.literal('fix') }),
 ])
 export type ClientFrame = z.infer<typeof clientFrame>
 
 export type ServerFrame =
   | { type: 'heartbeat'; epoch: string; now: number; versions: Versions }
   | { type: 'changes'; commandId: string; updates: ScopeUpdate[] }
+  | { type: 'position'; rideId: string; position: LivePosition }

@@ -13,24 +13,18 @@ export async function appliedMigrations(db: Db): Promise<string[]> {
   return rows.map(({ name }) => String(name))
 }
 
-/** Brings the schema up to date. `beforeChange` runs first if there is data to be migrated. */
-export async function migrate(
-  { db, pool }: Database,
-  beforeChange: () => Promise<void> = async () => {},
-  migrations = MIGRATIONS,
-): Promise<void> {
+export async function migrate({ db, pool }: Database): Promise<void> {
   const applied = await appliedMigrations(db)
-  if (applied.some((name) => !(name in migrations))) {
+  if (applied.some((name) => !(name in MIGRATIONS))) {
     throw new OperatorError(
       'This data was written by a newer release. Upgrade, or restore an older backup.',
     )
   }
-  if (applied.length === Object.keys(migrations).length) return
-  if (applied.length > 0) await beforeChange()
+  if (applied.length === Object.keys(MIGRATIONS).length) return
 
   // Rebuilding a SQLite table with foreign keys on would delete the rows that refer to it.
   if (!pool) await sql`pragma foreign_keys = off`.execute(db)
-  const provider = { getMigrations: async (): Promise<typeof migrations> => migrations }
+  const provider = { getMigrations: async (): Promise<typeof MIGRATIONS> => MIGRATIONS }
   const { error } = await new Migrator({ db, provider }).migrateToLatest()
   if (!pool) await sql`pragma foreign_keys = on`.execute(db)
   if (error) throw error

@@ -25,7 +25,7 @@ export class PostgresBus extends Bus {
     super(onError)
   }
 
-  async listen(): Promise<void> {
+  override async listen(): Promise<void> {
     const client = await this.pool.connect()
     await client.query(`listen ${CHANNEL}`).catch((error) => {
       client.release(true)
@@ -37,8 +37,7 @@ export class PostgresBus extends Bus {
     client.once('error', () => void this.reconnect())
   }
 
-  override publish<Topic extends BusTopic>(topic: Topic, event: BusEvents[Topic]): void {
-    this.deliver(topic, event)
+  override publishElsewhere<Topic extends BusTopic>(topic: Topic, event: BusEvents[Topic]): void {
     this.outgoing.push([topic, event])
     this.flushing ??= this.flush()
   }

@@ -68,7 +68,6 @@ export class Router {
     this.app.route({
       method: endpoint.method,
       url: endpoint.path,
-      bodyLimit: endpoint.maxBytes,
       schema: {
         summary: endpoint.summary,
         security: signedIn ? [{ token: [] }] : [],

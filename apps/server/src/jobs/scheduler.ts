@@ -8,6 +8,7 @@ const LEASE_MS = 15_000
 
 interface Job {
   pattern: string
+  everyProcess: boolean
   work(): Promise<void>
   running?: Promise<void>
   next?: Promise<void>
@@ -29,19 +30,19 @@ export class Scheduler {
     private readonly log: Logger,
   ) {}
 
-  add(name: string, pattern: string, work: () => Promise<void>): void {
-    this.jobs.set(name, { pattern, work })
+  add(name: string, pattern: string, work: () => Promise<void>, { everyProcess = false } = {}): void {
+    this.jobs.set(name, { pattern, work, everyProcess })
   }
 
   start(): void {
-    for (const [name, { pattern }] of this.jobs) {
+    for (const [name, { pattern, everyProcess }] of this.jobs) {
       const options = {
         protect: true,
         catch: (err: unknown) => this.log.error({ err, job: name }, 'no lease'),
       }
       this.crons.push(
         new Cron(pattern, options, async () => {
-          if (await this.holdsLease(name)) await this.run(name)
+          if (everyProcess || await this.holdsLease(name)) await this.run(name)
         }),
       )
     }

@@ -11,7 +11,7 @@ export interface CommittedUpdate extends ScopeUpdate {
 export interface BusEvents {
   commit: { commandId: string; updates: CommittedUpdate[] }
   signedOut: { userId: string; deviceIds: string[] }
-  fix: { ride: RideIds; track: Track; position: LivePosition }
+  fix: { ride: RideIds; track: Track }
   /** Events from other processes may have been missed. It is never sent between them. */
   gap: Record<string, never>
 }
@@ -35,7 +35,13 @@ export class Bus {
 
   publish<Topic extends BusTopic>(topic: Topic, event: BusEvents[Topic]): void {
     this.deliver(topic, event)
+    this.publishElsewhere(topic, event)
   }
+
+  /** Tells the other processes only. */
+  publishElsewhere<Topic extends BusTopic>(_topic: Topic, _event: BusEvents[Topic]): void {}
+
+  async listen(): Promise<void> {}
 
   async close(): Promise<void> {}
 

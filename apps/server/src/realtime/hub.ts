@@ -52,10 +52,13 @@ export class Hub {
     return [...this.byUser.values()].flatMap((connections) => [...connections])
   }
 
-  send(userId: string, frame: string | Buffer): void {
-    for (const connection of this.of(userId)) {
-      if (connection.socket.bufferedAmount > MAX_UNREAD_BYTES) this.close(connection, CLOSE.tooSlow)
-      else connection.socket.send(frame, { binary: false })
+  broadcast(userIds: string[], json: string): void {
+    const frame = Buffer.from(json)
+    for (const userId of userIds) {
+      for (const connection of this.of(userId)) {
+        if (connection.socket.bufferedAmount > MAX_UNREAD_BYTES) this.close(connection, CLOSE.tooSlow)
+        else connection.socket.send(frame, { binary: false })
+      }
     }
   }
 }

@@ -44,3 +44,10 @@ export function readersOf(key: ScopeKey, state: ScopeState): string[] {
     kind === 'group' ? (state as GroupState).groupAdults : (state as FamilyState).familyMembers
   return [...new Set(Object.values(adults).map((adult) => adult.userId))]
 }
+
+export function groupsOfUser(world: World, userId: string): GroupState[] {
+  const scopes = scopesReadBy(world, userId).map(parseScopeKey)
+  const groupIds = scopes.filter(({ kind }) => kind === 'group').map(({ id }) => id)
+  world.need('group', groupIds)
+  return groupIds.map((groupId) => world.group(groupId))
+}

@@ -1,4 +1,5 @@
 export * from './about-ride'
+export * from './alert-message'
 export * from './notify'
 export * from './ride-alerts'
 export * from './schedule-alerts'

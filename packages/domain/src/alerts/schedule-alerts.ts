@@ -37,7 +37,8 @@ function tell(world: World, group: GroupState, userId: string, all: News[]): voi
         .map((it) => (it.topic === 'schedule' ? it.body(ride, locale) : `${it.title}.`))
     const body: News['body'] = (ride, locale) =>
       [first.body(ride, locale), ...rest(ride, locale)].join(' ')
-    return notify(world, [userId], aboutRide(world, occurrence, topic, title, body))
+    notify(world, [userId], aboutRide(world, occurrence, topic, title, body))
+    return
   }
   const alike = all.filter((it) => it.summary === summary).length === count
   notify(world, [userId], ({ locale }) => ({

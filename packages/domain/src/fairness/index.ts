@@ -1,3 +1,4 @@
+export * from './history'
 export * from './ledger'
 export * from './outlook'
 export * from './shares'

@@ -32,7 +32,7 @@ export function ledgerEntryOf(occurrence: Occurrence): LedgerEntry {
   return { at: occurrence.at, weights: occurrence.weights ?? {}, drives }
 }
 
-function talliesOf(group: GroupState): Record<string, Tally> {
+export function talliesOf(group: GroupState): Record<string, Tally> {
   return Object.fromEntries(
     Object.values(group.groupFamilies).map(({ familyId, tally }) => [familyId, tally]),
   )

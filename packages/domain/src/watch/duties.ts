@@ -147,7 +147,7 @@ export function closingDuty(occurrence: Occurrence, ride: Ride): Duty {
     key: `close:${ride.id}`,
     at: sharingEndsAt(occurrence, ride),
     until: Number.POSITIVE_INFINITY,
-    carryOut(world) {
+    carryOut(world): void {
       const present = crewIds.filter((id) => viewerOf(world.group(occurrence.groupId), id))
       const alert = aboutRide(
         world,

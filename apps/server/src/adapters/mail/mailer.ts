@@ -13,7 +13,7 @@ export async function createMailer(url: string, from: string): Promise<Mailer> {
     socketTimeout: TIMEOUT_MS,
   })
   return {
-    async send({ to, subject, text }) {
+    async send({ to, subject, text }): Promise<void> {
       await transport.sendMail({ from, to: { name: '', address: to }, subject, text })
     },
   }

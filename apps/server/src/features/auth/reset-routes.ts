@@ -10,7 +10,7 @@ import { hashToken } from './tokens'
 const DEAD_LINK = missing('dead_link', 'That link has expired or been used. Ask for a new one.')
 
 export function resetRoutes(router: Router, services: Services): void {
-  const { db, mailer, attempts, sessions, clock, log } = services
+  const { db, mailer, attempts, sessions, clock, background } = services
 
   async function mailLink(email: string): Promise<void> {
     const link = await createResetLink(db, email, services.publicUrl(), clock.now())
@@ -32,7 +32,7 @@ export function resetRoutes(router: Router, services: Services): void {
     )
     if (isRefusal(allowed)) return allowed
     // Not awaited, so that the answer takes no longer when the account exists.
-    mailLink(email).catch((err) => log.error({ err }, 'reset mail failed'))
+    background.add(mailLink(email))
     return { canMail: true }
   })
 

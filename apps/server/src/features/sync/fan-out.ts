@@ -13,7 +13,7 @@ export function fanOut(_router: Router, { bus, hub }: Services): void {
       for (const userId of readers) byReader.set(userId, [...(byReader.get(userId) ?? []), json])
     }
     const head = `{"type":"changes","commandId":${JSON.stringify(commandId)},"updates":`
-    for (const [userId, parts] of byReader) hub.send(userId, `${head}[${parts.join(',')}]}`)
+    for (const [userId, parts] of byReader) hub.broadcast([userId], `${head}[${parts.join(',')}]}`)
 
     const formerReaders = new Set(updates.flatMap((update) => update.formerReaders))
     await Promise.all(

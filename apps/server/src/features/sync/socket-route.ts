@@ -38,7 +38,7 @@ async function connect(
   const connection: Connection = {
     ...identity,
     socket,
-    async beat() {
+    async beat(): Promise<void> {
       if (!(await sessions.identify(token))) return hub.close(connection, CLOSE.signedOut)
       const keys = await engine.read({ kind: 'user', userId }, (world) =>
         scopesReadBy(world, userId),

@@ -1,0 +1,2 @@
+export * from './create-provider'
+export * from './provider'

@@ -1,0 +1,36 @@
+import { program } from 'commander'
+import { version } from '../../../../package.json'
+import { OperatorError, readConfig } from '../config'
+
+// Each command loads only what it needs.
+program.name('carpool').description('The Carpool Organizer server').version(version)
+
+program
+  .command('serve')
+  .description('serve the API and the web app')
+  .action(async () => (await import('./serve')).serve(readConfig()))
+
+program
+  .command('reset-link <email>')
+  .description("print a link that resets someone's password")
+  .action(async (email) => (await import('./reset-link')).resetLink(email))
+
+const geo = program.command('geo').description('addresses and roads')
+geo
+  .command('import <file>')
+  .description('build the address index and the road data from an .osm.pbf extract')
+  .action(async (file) => (await import('./geo')).geoImport(file))
+geo
+  .command('search <text...>')
+  .description("print the app's place search as JSON, best first")
+  .option('--near <lat,lng>', 'prefer places near this point')
+  .action(async (words, options) => (await import('./geo')).geoSearch(words, options))
+
+// Whatever the server writes is for its own user alone.
+process.umask(0o077)
+
+await program.parseAsync().catch((error) => {
+  if (!(error instanceof OperatorError)) throw error
+  console.error(error.message)
+  process.exit(1)
+})

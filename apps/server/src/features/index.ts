@@ -1,0 +1,21 @@
+import type { Router } from '../http/router'
+import type { Services } from '../services'
+import { alertRoutes } from './alerts/alert-routes'
+import { authRoutes } from './auth/auth-routes'
+import { resetRoutes } from './auth/reset-routes'
+import { feedRoutes } from './calendar/feed-routes'
+import { historyRoutes } from './history/history-routes'
+import { statsJob } from './history/stats-job'
+import { liveRoutes } from './live/live-routes'
+import { operationRoutes } from './operations/operation-routes'
+import { placeRoutes } from './places/place-routes'
+import { statusRoutes } from './status/status-routes'
+import { fanOut } from './sync/fan-out'
+import { socketRoute } from './sync/socket-route'
+import { syncRoutes } from './sync/sync-routes'
+import { tendingJobs } from './tending/tending-jobs'
+
+/** Each adds its routes, jobs and listeners. */
+export const FEATURES: ((router: Router, services: Services) => void)[] = [
+  statusRoutes, authRoutes, resetRoutes, operationRoutes, syncRoutes, socketRoute, fanOut, liveRoutes, placeRoutes, alertRoutes, feedRoutes, historyRoutes, statsJob, tendingJobs,
+]
