@@ -35,9 +35,7 @@ const settings = z.object({
     .default(0),
   SMTP_URL: url(/^smtps?$/, 'smtps://user:password@mail.example.org').optional(),
   MAIL_FROM: z.string().optional(),
-  MAP_STYLE_URL: z
-    .union([z.literal('none'), webUrl])
-    .default(DEFAULT_MAP_STYLE.light),
+  MAP_STYLE_URL: z.union([z.literal('none'), webUrl]).default(DEFAULT_MAP_STYLE.light),
   MAP_DARK_STYLE_URL: webUrl.optional(),
   VALHALLA_URL: webUrl.optional(),
   PHOTON_URL: webUrl.optional(),

@@ -16,7 +16,10 @@ export interface RunningServer {
   stop(): Promise<void>
 }
 
-export async function startServer(config: Config, overrides: Overrides = {}): Promise<RunningServer> {
+export async function startServer(
+  config: Config,
+  overrides: Overrides = {},
+): Promise<RunningServer> {
   const database = await openDatabase(config)
   await migrate(database)
   let url = localUrl(config)

@@ -14,7 +14,10 @@ export const HISTORY = {
     method: 'POST',
     path: '/api/history/drives',
     summary: 'A page of completed trips, newest first',
-    input: z.object({ ...onGroup.ids, before: z.object({ at: field.instant, id: field.id }).nullable() }),
+    input: z.object({
+      ...onGroup.ids,
+      before: z.object({ at: field.instant, id: field.id }).nullable(),
+    }),
     output: z.object({ entries: z.array(historyEntry), more: z.boolean() }),
   }),
   csv: endpoint({

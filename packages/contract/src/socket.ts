@@ -1,5 +1,5 @@
-import { z } from 'zod'
 import type { LivePosition } from '@carpool/domain'
+import { z } from 'zod'
 import { fixReport } from './positions'
 import type { ScopeUpdate, Versions } from './sync'
 

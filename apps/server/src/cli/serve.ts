@@ -8,7 +8,8 @@ const START_FAULTS: Record<string, (config: Config) => string> = {
   EADDRNOTAVAIL: ({ HOST }) => `Setting HOST: this machine has no address ${HOST}.`,
   ECONNREFUSED: () => 'Setting DATABASE_URL: nothing answers at that address.',
   ENOTFOUND: () => 'Setting HOST or DATABASE_URL: that host name is not known.',
-  EACCES: ({ DATA_DIR, PORT }) => `This user may not write to ${DATA_DIR}, or may not use port ${PORT}.`,
+  EACCES: ({ DATA_DIR, PORT }) =>
+    `This user may not write to ${DATA_DIR}, or may not use port ${PORT}.`,
   '28P01': () => 'Setting DATABASE_URL: the user or password is wrong.',
   '3D000': () => 'Setting DATABASE_URL: that database does not exist.',
 }

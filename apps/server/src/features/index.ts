@@ -17,5 +17,18 @@ import { tendingJobs } from './tending/tending-jobs'
 
 /** Each adds its routes, jobs and listeners. */
 export const FEATURES: ((router: Router, services: Services) => void)[] = [
-  statusRoutes, authRoutes, resetRoutes, operationRoutes, syncRoutes, socketRoute, fanOut, liveRoutes, placeRoutes, alertRoutes, feedRoutes, historyRoutes, statsJob, tendingJobs,
+  statusRoutes,
+  authRoutes,
+  resetRoutes,
+  operationRoutes,
+  syncRoutes,
+  socketRoute,
+  fanOut,
+  liveRoutes,
+  placeRoutes,
+  alertRoutes,
+  feedRoutes,
+  historyRoutes,
+  statsJob,
+  tendingJobs,
 ]

@@ -30,7 +30,12 @@ export class Scheduler {
     private readonly log: Logger,
   ) {}
 
-  add(name: string, pattern: string, work: () => Promise<void>, { everyProcess = false } = {}): void {
+  add(
+    name: string,
+    pattern: string,
+    work: () => Promise<void>,
+    { everyProcess = false } = {},
+  ): void {
     this.jobs.set(name, { pattern, work, everyProcess })
   }
 
@@ -42,7 +47,7 @@ export class Scheduler {
       }
       this.crons.push(
         new Cron(pattern, options, async () => {
-          if (everyProcess || await this.holdsLease(name)) await this.run(name)
+          if (everyProcess || (await this.holdsLease(name))) await this.run(name)
         }),
       )
     }

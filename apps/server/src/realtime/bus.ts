@@ -1,6 +1,6 @@
 import { EventEmitter } from 'node:events'
 import type { ScopeUpdate } from '@carpool/contract'
-import type { LivePosition, RideIds, Track } from '@carpool/domain'
+import type { RideIds, Track } from '@carpool/domain'
 
 export interface CommittedUpdate extends ScopeUpdate {
   /** Who may hold the scope after this update, and who just lost it. */

@@ -56,7 +56,8 @@ export class Hub {
     const frame = Buffer.from(json)
     for (const userId of userIds) {
       for (const connection of this.of(userId)) {
-        if (connection.socket.bufferedAmount > MAX_UNREAD_BYTES) this.close(connection, CLOSE.tooSlow)
+        if (connection.socket.bufferedAmount > MAX_UNREAD_BYTES)
+          this.close(connection, CLOSE.tooSlow)
         else connection.socket.send(frame, { binary: false })
       }
     }

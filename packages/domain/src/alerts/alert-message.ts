@@ -10,7 +10,11 @@ export interface AlertMessage {
   fleeting: boolean
 }
 
-export function alertUrl({ groupId, occurrenceId, topic }: Pick<Notification, 'groupId' | 'occurrenceId' | 'topic'>): string {
+export function alertUrl({
+  groupId,
+  occurrenceId,
+  topic,
+}: Pick<Notification, 'groupId' | 'occurrenceId' | 'topic'>): string {
   if (groupId === null) return '/alerts'
   if (occurrenceId === null) return `/groups/${groupId}${topic === 'people' ? '?tab=members' : ''}`
   const isLive = topic === 'approaching' || topic === 'pickup' || topic === 'dropoff'
@@ -19,7 +23,13 @@ export function alertUrl({ groupId, occurrenceId, topic }: Pick<Notification, 'g
 
 export function messageOf(alert: Notification): AlertMessage {
   const { title, body, urgent, occurrenceId, topic } = alert
-  return { title, body, urgent, fleeting: topic === 'approaching', data: { url: alertUrl(alert), occurrenceId } }
+  return {
+    title,
+    body,
+    urgent,
+    fleeting: topic === 'approaching',
+    data: { url: alertUrl(alert), occurrenceId },
+  }
 }
 
 export function wantsAlert(user: User, { topic }: Pick<Notification, 'topic'>): boolean {

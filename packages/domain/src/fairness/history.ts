@@ -19,6 +19,17 @@ export type HistoryEntry = z.infer<typeof historyEntry>
 export function historyEntryOf(occurrence: Occurrence): HistoryEntry {
   const { id, at, date, time } = occurrence
   const { weights, drives } = ledgerEntryOf(occurrence)
-  const shares = [...sharesOf(weights, drives.length)].map(([familyId, share]) => [familyId, share.valueOf()])
-  return { id, at, date, time, title: tripName(occurrence), drives, shares: Object.fromEntries(shares) }
+  const shares = [...sharesOf(weights, drives.length)].map(([familyId, share]) => [
+    familyId,
+    share.valueOf(),
+  ])
+  return {
+    id,
+    at,
+    date,
+    time,
+    title: tripName(occurrence),
+    drives,
+    shares: Object.fromEntries(shares),
+  }
 }

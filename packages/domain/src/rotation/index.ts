@@ -1,5 +1,5 @@
-export * from './availability-commands'
 export * from './availability'
+export * from './availability-commands'
 export * from './board'
 export * from './horizon'
 export * from './plan-rotation'

@@ -28,10 +28,13 @@ const SPELLINGS: Record<string, string> = {
   southwest: 'sw',
 }
 
-const OTHER_SPELLINGS = 'mt:mount ft:fort first:1 second:2 third:3 fourth:4 fifth:5 sixth:6 seventh:7 eighth:8 ninth:9 tenth:10'
+const OTHER_SPELLINGS =
+  'mt:mount ft:fort first:1 second:2 third:3 fourth:4 fifth:5 sixth:6 seventh:7 eighth:8 ninth:9 tenth:10'
 
 const STANDARD = new Map<string, string>([
-  ...Object.entries(SPELLINGS).flatMap(([word, others]) => others.split(' ').map((other) => [other, word] as const)),
+  ...Object.entries(SPELLINGS).flatMap(([word, others]) =>
+    others.split(' ').map((other) => [other, word] as const),
+  ),
   ...OTHER_SPELLINGS.split(' ').map((pair) => pair.split(':') as [string, string]),
 ])
 
@@ -62,7 +65,9 @@ export function wordsOf(text: string): Word[] {
 }
 
 export function keyOf(text: string): string {
-  return wordsOf(text).map(({ standard }) => standard).join(' ')
+  return wordsOf(text)
+    .map(({ standard }) => standard)
+    .join(' ')
 }
 
 /** "89-12", "89 12" and "8912" are one number, as are "12a" and "12 A". */

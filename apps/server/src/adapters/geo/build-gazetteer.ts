@@ -20,9 +20,16 @@ export function buildGazetteer(file: string): void {
   const writer = new PlaceIndexWriter(draft)
   for (const { name, country, adminCode, population, loc } of cities) {
     const [lng, lat] = loc.coordinates
-    writer.addName('town', name, country === 'US' ? `${adminCode}, USA` : (countries.of(country) ?? country), { lat, lng }, population)
+    writer.addName(
+      'town',
+      name,
+      country === 'US' ? `${adminCode}, USA` : (countries.of(country) ?? country),
+      { lat, lng },
+      population,
+    )
   }
-  for (const { label, ...point } of Object.values(DEMO_PLACES)) writer.addName('place', label, '', point)
+  for (const { label, ...point } of Object.values(DEMO_PLACES))
+    writer.addName('place', label, '', point)
   for (const { label, ...point } of Object.values(DEMO_HOMES)) {
     const [number = '', ...street] = label.split(' ')
     writer.addAddress(number, street.join(' '), DEMO_TOWN, '', point)

@@ -33,7 +33,10 @@ function openSources(settings: GeoSettings, folder: string | undefined): Sources
 
 /** The bundled gazetteer and straight lines, bettered by whatever the operator has imported or named. */
 class ConfiguredProvider implements RoutingProvider {
-  private readonly paths = new LRUCache<string, Point[]>({ maxSize: 200_000, sizeCalculation: (path) => 1 + path.length })
+  private readonly paths = new LRUCache<string, Point[]>({
+    maxSize: 200_000,
+    sizeCalculation: (path) => 1 + path.length,
+  })
   private opened: Sources | undefined
   private lookedAt = 0
 
@@ -56,7 +59,8 @@ class ConfiguredProvider implements RoutingProvider {
   async path(points: Point[], mode: TravelMode): Promise<Point[] | null> {
     const { roads } = this.sources()
     const key = `${mode} ${points.map(({ lat, lng }) => `${lat},${lng}`)}`
-    const path = this.paths.get(key) ?? (roads ? await withDeadline(roads.path(points, mode)) : null)
+    const path =
+      this.paths.get(key) ?? (roads ? await withDeadline(roads.path(points, mode)) : null)
     if (path) this.paths.set(key, path)
     return path
   }

@@ -9,7 +9,10 @@ export const geoRoot = (dataDir: string): string => join(dataDir, 'geo')
 
 export function currentImport(dataDir: string): string | undefined {
   const pointer = join(geoRoot(dataDir), 'current')
-  return statSync(pointer, { throwIfNoEntry: false }) && join(geoRoot(dataDir), readFileSync(pointer, 'utf8'))
+  return (
+    statSync(pointer, { throwIfNoEntry: false }) &&
+    join(geoRoot(dataDir), readFileSync(pointer, 'utf8'))
+  )
 }
 
 export function switchToImport(dataDir: string, name: string): void {

@@ -8,8 +8,27 @@ import { PlaceIndexWriter } from './place-index-store'
 import { buildRoadTiles } from './valhalla-local'
 
 const DESTINATIONS: Record<string, string[]> = {
-  amenity: ['school', 'kindergarten', 'college', 'childcare', 'music_school', 'library', 'community_centre', 'place_of_worship'],
-  leisure: ['park', 'playground', 'pitch', 'sports_centre', 'sports_hall', 'stadium', 'swimming_pool', 'ice_rink', 'recreation_ground'],
+  amenity: [
+    'school',
+    'kindergarten',
+    'college',
+    'childcare',
+    'music_school',
+    'library',
+    'community_centre',
+    'place_of_worship',
+  ],
+  leisure: [
+    'park',
+    'playground',
+    'pitch',
+    'sports_centre',
+    'sports_hall',
+    'stadium',
+    'swimming_pool',
+    'ice_rink',
+    'recreation_ground',
+  ],
   landuse: ['recreation_ground'],
   building: ['school'],
 }
@@ -17,18 +36,30 @@ const DESTINATIONS: Record<string, string[]> = {
 function index(item: OsmItem, points: OsmPoints, writer: PlaceIndexWriter): void {
   const { tags } = item
   if (!tags) return
-  const { name, 'addr:housenumber': numbers, 'addr:city': town = '', 'addr:postcode': postcode = '' } = tags
+  const {
+    name,
+    'addr:housenumber': numbers,
+    'addr:city': town = '',
+    'addr:postcode': postcode = '',
+  } = tags
   const street = tags['addr:street'] ?? tags['addr:place']
-  const isDestination = name && Object.entries(DESTINATIONS).some(([key, values]) => values.includes(tags[key] ?? ''))
+  const isDestination =
+    name && Object.entries(DESTINATIONS).some(([key, values]) => values.includes(tags[key] ?? ''))
   const isStreet = name && item.type === 'way' && tags.highway
   const point = (numbers && street) || isDestination || isStreet ? points.pointOf(item) : undefined
   if (!point) return
-  if (street) for (const number of numbers?.split(/[;,]/) ?? []) writer.addAddress(number.trim(), street, town, postcode, point)
+  if (street)
+    for (const number of numbers?.split(/[;,]/) ?? [])
+      writer.addAddress(number.trim(), street, town, postcode, point)
   if (name && isDestination) writer.addName('place', name, town, point)
   else if (name && isStreet) writer.addName('street', name, '', point)
 }
 
-async function buildIndex(file: string, folder: string, onBytes: (count: number) => void): Promise<PlaceIndexWriter['counts']> {
+async function buildIndex(
+  file: string,
+  folder: string,
+  onBytes: (count: number) => void,
+): Promise<PlaceIndexWriter['counts']> {
   const scratch = join(folder, 'nodes.db')
   const points = new OsmPoints(scratch)
   const writer = new PlaceIndexWriter(join(folder, INDEX_FILE))
@@ -40,7 +71,8 @@ async function buildIndex(file: string, folder: string, onBytes: (count: number)
       }
     }
     // An extract lists its nodes before its ways, so one cut off between blocks has no streets.
-    if (writer.counts.street === 0) throw new OperatorError(`${file} has no streets in it. It may be cut off.`)
+    if (writer.counts.street === 0)
+      throw new OperatorError(`${file} has no streets in it. It may be cut off.`)
     writer.finish()
     return writer.counts
   } finally {

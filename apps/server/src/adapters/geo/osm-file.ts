@@ -10,8 +10,14 @@ export type OsmItem = { id: number; tags?: Record<string, string> } & (
 )
 
 /** The parser throws from inside its stream, where nothing could catch it, so it is fed by hand. */
-export async function* readOsmFile(file: string, onBytes: (count: number) => void): AsyncGenerator<OsmItem[]> {
-  const parser = new OSMTransform({ withTags: true }, { readableHighWaterMark: Number.MAX_SAFE_INTEGER })
+export async function* readOsmFile(
+  file: string,
+  onBytes: (count: number) => void,
+): AsyncGenerator<OsmItem[]> {
+  const parser = new OSMTransform(
+    { withTags: true },
+    { readableHighWaterMark: Number.MAX_SAFE_INTEGER },
+  )
   const damaged = new OperatorError(`${file} is cut off or damaged. Download it again.`)
   let begun = false
   for await (const chunk of createReadStream(file) as AsyncIterable<Buffer>) {
@@ -25,7 +31,10 @@ export async function* readOsmFile(file: string, onBytes: (count: number) => voi
     for (let items = parser.read(); items; items = parser.read()) yield items
     onBytes(chunk.length)
   }
-  if (!begun) throw new OperatorError(`${file} is not an OpenStreetMap extract. It should be an .osm.pbf file.`)
+  if (!begun)
+    throw new OperatorError(
+      `${file} is not an OpenStreetMap extract. It should be an .osm.pbf file.`,
+    )
   try {
     parser._flush(() => {})
   } catch {

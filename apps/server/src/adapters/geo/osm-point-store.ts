@@ -22,12 +22,15 @@ export class OsmPoints {
       begin`)
     this.addNode = this.db.prepare('insert or ignore into nodes values (?, ?, ?)')
     this.addWay = this.db.prepare('insert or ignore into ways values (?, ?)')
-    this.node = this.db.prepare(`select lat / ${SCALE}.0 as lat, lng / ${SCALE}.0 as lng from nodes where id = ?`)
+    this.node = this.db.prepare(
+      `select lat / ${SCALE}.0 as lat, lng / ${SCALE}.0 as lng from nodes where id = ?`,
+    )
     this.firstNode = this.db.prepare('select node from ways where id = ?')
   }
 
   remember(item: OsmItem): void {
-    if (item.type === 'node') this.addNode.run(item.id, Math.round(item.lat * SCALE), Math.round(item.lon * SCALE))
+    if (item.type === 'node')
+      this.addNode.run(item.id, Math.round(item.lat * SCALE), Math.round(item.lon * SCALE))
     if (item.type === 'way') this.addWay.run(item.id, item.refs[0] ?? null)
   }
 
@@ -36,10 +39,16 @@ export class OsmPoints {
     if (item.type === 'node') return { lat: item.lat, lng: item.lon }
     if (item.type === 'way') {
       const { refs } = item
-      return this.middleOf(refs[0] === refs.at(-1) ? refs.slice(1) : refs.slice(refs.length >> 1).slice(0, 1))
+      return this.middleOf(
+        refs[0] === refs.at(-1) ? refs.slice(1) : refs.slice(refs.length >> 1).slice(0, 1),
+      )
     }
     if (item.type !== 'relation') return undefined
-    return this.middleOf(item.members.flatMap(({ type, ref }) => (type === 'way' ? (this.firstNode.get(ref)?.node ?? []) : [])))
+    return this.middleOf(
+      item.members.flatMap(({ type, ref }) =>
+        type === 'way' ? (this.firstNode.get(ref)?.node ?? []) : [],
+      ),
+    )
   }
 
   close(): void {
@@ -48,9 +57,12 @@ export class OsmPoints {
 
   private middleOf(nodeIds: number[]): Point | undefined {
     const step = Math.ceil(nodeIds.length / SAMPLED_NODES)
-    const points = nodeIds.flatMap((id, index) => (index % step === 0 ? (this.node.get(id) ?? []) : []))
+    const points = nodeIds.flatMap((id, index) =>
+      index % step === 0 ? (this.node.get(id) ?? []) : [],
+    )
     if (points.length === 0) return undefined
-    const mean = (axis: keyof Point): number => Number((points.reduce((sum, it) => sum + it[axis], 0) / points.length).toFixed(6))
+    const mean = (axis: keyof Point): number =>
+      Number((points.reduce((sum, it) => sum + it[axis], 0) / points.length).toFixed(6))
     return { lat: mean('lat'), lng: mean('lng') }
   }
 }

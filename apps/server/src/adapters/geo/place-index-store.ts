@@ -28,7 +28,8 @@ const SCHEMA = `
     street text, number text, cell text, label text, area text, lat real, lng real,
     primary key (street, number, cell)) without rowid`
 
-const cellOf = ({ lat, lng }: Point): string => `${Math.round(lat / CELL_DEGREES)},${Math.round(lng / CELL_DEGREES)}`
+const cellOf = ({ lat, lng }: Point): string =>
+  `${Math.round(lat / CELL_DEGREES)},${Math.round(lng / CELL_DEGREES)}`
 
 export function openScratch(file: string): Sqlite.Database {
   const db = new Sqlite(file)
@@ -48,28 +49,56 @@ export class PlaceIndexWriter {
   constructor(file: string) {
     this.db = openScratch(file)
     this.db.exec(`${SCHEMA}; begin`)
-    this.insertName = this.db.prepare('insert or ignore into names values (null, ?, ?, ?, ?, ?, ?, ?, ?)')
+    this.insertName = this.db.prepare(
+      'insert or ignore into names values (null, ?, ?, ?, ?, ?, ?, ?, ?)',
+    )
     this.insertWord = this.db.prepare('insert or ignore into words values (?, ?)')
-    this.insertAddress = this.db.prepare('insert or ignore into addresses values (?, ?, ?, ?, ?, ?, ?)')
+    this.insertAddress = this.db.prepare(
+      'insert or ignore into addresses values (?, ?, ?, ?, ?, ?, ?)',
+    )
   }
 
-  addName(kind: Exclude<PlaceMatch['kind'], 'address'>, name: string, area: string, point: Point, population = 0): void {
+  addName(
+    kind: Exclude<PlaceMatch['kind'], 'address'>,
+    name: string,
+    area: string,
+    point: Point,
+    population = 0,
+  ): void {
     const label = area ? `${name}, ${area}` : name
-    const added = this.insertName.run(keyOf(name), kind, cellOf(point), label, area, point.lat, point.lng, population)
+    const added = this.insertName.run(
+      keyOf(name),
+      kind,
+      cellOf(point),
+      label,
+      area,
+      point.lat,
+      point.lng,
+      population,
+    )
     if (added.changes === 0) return
     this.counts[kind]++
     const words = wordsOf(name)
     const telling = words.filter((word) => !isCommon(word))
-    for (const { standard } of telling.length > 0 ? telling : words) this.insertWord.run(standard, added.lastInsertRowid)
+    for (const { standard } of telling.length > 0 ? telling : words)
+      this.insertWord.run(standard, added.lastInsertRowid)
   }
 
   addAddress(number: string, street: string, town: string, postcode: string, point: Point): void {
     this.addName('street', street, town, point)
     // Where the street's name holds its type as a suffix, as in German, the number comes after it.
     const numberLast = /(strasse|straße|weg|gasse|platz|straat|vej|gatan)$/i.test(street)
-    const label = [numberLast ? `${street} ${number}` : `${number} ${street}`, town].filter(Boolean).join(', ')
+    const label = [numberLast ? `${street} ${number}` : `${number} ${street}`, town]
+      .filter(Boolean)
+      .join(', ')
     const key = [keyOf(street), numberKeyOf(wordsOf(number)), cellOf(point)]
-    this.counts.address += this.insertAddress.run(...key, label, `${town} ${postcode}`, point.lat, point.lng).changes
+    this.counts.address += this.insertAddress.run(
+      ...key,
+      label,
+      `${town} ${postcode}`,
+      point.lat,
+      point.lng,
+    ).changes
   }
 
   finish(): void {
@@ -94,13 +123,21 @@ export class PlaceIndex {
       where word between :from and :to
       order by (1 + :pull * ((lat - :lat) * (lat - :lat) + (lng - :lng) * (lng - :lng))) / (1000.0 + population)
       limit ${CANDIDATES_PER_WORD}`)
-    this.byNumber = this.db.prepare('select label, area, lat, lng from addresses where street = ? and number = ? limit 500')
+    this.byNumber = this.db.prepare(
+      'select label, area, lat, lng from addresses where street = ? and number = ? limit 500',
+    )
   }
 
   /** The nearest and largest entries with this word in their name. */
   withWord(word: string, asPrefix: boolean, near: Point | undefined): NamedEntry[] {
     const to = asPrefix ? `${word}\u{10ffff}` : word
-    return this.byWord.all({ from: word, to, lat: near?.lat ?? 0, lng: near?.lng ?? 0, pull: near ? 1000 : 0 })
+    return this.byWord.all({
+      from: word,
+      to,
+      lat: near?.lat ?? 0,
+      lng: near?.lng ?? 0,
+      pull: near ? 1000 : 0,
+    })
   }
 
   addresses(streetKey: string, numberKey: string): AddressEntry[] {

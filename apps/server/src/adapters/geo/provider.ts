@@ -17,7 +17,10 @@ export interface RoutingProvider extends Roads {
 
 export function withDeadline<Result>(work: Promise<Result>): Promise<Result> {
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Error('The provider did not answer')), PROVIDER_TIMEOUT_MS)
+    const timer = setTimeout(
+      () => reject(new Error('The provider did not answer')),
+      PROVIDER_TIMEOUT_MS,
+    )
     work.then(resolve, reject).finally(() => clearTimeout(timer))
   })
 }

@@ -5,11 +5,21 @@ const COSTINGS = ['auto', 'pedestrian']
  * may lack. We only ask for routes and matrices, so the other services' limits are nominal.
  */
 export function valhallaConfig(tileDir: string): object {
-  const trips = { max_distance: 1_000_000, max_locations: 52, max_matrix_distance: 400_000, max_matrix_location_pairs: 2500 }
+  const trips = {
+    max_distance: 1_000_000,
+    max_locations: 52,
+    max_matrix_distance: 400_000,
+    max_matrix_location_pairs: 2500,
+  }
   const walking = { min_multimodal_walking_distance: 1, max_multimodal_walking_distance: 10_000 }
   return {
     logging: { type: '' },
-    mjolnir: { tile_dir: tileDir, max_cache_size: 200_000_000, concurrency: 2, include_bicycle: false },
+    mjolnir: {
+      tile_dir: tileDir,
+      max_cache_size: 200_000_000,
+      concurrency: 2,
+      include_bicycle: false,
+    },
     loki: {
       actions: ['route', 'sources_to_targets'],
       service_defaults: {
@@ -34,8 +44,21 @@ export function valhallaConfig(tileDir: string): object {
     },
     service_limits: {
       ...Object.fromEntries(COSTINGS.map((costing) => [costing, { ...trips, ...walking }])),
-      isochrone: { max_contours: 1, max_time_contour: 1, max_distance: 1, max_locations: 1, max_distance_contour: 1 },
-      trace: { max_distance: 1, max_gps_accuracy: 1, max_search_radius: 1, max_shape: 1, max_alternates: 1, max_alternates_shape: 1 },
+      isochrone: {
+        max_contours: 1,
+        max_time_contour: 1,
+        max_distance: 1,
+        max_locations: 1,
+        max_distance_contour: 1,
+      },
+      trace: {
+        max_distance: 1,
+        max_gps_accuracy: 1,
+        max_search_radius: 1,
+        max_shape: 1,
+        max_alternates: 1,
+        max_alternates_shape: 1,
+      },
       skadi: { max_shape: 1, min_resample: 1 },
       status: { allow_verbose: false },
       max_exclude_locations: 0,

@@ -26,9 +26,17 @@ export async function buildRoadTiles(extract: string, tileDir: string): Promise<
   if (!folder) return false
   mkdirSync(tileDir)
   const config = JSON.stringify(valhallaConfig(tileDir))
-  const command = [join(folder, 'bin/valhalla-cli.js'), 'build_tiles', '--inline-config', config, extract]
+  const command = [
+    join(folder, 'bin/valhalla-cli.js'),
+    'build_tiles',
+    '--inline-config',
+    config,
+    extract,
+  ]
   await promisify(execFile)(process.execPath, command, { maxBuffer: 1 << 26 }).catch((error) => {
-    throw new OperatorError(`The road data could not be built:\n${String(error.stderr).slice(-500)}`)
+    throw new OperatorError(
+      `The road data could not be built:\n${String(error.stderr).slice(-500)}`,
+    )
   })
   return true
 }

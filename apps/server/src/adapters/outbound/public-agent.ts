@@ -18,12 +18,15 @@ const isPublic = (address: string): boolean => ipaddr.process(address).range() =
  * An HTTP client for addresses that users supply. The check is made on the very address that is
  * about to be dialled, so neither a redirect nor a second DNS answer gets round it.
  */
-export function createPublicAgent(resolve: Resolver = (hostname) => systemLookup(hostname, { all: true })): Dispatcher {
+export function createPublicAgent(
+  resolve: Resolver = (hostname) => systemLookup(hostname, { all: true }),
+): Dispatcher {
   const lookup: LookupFunction = (hostname, { all }, answer) => {
     resolve(hostname).then(
       (found) => {
         const [first] = found
-        if (!first || !found.every(({ address }) => isPublic(address))) answer(new PrivateAddressError(), '')
+        if (!first || !found.every(({ address }) => isPublic(address)))
+          answer(new PrivateAddressError(), '')
         else if (all) answer(null, found)
         else answer(null, first.address, first.family)
       },
@@ -36,7 +39,8 @@ export function createPublicAgent(resolve: Resolver = (hostname) => systemLookup
     bodyTimeout: TIMEOUT_MS,
     maxResponseSize: MAX_RESPONSE_BYTES,
     connect(options, callback): void {
-      if (isIP(options.hostname) && !isPublic(options.hostname)) callback(new PrivateAddressError(), null)
+      if (isIP(options.hostname) && !isPublic(options.hostname))
+        callback(new PrivateAddressError(), null)
       else connect(options, callback)
     },
   })

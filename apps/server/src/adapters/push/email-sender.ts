@@ -11,7 +11,10 @@ export class EmailSender implements NotificationSender {
     const results: SendResult[] = []
     for (const { to, title, body, data } of messages) {
       const text = `${body}\n\n${this.publicUrl}${data.url}\n\nYou can turn these e-mails off in Settings, under Alerts.`
-      const sent = await this.mailer?.send({ to, subject: title, text }).then(() => true, () => false)
+      const sent = await this.mailer?.send({ to, subject: title, text }).then(
+        () => true,
+        () => false,
+      )
       results.push({ status: sent ? 'sent' : 'failed' })
     }
     return results

@@ -1,6 +1,16 @@
-import { Expo, type ExpoPushMessage, type ExpoPushReceipt, type ExpoPushTicket } from 'expo-server-sdk'
+import {
+  Expo,
+  type ExpoPushMessage,
+  type ExpoPushReceipt,
+  type ExpoPushTicket,
+} from 'expo-server-sdk'
 import type { Dispatcher } from 'undici'
-import { lifetimeSeconds, type NotificationSender, type OutgoingAlert, type SendResult } from './sender'
+import {
+  lifetimeSeconds,
+  type NotificationSender,
+  type OutgoingAlert,
+  type SendResult,
+} from './sender'
 
 function toExpo(message: OutgoingAlert): ExpoPushMessage {
   const { to, title, body, data, urgent } = message
@@ -48,7 +58,9 @@ export class ExpoSender implements NotificationSender {
     const stale: string[] = []
     for (const chunk of this.expo.chunkPushNotificationReceiptIds(ticketIds)) {
       const receipts = await this.expo.getPushNotificationReceiptsAsync(chunk)
-      stale.push(...Object.entries(receipts).flatMap(([id, receipt]) => (isGone(receipt) ? [id] : [])))
+      stale.push(
+        ...Object.entries(receipts).flatMap(([id, receipt]) => (isGone(receipt) ? [id] : [])),
+      )
     }
     return stale
   }

@@ -1,6 +1,11 @@
 import { type Dispatcher, request } from 'undici'
 import { generateRequestDetails } from 'web-push'
-import { lifetimeSeconds, type NotificationSender, type OutgoingAlert, type SendResult } from './sender'
+import {
+  lifetimeSeconds,
+  type NotificationSender,
+  type OutgoingAlert,
+  type SendResult,
+} from './sender'
 
 export class WebPushSender implements NotificationSender {
   constructor(
@@ -9,7 +14,11 @@ export class WebPushSender implements NotificationSender {
   ) {}
 
   send(messages: OutgoingAlert[]): Promise<SendResult[]> {
-    return Promise.all(messages.map((message) => this.sendOne(message).catch((): SendResult => ({ status: 'failed' }))))
+    return Promise.all(
+      messages.map((message) =>
+        this.sendOne(message).catch((): SendResult => ({ status: 'failed' })),
+      ),
+    )
   }
 
   private async sendOne(message: OutgoingAlert): Promise<SendResult> {

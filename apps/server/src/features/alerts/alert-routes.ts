@@ -18,33 +18,49 @@ export function alertRoutes(router: Router, services: Services): void {
   let senders: Promise<Senders> | undefined
 
   router.signedIn(DEVICES.setPush, async ({ address }, { deviceId }) => {
-    const pushAddress = address && (address.channel === 'expo' ? address.token : JSON.stringify(address.subscription))
+    const pushAddress =
+      address && (address.channel === 'expo' ? address.token : JSON.stringify(address.subscription))
     await setPushAddress(db, deviceId, { pushChannel: address?.channel ?? null, pushAddress })
     return {}
   })
 
   router.signedIn(DEVICES.reach, async (_input, { userId }) => ({
-    devices: (await devicesOf(db, [userId])).filter(({ pushAddress }) => pushAddress !== null).length,
+    devices: (await devicesOf(db, [userId])).filter(({ pushAddress }) => pushAddress !== null)
+      .length,
   }))
 
   // The outbox is written with the alert itself, so neither can exist without the other.
   engine.hooks.push(async (trx, world) => {
     const alerts = world
       .changed('notifications')
-      .flatMap(({ before, after }) => (after && !before && wantsAlert(world.user(after.userId).info, after) ? [after] : []))
+      .flatMap(({ before, after }) =>
+        after && !before && wantsAlert(world.user(after.userId).info, after) ? [after] : [],
+      )
     const devices = await devicesOf(trx, [...new Set(alerts.map(({ userId }) => userId))])
     const deliveries = alerts.flatMap(({ id, userId, deliverAt }) => {
-      const deviceIds = devices.filter((it) => it.userId === userId && it.pushAddress !== null).map((it) => it.id)
+      const deviceIds = devices
+        .filter((it) => it.userId === userId && it.pushAddress !== null)
+        .map((it) => it.id)
       const byMail = mailer && world.user(userId).info.emailAlerts ? [null] : []
       return [...deviceIds, ...byMail].map(
-        (deviceId): Delivery => ({ id: newRecordId(), userId, notificationId: id, deviceId, step: 'send', ticketId: null, dueAt: deliverAt }),
+        (deviceId): Delivery => ({
+          id: newRecordId(),
+          userId,
+          notificationId: id,
+          deviceId,
+          step: 'send',
+          ticketId: null,
+          dueAt: deliverAt,
+        }),
       )
     })
     await addDeliveries(trx, deliveries)
   })
 
   bus.on('commit', ({ updates }) => {
-    const hasAlerts = updates.some(({ changes }) => changes.some(({ table }) => table === 'notifications'))
+    const hasAlerts = updates.some(({ changes }) =>
+      changes.some(({ table }) => table === 'notifications'),
+    )
     return hasAlerts && jobs.run('deliver')
   })
 

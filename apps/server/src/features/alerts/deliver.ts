@@ -16,11 +16,19 @@ interface Addressed {
 }
 
 /** Sends claimed deliveries. One whose alert or device has gone meanwhile is dropped unsent. */
-export async function deliver(db: Db, senders: Senders, claimed: Delivery[], now: number): Promise<void> {
+export async function deliver(
+  db: Db,
+  senders: Senders,
+  claimed: Delivery[],
+  now: number,
+): Promise<void> {
   const userIds = [...new Set(claimed.map(({ userId }) => userId))]
   const devices = new Map((await devicesOf(db, userIds)).map((device) => [device.id, device]))
   const emails = await emailsById(db, userIds)
-  const alerts = await notificationsById(db, claimed.map(({ notificationId }) => notificationId))
+  const alerts = await notificationsById(
+    db,
+    claimed.map(({ notificationId }) => notificationId),
+  )
 
   const addressed = claimed.flatMap((delivery): Addressed[] => {
     const alert = alerts.get(delivery.notificationId)
@@ -38,12 +46,22 @@ export async function deliver(db: Db, senders: Senders, claimed: Delivery[], now
     for (const [index, { delivery, message }] of batch.entries()) {
       const result = results[index]
       if (result?.status === 'stale') await clearPushAddress(db, message.to)
-      if (result?.status === 'failed' && delivery.step === 'send') next.push({ ...delivery, step: 'retry', dueAt: now + RETRY_MS })
+      if (result?.status === 'failed' && delivery.step === 'send')
+        next.push({ ...delivery, step: 'retry', dueAt: now + RETRY_MS })
       if (result?.status === 'sent' && result.ticketId) {
-        next.push({ ...delivery, step: 'receipt', ticketId: result.ticketId, dueAt: now + RECEIPT_MS })
+        next.push({
+          ...delivery,
+          step: 'receipt',
+          ticketId: result.ticketId,
+          dueAt: now + RECEIPT_MS,
+        })
       }
     }
-    await settleDeliveries(db, batch.map(({ delivery }) => delivery), next)
+    await settleDeliveries(
+      db,
+      batch.map(({ delivery }) => delivery),
+      next,
+    )
   }
 
   async function readReceipts(): Promise<void> {

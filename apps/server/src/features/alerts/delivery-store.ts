@@ -6,38 +6,75 @@ import { type Db, type Schema, untyped } from '../../db/schema'
 export type Delivery = Schema['deliveries']
 
 export async function addDeliveries(db: Db, deliveries: Delivery[]): Promise<void> {
-  for (const chunk of chunksOf(deliveries)) await db.insertInto('deliveries').values(chunk).execute()
+  for (const chunk of chunksOf(deliveries))
+    await db.insertInto('deliveries').values(chunk).execute()
 }
 
 /** Takes what is due by putting it off: if this process dies, it comes due again. */
-export async function claimDeliveries(db: Db, now: number, until: number, limit: number): Promise<Delivery[]> {
-  const due = await db.selectFrom('deliveries').select('id').where('dueAt', '<=', now).orderBy('dueAt').limit(limit).execute()
-  if (due.length === 0) return []
-  return db
-    .updateTable('deliveries')
-    .set({ dueAt: until })
-    .where('id', 'in', due.map(({ id }) => id))
-    // Tested again here, or two processes could both take a row.
+export async function claimDeliveries(
+  db: Db,
+  now: number,
+  until: number,
+  limit: number,
+): Promise<Delivery[]> {
+  const due = await db
+    .selectFrom('deliveries')
+    .select('id')
     .where('dueAt', '<=', now)
-    .returningAll()
+    .orderBy('dueAt')
+    .limit(limit)
     .execute()
+  if (due.length === 0) return []
+  return (
+    db
+      .updateTable('deliveries')
+      .set({ dueAt: until })
+      .where(
+        'id',
+        'in',
+        due.map(({ id }) => id),
+      )
+      // Tested again here, or two processes could both take a row.
+      .where('dueAt', '<=', now)
+      .returningAll()
+      .execute()
+  )
 }
 
 /** Finishes claimed deliveries, except those given a next step. */
-export async function settleDeliveries(db: Db, claimed: Delivery[], next: Delivery[]): Promise<void> {
+export async function settleDeliveries(
+  db: Db,
+  claimed: Delivery[],
+  next: Delivery[],
+): Promise<void> {
   if (claimed.length === 0) return
   await db.transaction().execute(async (trx) => {
-    await trx.deleteFrom('deliveries').where('id', 'in', claimed.map(({ id }) => id)).execute()
+    await trx
+      .deleteFrom('deliveries')
+      .where(
+        'id',
+        'in',
+        claimed.map(({ id }) => id),
+      )
+      .execute()
     await addDeliveries(trx, next)
   })
 }
 
 export async function notificationsById(db: Db, ids: string[]): Promise<Map<string, Notification>> {
-  const rows = await untyped(db).selectFrom('notifications').selectAll().where('id', 'in', ids).execute()
+  const rows = await untyped(db)
+    .selectFrom('notifications')
+    .selectAll()
+    .where('id', 'in', ids)
+    .execute()
   return new Map(rows.map((row) => [String(row.id), decodeRow('notifications', row)]))
 }
 
 export async function emailsById(db: Db, userIds: string[]): Promise<Map<string, string>> {
-  const rows = await db.selectFrom('users').select(['id', 'email']).where('id', 'in', userIds).execute()
+  const rows = await db
+    .selectFrom('users')
+    .select(['id', 'email'])
+    .where('id', 'in', userIds)
+    .execute()
   return new Map(rows.map(({ id, email }) => [id, email]))
 }

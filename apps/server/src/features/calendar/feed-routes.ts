@@ -13,31 +13,44 @@ export function feedRoutes(router: Router, { db, engine, digest, publicUrl }: Se
   router.signedIn(DEVICES.calendarFeed, async ({ action }, { userId }) => {
     const nonce = newToken()
     if (action === 'revoke') await deleteFeed(db, userId)
-    if (action === 'create') await addFeed(db, { userId, nonce, tokenHash: hashToken(tokenOf(nonce)) })
+    if (action === 'create')
+      await addFeed(db, { userId, nonce, tokenHash: hashToken(tokenOf(nonce)) })
     const feed = await findFeed(db, { userId })
     return { url: feed ? `${publicUrl()}/calendar/${tokenOf(feed.nonce)}/rides.ics` : null }
   })
 
   const schema = { summary: "An adult's rides as a calendar. The token is the only key" }
-  router.app.get<{ Params: { token: string } }>('/calendar/:token/rides.ics', { schema }, async (request, reply) => {
-    const feed = await findFeed(db, { tokenHash: hashToken(request.params.token) })
-    if (!feed) return reply.status(404).send(NOT_FOUND)
-    const { userId } = feed
-    const events = await engine.read({ kind: 'user', userId }, (world, versionOf) =>
-      calendarEventsFor(groupsOfUser(world, userId), userId).map((event) => ({
-        id: `${event.occurrenceId}@carpool-organizer`,
-        // It rises with every change to the group, and so with every change to this ride.
-        sequence: versionOf(scopeKey('group', event.groupId)),
-        start: new Date(event.startsAt),
-        end: new Date(event.endsAt),
-        summary: event.title,
-        location: event.location,
-        description: event.notes,
-        url: publicUrl() + alertUrl({ ...event, topic: 'schedule' }),
-      })),
-    )
-    const { default: ical } = await import('ical-generator')
-    const calendar = ical({ name: 'Carpool', prodId: '//Carpool Organizer//EN', ttl: 3600, events })
-    return reply.type('text/calendar; charset=utf-8').header('cache-control', 'no-store').send(calendar.toString())
-  })
+  router.app.get<{ Params: { token: string } }>(
+    '/calendar/:token/rides.ics',
+    { schema },
+    async (request, reply) => {
+      const feed = await findFeed(db, { tokenHash: hashToken(request.params.token) })
+      if (!feed) return reply.status(404).send(NOT_FOUND)
+      const { userId } = feed
+      const events = await engine.read({ kind: 'user', userId }, (world, versionOf) =>
+        calendarEventsFor(groupsOfUser(world, userId), userId).map((event) => ({
+          id: `${event.occurrenceId}@carpool-organizer`,
+          // It rises with every change to the group, and so with every change to this ride.
+          sequence: versionOf(scopeKey('group', event.groupId)),
+          start: new Date(event.startsAt),
+          end: new Date(event.endsAt),
+          summary: event.title,
+          location: event.location,
+          description: event.notes,
+          url: publicUrl() + alertUrl({ ...event, topic: 'schedule' }),
+        })),
+      )
+      const { default: ical } = await import('ical-generator')
+      const calendar = ical({
+        name: 'Carpool',
+        prodId: '//Carpool Organizer//EN',
+        ttl: 3600,
+        events,
+      })
+      return reply
+        .type('text/calendar; charset=utf-8')
+        .header('cache-control', 'no-store')
+        .send(calendar.toString())
+    },
+  )
 }

@@ -1,5 +1,12 @@
 import { HISTORY } from '@carpool/contract'
-import { CHAT_PAGE_SIZE, familyIn, type HistoryEntry, historyEntryOf, isRefusal, onGroup } from '@carpool/domain'
+import {
+  CHAT_PAGE_SIZE,
+  familyIn,
+  type HistoryEntry,
+  historyEntryOf,
+  isRefusal,
+  onGroup,
+} from '@carpool/domain'
 import { stringify } from 'csv-stringify/sync'
 import type { Router } from '../../http/router'
 import type { Services } from '../../services'
@@ -26,12 +33,22 @@ export function historyRoutes(router: Router, { db, engine }: Services): void {
     if (isRefusal(subject)) return subject
 
     const rowsOf = ({ date, time, title, drives, shares }: HistoryEntry): unknown[][] =>
-      [...new Set([...drives.map(({ familyId }) => familyId), ...Object.keys(shares)])].map((familyId) => {
-        const own = drives.filter((drive) => drive.familyId === familyId)
-        const carried = own.reduce((sum, drive) => sum + drive.ridersCarried, 0)
-        const share = Number((shares[familyId] ?? 0).toFixed(6))
-        return [date, time, title, familyIn(subject.group, familyId)?.name, own.length, carried, share]
-      })
+      [...new Set([...drives.map(({ familyId }) => familyId), ...Object.keys(shares)])].map(
+        (familyId) => {
+          const own = drives.filter((drive) => drive.familyId === familyId)
+          const carried = own.reduce((sum, drive) => sum + drive.ridersCarried, 0)
+          const share = Number((shares[familyId] ?? 0).toFixed(6))
+          return [
+            date,
+            time,
+            title,
+            familyIn(subject.group, familyId)?.name,
+            own.length,
+            carried,
+            share,
+          ]
+        },
+      )
     let csv = stringify([CSV_COLUMNS], { bom: true })
     for await (const trips of allCompletedTrips(db, query)) {
       csv += stringify(trips.map(historyEntryOf).flatMap(rowsOf), { escape_formulas: true })

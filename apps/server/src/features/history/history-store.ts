@@ -4,7 +4,12 @@ import { type Db, untyped } from '../../db/schema'
 
 const PAGE_SIZE = 200
 
-export async function archivedMessages(db: Db, groupId: string, before: number, limit: number): Promise<Message[]> {
+export async function archivedMessages(
+  db: Db,
+  groupId: string,
+  before: number,
+  limit: number,
+): Promise<Message[]> {
   const rows = await untyped(db)
     .selectFrom('messages')
     .selectAll()
@@ -23,7 +28,10 @@ export interface TripQuery {
 }
 
 /** A page of the occurrences on which some ride was completed, newest first. */
-export async function completedTrips(db: Db, { groupId, archivedOnly, before }: TripQuery): Promise<{ trips: Occurrence[]; more: boolean }> {
+export async function completedTrips(
+  db: Db,
+  { groupId, archivedOnly, before }: TripQuery,
+): Promise<{ trips: Occurrence[]; more: boolean }> {
   const page = async (archived: number): Promise<Occurrence[]> => {
     let query = untyped(db)
       .selectFrom('occurrences')
@@ -31,9 +39,15 @@ export async function completedTrips(db: Db, { groupId, archivedOnly, before }: 
       .where((is) => is.and({ groupId, archived }))
       .where('weights', 'is not', null)
     if (before) {
-      query = query.where('at', '<=', before.at).where((is) => is.or([is('at', '<', before.at), is('id', '<', before.id)]))
+      query = query
+        .where('at', '<=', before.at)
+        .where((is) => is.or([is('at', '<', before.at), is('id', '<', before.id)]))
     }
-    const rows = await query.orderBy('at', 'desc').orderBy('id', 'desc').limit(PAGE_SIZE + 1).execute()
+    const rows = await query
+      .orderBy('at', 'desc')
+      .orderBy('id', 'desc')
+      .limit(PAGE_SIZE + 1)
+      .execute()
     return rows.map((row) => decodeRow('occurrences', row))
   }
   const recent = archivedOnly ? [] : await page(0)

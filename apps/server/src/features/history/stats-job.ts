@@ -1,6 +1,13 @@
 import { setImmediate } from 'node:timers/promises'
 import { isDeepStrictEqual } from 'node:util'
-import { addToTallies, EMPTY_TALLY, ledgerEntryOf, saveTallies, talliesOf, type World } from '@carpool/domain'
+import {
+  addToTallies,
+  EMPTY_TALLY,
+  ledgerEntryOf,
+  saveTallies,
+  talliesOf,
+  type World,
+} from '@carpool/domain'
 import { JOB } from '../../engine/engine'
 import type { Router } from '../../http/router'
 import type { Services } from '../../services'
@@ -23,7 +30,8 @@ export function statsJob(_router: Router, { db, engine, jobs }: Services): void 
     if (isDeepStrictEqual(tallies, stored)) return
     await engine.perform(JOB, (world) => {
       // If more was archived meanwhile, these sums are already out of date.
-      if (isDeepStrictEqual(storedIn(world), stored)) saveTallies(world, world.group(groupId), tallies)
+      if (isDeepStrictEqual(storedIn(world), stored))
+        saveTallies(world, world.group(groupId), tallies)
     })
   }
 

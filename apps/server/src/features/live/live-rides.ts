@@ -48,7 +48,9 @@ export class LiveRides {
     bus.on('fix', ({ ride: ids, track }) => this.show(this.entryFor(ids), track))
     bus.on('gap', () => this.refresh([...this.byGroup.keys()]))
     bus.on('commit', ({ updates }) => {
-      const relevant = updates.filter(({ changes }) => changes.some(({ table }) => table !== 'messages'))
+      const relevant = updates.filter(({ changes }) =>
+        changes.some(({ table }) => table !== 'messages'),
+      )
       return this.refresh(relevant.map(({ scope }) => parseScopeKey(scope).id))
     })
   }
@@ -57,7 +59,10 @@ export class LiveRides {
     return [...this.byGroup.values()].reduce((sum, entries) => sum + entries.size, 0)
   }
 
-  async report(userId: string, { fix, sentAt, groupId, occurrenceId, rideId }: FixReport): Promise<Refusal | undefined> {
+  async report(
+    userId: string,
+    { fix, sentAt, groupId, occurrenceId, rideId }: FixReport,
+  ): Promise<Refusal | undefined> {
     const entry = this.entryFor({ groupId, occurrenceId, rideId })
     const ride = this.known(entry) ?? (await this.reread(entry))
     if (ride?.driverId !== userId) return NOT_SHARING
@@ -66,7 +71,8 @@ export class LiveRides {
     const { track, progress } = step
     this.send(entry, ride, track, step.position)
     this.bus.publishElsewhere('fix', { ride: entry.ids, track })
-    if (progress) await this.engine.perform(JOB, (world) => recordProgress(world, entry.ids, progress))
+    if (progress)
+      await this.engine.perform(JOB, (world) => recordProgress(world, entry.ids, progress))
     return undefined
   }
 
@@ -79,7 +85,8 @@ export class LiveRides {
   /** Forgets the rides whose time for sharing is up. */
   sweep(): void {
     for (const entries of this.byGroup.values()) {
-      for (const entry of entries.values()) if (entry.ride && this.clock.now() >= entry.ride.endsAt) this.forget(entry)
+      for (const entry of entries.values())
+        if (entry.ride && this.clock.now() >= entry.ride.endsAt) this.forget(entry)
     }
   }
 
@@ -88,7 +95,15 @@ export class LiveRides {
     const entries = this.byGroup.get(ids.groupId) ?? new Map<string, Entry>()
     const known = entries.get(key)
     if (known) return known
-    const entry = { ids, ride: undefined, readAt: 0, reading: undefined, generation: 0, track: EMPTY_TRACK, position: null }
+    const entry = {
+      ids,
+      ride: undefined,
+      readAt: 0,
+      reading: undefined,
+      generation: 0,
+      track: EMPTY_TRACK,
+      position: null,
+    }
     this.byGroup.set(ids.groupId, entries.set(key, entry))
     return entry
   }
@@ -123,7 +138,8 @@ export class LiveRides {
 
   private async refresh(groupIds: string[]): Promise<void> {
     const entries = groupIds.flatMap((groupId) => [...(this.byGroup.get(groupId)?.values() ?? [])])
-    for (const entry of entries) Object.assign(entry, { ride: undefined, generation: entry.generation + 1 })
+    for (const entry of entries)
+      Object.assign(entry, { ride: undefined, generation: entry.generation + 1 })
     await Promise.all(entries.map((entry) => this.show(entry)))
   }
 
@@ -131,7 +147,8 @@ export class LiveRides {
   private async show(entry: Entry, newer?: Track): Promise<void> {
     const ride = this.known(entry) ?? (await this.reread(entry))
     const track = newer ?? entry.track
-    if (ride && track !== EMPTY_TRACK) this.send(entry, ride, track, positionOf(ride, track).position)
+    if (ride && track !== EMPTY_TRACK)
+      this.send(entry, ride, track, positionOf(ride, track).position)
   }
 
   private send(entry: Entry, ride: LiveRide, track: Track, position: LivePosition): void {

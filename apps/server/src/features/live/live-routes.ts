@@ -4,7 +4,10 @@ import type { Router } from '../../http/router'
 import type { Services } from '../../services'
 
 export function liveRoutes(router: Router, { live, engine, routing, jobs }: Services): void {
-  router.signedIn(POSITIONS.report, async (report, { userId }) => (await live.report(userId, report)) ?? {})
+  router.signedIn(
+    POSITIONS.report,
+    async (report, { userId }) => (await live.report(userId, report)) ?? {},
+  )
 
   router.signedIn(POSITIONS.read, async (ids, { actor, userId }) => {
     const ride = await engine.read(actor, (world) => onRide.resolve(world, ids))
@@ -18,7 +21,10 @@ export function liveRoutes(router: Router, { live, engine, routing, jobs }: Serv
       if (isRefusal(subject)) return subject
       if (isRefusal(sheet)) return sheet
       const stops = subject.ride.plan?.stops.flatMap(({ id }) => sheet.places[id] ?? []) ?? []
-      return { points: sheet.start ? [sheet.start, ...stops] : stops, mode: travelModeOf(subject.group) }
+      return {
+        points: sheet.start ? [sheet.start, ...stops] : stops,
+        mode: travelModeOf(subject.group),
+      }
     })
     if (isRefusal(route)) return route
     return route.points.length < 2 ? null : routing.path(route.points, route.mode).catch(() => null)

@@ -9,6 +9,8 @@ export function placeRoutes(router: Router, { routing, travel, engine, log }: Se
 
   // Settling works from the state as it is then, so times for a route that has since changed go unused.
   travel.onAnswer = async (groupIds): Promise<void> => {
-    await engine.perform(JOB, (world) => settleGroups(world, groupIds)).catch((err) => log.error({ err }, 'replanning failed'))
+    await engine
+      .perform(JOB, (world) => settleGroups(world, groupIds))
+      .catch((err) => log.error({ err }, 'replanning failed'))
   }
 }

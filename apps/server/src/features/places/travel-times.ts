@@ -1,4 +1,10 @@
-import { MINUTE_MS, type Point, straightLineMatrix, type TravelMode, type TravelTimes } from '@carpool/domain'
+import {
+  MINUTE_MS,
+  type Point,
+  straightLineMatrix,
+  type TravelMode,
+  type TravelTimes,
+} from '@carpool/domain'
 import { LRUCache } from 'lru-cache'
 import { type RoutingProvider, withDeadline } from '../../adapters/geo'
 
@@ -22,18 +28,25 @@ export class TravelTimesCache {
   constructor(private readonly routing: RoutingProvider) {}
 
   lookUp(points: Point[], mode: TravelMode, groupId: string): TravelTimes {
-    const straight = (source: TravelTimes['source']): TravelTimes => ({ source, seconds: straightLineMatrix(points, mode) })
+    const straight = (source: TravelTimes['source']): TravelTimes => ({
+      source,
+      seconds: straightLineMatrix(points, mode),
+    })
     if (!this.routing.hasRoads || points.length > MAX_ROUTED_POINTS) return straight('estimate')
 
     const keys = points.map(pointKey)
     const legKeys = keys.map((from) => keys.map((to) => `${mode} ${from} ${to}`))
     const seconds = legKeys.map((row) => row.map((key) => this.legs.get(key)))
-    if (seconds.every((row): row is number[] => !row.includes(undefined))) return { source: 'roads', seconds }
+    if (seconds.every((row): row is number[] => !row.includes(undefined)))
+      return { source: 'roads', seconds }
 
     const question = `${mode} ${keys.join(' ')}`
     const failedAt = this.failedAt.get(question)
     if (failedAt === undefined || Date.now() - failedAt > RETRY_FAILED_MS) {
-      const asking = this.asking.get(question) ?? { groupIds: new Set<string>(), done: this.ask(question, points, mode, legKeys) }
+      const asking = this.asking.get(question) ?? {
+        groupIds: new Set<string>(),
+        done: this.ask(question, points, mode, legKeys),
+      }
       this.asking.set(question, asking)
       asking.groupIds.add(groupId)
     }
@@ -41,10 +54,16 @@ export class TravelTimesCache {
   }
 
   async idle(): Promise<void> {
-    while (this.asking.size > 0) await Promise.all([...this.asking.values()].map(({ done }) => done))
+    while (this.asking.size > 0)
+      await Promise.all([...this.asking.values()].map(({ done }) => done))
   }
 
-  private async ask(question: string, points: Point[], mode: TravelMode, legKeys: string[][]): Promise<void> {
+  private async ask(
+    question: string,
+    points: Point[],
+    mode: TravelMode,
+    legKeys: string[][],
+  ): Promise<void> {
     const seconds = await withDeadline(this.routing.matrix(points, mode)).catch(() => undefined)
     if (!seconds) this.failedAt.set(question, Date.now())
     seconds?.forEach((row, from) => {

@@ -1,0 +1,7 @@
+export { CarpoolClient } from './client'
+export * from './host'
+export type { Entry, Sent } from './outbox'
+export * from './result'
+export type { RideSheet } from './ride-sheets'
+export * from './selectors'
+export type { ClientState } from './state'

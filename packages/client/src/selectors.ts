@@ -1,0 +1,29 @@
+import {
+  type FamilyState,
+  familyIdsOf,
+  type GroupState,
+  groupIdsOf,
+  scopeKey,
+  type UserState,
+} from '@carpool/domain'
+import type { ClientState } from './state'
+
+/** Undefined until the first snapshot has arrived. */
+export function selectUser({ scopes, account }: ClientState): UserState | undefined {
+  const user = account ? scopes[scopeKey('user', account.id)] : undefined
+  return user?.info ? (user as UserState) : undefined
+}
+
+export function selectFamilies(state: ClientState): FamilyState[] {
+  const user = selectUser(state)
+  const families = (user ? familyIdsOf(user) : []).map((id) => state.scopes[scopeKey('family', id)])
+  return families.filter((family) => family?.info) as FamilyState[]
+}
+
+export function selectGroups(state: ClientState): GroupState[] {
+  const groupIds = [...new Set(selectFamilies(state).flatMap(groupIdsOf))]
+  const groups = groupIds
+    .map((id) => state.scopes[scopeKey('group', id)])
+    .filter((group) => group?.info) as GroupState[]
+  return groups.sort((a, b) => a.info.createdAt - b.info.createdAt)
+}
