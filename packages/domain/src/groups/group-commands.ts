@@ -22,6 +22,9 @@ export const groupDetails = z.object({
   destination: field.chosenPlace,
 })
 
+/** Which of the family's children ride with the group. Left out, it means all of them. */
+export const regularChildIds = z.array(field.id).max(LIMITS.childrenPerFamily).optional()
+
 export function mayTakeOnAGroup(subject: FamilySubject): Refusal | undefined {
   const groups = groupIdsOf(subject.family).length + 1
   return mustBeGuardian(subject) ?? overLimit(groups, LIMITS.groupsPerFamily, 'groups for a family')
@@ -29,10 +32,10 @@ export function mayTakeOnAGroup(subject: FamilySubject): Refusal | undefined {
 
 export const createGroup = onFamily.command({
   summary: 'Create a group, as its organiser, with an invite code',
-  input: { ...groupDetails.shape, zone: field.zone },
+  input: { ...groupDetails.shape, zone: field.zone, regularChildIds },
   offline: 'refuse',
   guard: mayTakeOnAGroup,
-  run({ world, user, family }, { name, type, destination, zone }) {
+  run({ world, user, family }, { name, type, destination, zone, regularChildIds }) {
     const id = world.newId()
     world.add('groups', {
       id,
@@ -48,7 +51,7 @@ export const createGroup = onFamily.command({
       childrenPerAdult: null,
       createdAt: world.now,
     })
-    admitFamily(world, world.group(id), family.id)
+    admitFamily(world, world.group(id), family.id, regularChildIds)
     welcome(world, world.group(id), family.id)
     issueInvite(world, { kind: 'group', groupId: id })
     return { id }

@@ -3,7 +3,7 @@ import { anyMember, groupIdsOf, mustOrganise, onAccount, onFamily, onGroup } fro
 import { notify } from '../alerts/notify'
 import { isRefusal, overLimit } from '../engine'
 import { field, groupType, inviteRow, LIMITS } from '../model'
-import { mayTakeOnAGroup } from './group-commands'
+import { mayTakeOnAGroup, regularChildIds } from './group-commands'
 import { inviteCode, liveInvite, renewGroupInvite, UNKNOWN_CODE } from './invites'
 import { currentFamilies, familyIn, organiserIdsOf } from './members'
 import { admitFamily, NO_SUCH_FAMILY, welcome } from './membership'
@@ -23,7 +23,7 @@ export const joinGroup = onFamily.command({
   summary: 'Join a group with its code',
   input: {
     code: inviteCode,
-    regularChildIds: z.array(field.id).max(LIMITS.childrenPerFamily).optional(),
+    regularChildIds,
   },
   offline: 'refuse',
   guessable: true,

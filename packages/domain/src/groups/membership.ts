@@ -37,3 +37,10 @@ export function welcome(world: World, group: GroupState, familyId: string): void
   const family = familyIn(group, familyId)
   if (family?.welcomedAt === null) world.edit('groupFamilies', family, { welcomedAt: world.now })
 }
+
+/** A child who is put on a repeating trip rides regularly. */
+export function makeRegular(world: World, group: GroupState, childIds: string[]): void {
+  for (const child of childIds.flatMap((childId) => childIn(group, childId) ?? [])) {
+    world.edit('groupChildren', child, { regular: true })
+  }
+}

@@ -7,6 +7,7 @@ import {
   mustOrganise,
   mustOwn,
   onGroup,
+  type Viewer,
 } from '../access'
 import { notify } from '../alerts/notify'
 import { forbidden, invalid, isRefusal, missing, type Refusal } from '../engine'
@@ -17,14 +18,18 @@ import { NO_SUCH_FAMILY } from './membership'
 
 const CANNOT_ORGANISE = invalid('userId', 'Only a guardian in a welcomed family can organise.')
 
-/** A child whose rides the viewer may arrange: their own, or any if they organise. */
+/** People arrange rides for their own children, and organisers for any. */
+export function mayArrange(viewer: Viewer, child: { familyId: string }): boolean {
+  return viewer.organises || viewer.familyIds.includes(child.familyId)
+}
+
 export function childToArrange(
   { group, viewer }: GroupSubject,
   childId: string,
 ): GroupChild | Refusal {
   const child = childIn(group, childId)
   if (!child) return missing('no_such_child', 'That child is no longer in this group.')
-  if (viewer.organises || viewer.familyIds.includes(child.familyId)) return child
+  if (mayArrange(viewer, child)) return child
   return forbidden('own_children_only', 'You can arrange rides for your own children only.')
 }
 

@@ -27,3 +27,28 @@ export function waitingAt(occurrence: Occurrence, stop: PlannedStop): Rider[] {
 export function stopsLeft(occurrence: Occurrence, ride: Ride): PlannedStop[] {
   return ride.plan?.stops.filter((stop) => waitingAt(occurrence, stop).length > 0) ?? []
 }
+
+/** The mark that a stop asks for, and the children who can be given it now. */
+export function taskAt(
+  occurrence: Occurrence,
+  stop: PlannedStop,
+): { mark: 'picked_up' | 'dropped_off'; childIds: string[] } {
+  const [mark, from] =
+    stop.kind === 'pickup'
+      ? (['picked_up', 'expected'] as const)
+      : (['dropped_off', 'picked_up'] as const)
+  const riders = ridersAt(occurrence, stop).filter(({ state }) => state === from)
+  return { mark, childIds: riders.map(({ childId }) => childId) }
+}
+
+/** The stop to show the driver: the door that the car is standing at, or else the next in order. */
+export function stopAtHand(
+  occurrence: Occurrence,
+  ride: Ride,
+  atStopId: string | null | undefined,
+): PlannedStop | undefined {
+  const open = stopsLeft(occurrence, ride).filter(
+    (stop) => taskAt(occurrence, stop).childIds.length > 0,
+  )
+  return open.find(({ id, place }) => id === atStopId && place !== 'destination') ?? open[0]
+}

@@ -2,7 +2,7 @@ import { z } from 'zod'
 import { mustOrganise, onGroup } from '../access'
 import { invalid, overLimit, type Refusal, type World } from '../engine'
 import { childIn } from '../groups/members'
-import { welcome } from '../groups/membership'
+import { makeRegular, welcome } from '../groups/membership'
 import { field, type GroupState, LIMITS, type TripDetails } from '../model'
 import { addDays, type Day, dayAt, instantOf } from '../time'
 import { newOccurrence } from './new-occurrence'
@@ -90,6 +90,7 @@ function add(world: World, groupId: string, trip: TripDetails, input: TripInput)
     return occurrence.id
   }
   const id = world.newId()
+  makeRegular(world, world.group(groupId), childIds)
   world.add('series', {
     ...trip,
     ...input.repeat,

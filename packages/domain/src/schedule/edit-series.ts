@@ -17,7 +17,7 @@ import {
   type Refusal,
   type World,
 } from '../engine'
-import { welcome } from '../groups/membership'
+import { makeRegular, welcome } from '../groups/membership'
 import { childToArrange } from '../groups/roles'
 import { field, type GroupState, LIMITS, type Occurrence, type Series } from '../model'
 import { isOpen } from '../rides/ride-state'
@@ -112,6 +112,7 @@ export const editSeries = onOccurrence.command({
       riders,
     }
     world.put('series', series)
+    makeRegular(world, group, added)
     for (const [each, childIds] of following) follow(world, each, series, childIds)
     syncRiders(world, group)
     const tooMany = overLimit(
@@ -151,6 +152,7 @@ export const setSeriesRider = onGroup.command({
     const others = series.riders.filter((rider) => rider.childId !== childId)
     const rider = { childId, weekdays: chosen.length === series.weekdays.length ? null : chosen }
     world.edit('series', series, { riders: chosen.length > 0 ? [...others, rider] : others })
+    if (chosen.length > 0) makeRegular(world, group, [childId])
     if (viewer.organises && chosen.length > 0) welcome(world, group, child.familyId)
     return syncRiders(world, group)
   },

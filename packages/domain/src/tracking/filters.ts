@@ -4,6 +4,7 @@ import type { Fix } from './fix'
 import { SIGNAL_LOST_MS } from './signal'
 
 export const MAX_ACCURACY_METRES = 100
+const STANDING_METRES = 20
 const TOP_SPEED_METRES_PER_SECOND: Record<TravelMode, number> = { car: 55, foot: 8 }
 /** This many fixes that agree with each other outvote the one that they seemed to jump from. */
 const FIXES_TO_OVERRULE = 4
@@ -11,6 +12,8 @@ const FIXES_TO_OVERRULE = 4
 /** A fix with its time on the server's clock. */
 export interface TimedFix extends Fix {
   at: number
+  /** It has hardly moved since the fix before. */
+  standing?: boolean
 }
 
 export interface Trace {
@@ -61,5 +64,6 @@ export function filterFix(
     const count = doubted && !isImpossible(fix, doubted.fix, mode) ? doubted.count + 1 : 1
     if (count < FIXES_TO_OVERRULE) return { last, weakAt: now, doubted: { fix, count } }
   }
-  return { last: fix, weakAt: null, doubted: null }
+  const standing = last !== null && distanceMetres(last, fix) <= STANDING_METRES
+  return { last: { ...fix, standing }, weakAt: null, doubted: null }
 }

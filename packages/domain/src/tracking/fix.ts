@@ -17,5 +17,7 @@ export const livePosition = z.object({
   weakAt: field.instant.nullable(),
   /** When the car should reach each stop that it has still to make. */
   arrivals: z.record(z.string(), field.instant),
+  /** The stop that the car is standing at, if any. */
+  atStopId: z.string().nullable(),
 })
 export type LivePosition = z.infer<typeof livePosition>

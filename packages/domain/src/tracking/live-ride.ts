@@ -6,7 +6,7 @@ import { isSharing, type RideIds, sharingEndsAt } from '../rides/ride-state'
 import { placesByStop, startOf } from '../rides/sites'
 import { waitingAt } from '../rides/stops'
 import { MINUTE_MS } from '../time'
-import { type Baseline, estimateArrivals, type StopAhead } from './eta'
+import { AT_STOP_METRES, type Baseline, estimateArrivals, type StopAhead } from './eta'
 import { EMPTY_TRACE, filterFix, type Trace } from './filters'
 import type { Fix, LivePosition } from './fix'
 
@@ -82,10 +82,16 @@ export function positionOf(
   { trace, baseline }: Track,
 ): { position: LivePosition; baseline: Baseline | null } {
   const { last, weakAt } = trace
-  if (!last) return { position: { car: null, weakAt, arrivals: {} }, baseline }
+  if (!last) return { position: { car: null, weakAt, arrivals: {}, atStopId: null }, baseline }
   const estimate = estimateArrivals(last, ride.stops, ride.mode, baseline)
   const car = { lat: last.lat, lng: last.lng, heading: last.heading, at: last.at }
-  return { position: { car, weakAt, arrivals: estimate.arrivals }, baseline: estimate.baseline }
+  const here = last.standing
+    ? ride.stops.find(({ point }) => distanceMetres(last, point) <= AT_STOP_METRES)
+    : undefined
+  return {
+    position: { car, weakAt, arrivals: estimate.arrivals, atStopId: here?.id ?? null },
+    baseline: estimate.baseline,
+  }
 }
 
 /** What a good fix has to tell families. */

@@ -1,0 +1,1 @@
+export { EditFamilyScreen as default } from '@/features/family/family-forms'

@@ -1,0 +1,1 @@
+export { AddTripScreen as default } from '@/features/schedule/add-trip-screen'

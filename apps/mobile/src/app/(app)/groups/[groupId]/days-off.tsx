@@ -1,0 +1,1 @@
+export { DaysOffScreen as default } from '@/features/schedule/days-off-screen'

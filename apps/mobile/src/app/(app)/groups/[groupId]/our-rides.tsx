@@ -1,0 +1,1 @@
+export { OurRidesScreen as default } from '@/features/groups/our-rides-screen'

@@ -1,0 +1,1 @@
+export { EnterCodeScreen as default } from '@/features/groups/join-screens'

@@ -1,0 +1,113 @@
+import { type Message, messagesOf, unreadMessages } from '@carpool/domain'
+import { useIsFocused } from 'expo-router'
+import { type ReactElement, useEffect, useState } from 'react'
+import { FlatList } from 'react-native'
+import { client } from '@/data/client'
+import { act } from '@/data/commands'
+import { useClient, useUser } from '@/data/state'
+import { Button, IconButton } from '@/ui/button'
+import { Row, Stack } from '@/ui/layout'
+import { COLUMN, Footer } from '@/ui/screen'
+import { Empty } from '@/ui/states'
+import { TextBox } from '@/ui/text-field'
+import { OutboxNotes } from '../shell/outbox-notes'
+import type { InGroup } from '../shell/subjects'
+import { MessageBubble } from './message-bubble'
+import { useOlderMessages } from './use-older-messages'
+
+/** What was typed and not sent, kept while the app is open. */
+const drafts = new Map<string, string>()
+
+function Composer({ groupId, userId }: { groupId: string; userId: string }): ReactElement {
+  const key = `${userId} ${groupId}`
+  const [text, setText] = useState(drafts.get(key) ?? '')
+
+  function type(typed: string): void {
+    drafts.set(key, typed)
+    setText(typed)
+  }
+
+  async function send(): Promise<void> {
+    type('')
+    if (!(await act('sendMessage', { groupId, text }))) type(text + (drafts.get(key) ?? ''))
+  }
+
+  return (
+    <Footer>
+      <OutboxNotes
+        refusedOnly
+        about={({ name, input }) => name === 'sendMessage' && input.groupId === groupId}
+      />
+      <Row gap={4} style={{ alignItems: 'flex-end' }}>
+        <TextBox
+          label="Message"
+          placeholder="Message the group"
+          multiline
+          numberOfLines={text.length > 30 ? 3 : 1}
+          value={text}
+          onChange={type}
+          style={{ flex: 1, maxHeight: 120, borderRadius: 24 }}
+        />
+        <IconButton label="Send" icon="send" disabled={text.trim() === ''} onPress={send} />
+      </Row>
+    </Footer>
+  )
+}
+
+export function ChatTab({ group, viewer }: InGroup): ReactElement {
+  const user = useUser()
+  const older = useOlderMessages(group)
+  const unsent = useClient(
+    ({ outbox }) =>
+      outbox.filter(
+        (it) =>
+          it.name === 'sendMessage' && it.input.groupId === group.id && !it.failure && !it.landed,
+      ).length,
+  )
+  const newestFirst: Message[] = [...older.messages, ...messagesOf(group)].reverse()
+  const through = Math.max(0, ...unreadMessages(group, user).map(({ sentAt }) => sentAt))
+  const focused = useIsFocused()
+
+  useEffect(() => {
+    if (focused && through > 0) void client.send('readChat', { groupId: group.id, through })
+  }, [focused, through, group.id])
+
+  return (
+    <>
+      {newestFirst.length === 0 ? (
+        <Stack grow style={{ justifyContent: 'center', padding: 16, overflow: 'hidden' }}>
+          <Empty
+            icon="chat"
+            title="No messages yet"
+            body="Keep carpool talk here, apart from your texts."
+          />
+        </Stack>
+      ) : (
+        <FlatList
+          inverted
+          tabIndex={0}
+          data={newestFirst}
+          keyExtractor={({ id }) => id}
+          windowSize={7}
+          contentContainerStyle={[COLUMN, { padding: 16 }]}
+          onEndReached={older.load}
+          ListFooterComponent={
+            older.mayHaveMore ? (
+              <Button kind="quiet" label="Earlier messages" onPress={older.load} />
+            ) : null
+          }
+          renderItem={({ item, index }) => (
+            <MessageBubble
+              {...{ group, viewer, user }}
+              message={item}
+              before={newestFirst[index + 1]}
+              unsent={index < unsent}
+              onDeleted={() => older.forget(item.id)}
+            />
+          )}
+        />
+      )}
+      <Composer groupId={group.id} userId={user.id} />
+    </>
+  )
+}

@@ -1,0 +1,102 @@
+import { adultName, dayAt, type Message, type UserState } from '@carpool/domain'
+import type { ReactElement } from 'react'
+import { client } from '@/data/client'
+import { act } from '@/data/commands'
+import { copyText } from '@/platform/sharing'
+import { offer } from '@/ui/dialogs'
+import { clockAt, relativeDay } from '@/ui/format'
+import { Stack } from '@/ui/layout'
+import { OnSolid, Text } from '@/ui/text'
+import { useTheme } from '@/ui/theme'
+import { toast } from '@/ui/toast'
+import { Touchable } from '@/ui/touchable'
+import type { InGroup } from '../shell/subjects'
+
+interface Props extends InGroup {
+  user: UserState
+  message: Message
+  before: Message | undefined
+  unsent: boolean
+  onDeleted(): void
+}
+
+export function MessageBubble({
+  group,
+  viewer,
+  user,
+  message,
+  before,
+  unsent,
+  onDeleted,
+}: Props): ReactElement {
+  const { action, card } = useTheme()
+  const { id: messageId, groupId, senderId, sentAt, text } = message
+  const { zone } = group.info
+  const mine = senderId === user.id
+  const muted = user.info.mutedUserIds.includes(senderId)
+  const sender = adultName(group, senderId)
+  const day = dayAt(sentAt, zone)
+  const startsDay = !before || dayAt(before.sentAt, zone) !== day
+
+  const openMenu = (): Promise<void> =>
+    offer(mine ? 'Your message' : sender, [
+      !muted && { label: 'Copy', icon: 'copy', value: () => copyText(text) },
+      !mine && {
+        label: muted ? `Unmute ${sender}` : `Mute ${sender}`,
+        detail: muted ? undefined : 'Hides their messages from you',
+        icon: 'bellOff',
+        value: () => act('muteUser', { userId: senderId, muted: !muted }),
+      },
+      !mine && {
+        label: 'Report to the organisers',
+        icon: 'flag',
+        value: async () =>
+          (await act('reportMessage', { groupId, senderId, sentAt })) &&
+          toast('Reported to the organisers.'),
+      },
+      (mine || viewer.organises) && {
+        label: 'Delete',
+        icon: 'remove',
+        tone: 'danger',
+        value: async () => (await act('deleteMessage', { groupId, messageId })) && onDeleted(),
+      },
+    ])
+
+  return (
+    <Stack gap={8} style={{ paddingTop: before?.senderId === senderId ? 4 : 12 }}>
+      {startsDay && (
+        <Text variant="caption" ink="secondary" centred>
+          {relativeDay(day, dayAt(client.now(), zone))}
+        </Text>
+      )}
+      <Touchable
+        onPress={openMenu}
+        style={{
+          alignSelf: mine ? 'flex-end' : 'flex-start',
+          maxWidth: '85%',
+          gap: 2,
+          backgroundColor: mine ? action : card,
+          borderRadius: 18,
+          paddingHorizontal: 14,
+          paddingVertical: 8,
+        }}
+      >
+        <OnSolid value={mine}>
+          {!mine && (startsDay || before.senderId !== senderId) && (
+            <Text variant="caption" ink="action">
+              {sender}
+            </Text>
+          )}
+          <Text ink={muted ? 'secondary' : 'text'}>{muted ? 'Muted message' : text}</Text>
+          <Text
+            variant="caption"
+            ink="secondary"
+            style={{ fontWeight: '400', alignSelf: 'flex-end' }}
+          >
+            {unsent ? 'Not sent yet' : clockAt(sentAt, zone)}
+          </Text>
+        </OnSolid>
+      </Touchable>
+    </Stack>
+  )
+}

@@ -1,0 +1,94 @@
+import { type ClientState, selectGroups } from '@carpool/client'
+import {
+  type AgendaItem,
+  type Fix,
+  idsOf,
+  isInaccurate,
+  isSharing,
+  isWorthReporting,
+  type RideIds,
+  sharingEndsAt,
+} from '@carpool/domain'
+import { create } from 'zustand'
+import { client } from '@/data/client'
+import { isForeground } from '@/platform/connectivity'
+import { location } from '@/platform/location'
+import { storage } from '@/platform/storage'
+
+const KEY = 'sharing'
+
+/** The ride that this device shares its position with. A driver's other devices share nothing. */
+interface Sharing {
+  ride: RideIds
+  /** On the device's own clock, since the background task may have no other. */
+  endsAt: number
+}
+
+export const useSharing = create<{ rideId?: string }>(() => ({}))
+
+let reported: Fix | null = null
+
+async function stored(): Promise<Sharing | null> {
+  return JSON.parse((await storage.get(KEY)) ?? 'null')
+}
+
+export async function startSharing({ occurrence, ride }: AgendaItem): Promise<void> {
+  const endsAt = Date.now() + sharingEndsAt(occurrence, ride) - client.now()
+  await storage.set(
+    KEY,
+    JSON.stringify({ ride: idsOf(occurrence, ride), endsAt } satisfies Sharing),
+  )
+  reported = null
+  await location.startSharing()
+  useSharing.setState({ rideId: ride.id })
+}
+
+export async function stopSharing(): Promise<void> {
+  useSharing.setState({ rideId: undefined })
+  await storage.remove(KEY)
+  await location.stopSharing()
+}
+
+/** What the location task does with each batch. A position is sent now or never: none is queued. */
+export async function reportFixes(fixes: Fix[]): Promise<void> {
+  const sharing = await stored()
+  if (!sharing || Date.now() >= sharing.endsAt) return stopSharing()
+  const [fix] = [...fixes].sort((a, b) => b.takenAt - a.takenAt)
+  const recovered = fix && reported && isInaccurate(reported) && !isInaccurate(fix)
+  if (!fix || !(recovered || isWorthReporting(fix, reported))) return
+
+  reported = fix
+  const via = location.worksInBackground && !isForeground() ? 'http' : 'socket'
+  const result = await client.reportFix({ ...sharing.ride, fix, sentAt: Date.now() }, via)
+  if (!result.ok && (result.failure.kind === 'refused' || result.failure.kind === 'signed_out'))
+    await stopSharing()
+}
+
+function runningRideIds(state: ClientState): string[] {
+  return selectGroups(state)
+    .flatMap((group) => Object.values(group.occurrences))
+    .flatMap((occurrence) =>
+      occurrence.rides.filter(
+        (ride) =>
+          ride.crew[0]?.userId === state.account?.id && isSharing(occurrence, ride, client.now()),
+      ),
+    )
+    .map(({ id }) => id)
+}
+
+/** Stops the task whenever its ride is not running, and takes it up again after a restart if it is. */
+export function superviseSharing(onError: (error: unknown) => void): void {
+  let last: string | undefined
+  client.store.subscribe((state) => {
+    const running = state.phase === 'starting' ? undefined : runningRideIds(state).join()
+    if (running === last) return
+    last = running
+    stored()
+      .then(async (sharing) => {
+        if (!sharing || !last?.includes(sharing.ride.rideId)) return stopSharing()
+        if (isForeground()) await location.startSharing()
+        useSharing.setState({ rideId: sharing.ride.rideId })
+      })
+      .catch(onError)
+  })
+}

@@ -1,0 +1,59 @@
+import { dayAt } from '@carpool/domain'
+import { router } from 'expo-router'
+import type { ReactElement } from 'react'
+import { act } from '@/data/commands'
+import { useView } from '@/data/queries'
+import { Button } from '@/ui/button'
+import { shortDay } from '@/ui/format'
+import { Notice } from '@/ui/notice'
+import { Screen } from '@/ui/screen'
+import { Failed, Loading } from '@/ui/states'
+import { inGroup } from '../shell/subjects'
+import { InviteCard } from './invite-card'
+
+export const InviteScreen = inGroup(function Invite({ group }): ReactElement {
+  const ids = { groupId: group.id }
+  const path = `/groups/${group.id}`
+  const { data: invite, error, refetch } = useView('groupInvite', ids)
+  const isNew = Object.keys(group.occurrences).length === 0
+
+  return (
+    <Screen
+      title="Invite families"
+      subtitle={group.info.name}
+      back={path}
+      footer={
+        isNew && (
+          <Button
+            kind="secondary"
+            icon="add"
+            label="Add the first trip"
+            onPress={() => router.replace(`${path}/add-trip`)}
+          />
+        )
+      }
+    >
+      {error ? (
+        <Failed message={error.message} retry={refetch} />
+      ) : (
+        invite === undefined && <Loading />
+      )}
+      {invite === null && (
+        <Notice title="The last code has expired" body="Make a new one to invite more families." />
+      )}
+      {invite && (
+        <InviteCard
+          code={invite.code}
+          to={group.info.name}
+          note={`It works until ${shortDay(dayAt(invite.expiresAt, group.info.zone))}. New families see no addresses until you welcome them.`}
+        />
+      )}
+      <Button
+        kind="quiet"
+        icon="repeat"
+        label="Make a new code"
+        onPress={() => act('renewInvite', ids).then(() => refetch())}
+      />
+    </Screen>
+  )
+})

@@ -1,0 +1,98 @@
+import { counted, inviteCode, type ViewOutput } from '@carpool/domain'
+import { Redirect, router, useLocalSearchParams } from 'expo-router'
+import type { ReactElement } from 'react'
+import { z } from 'zod'
+import { client } from '@/data/client'
+import { act, can, orFault } from '@/data/commands'
+import { useView } from '@/data/queries'
+import { Button } from '@/ui/button'
+import { Submit, useZodForm } from '@/ui/form'
+import { Notice } from '@/ui/notice'
+import { Screen } from '@/ui/screen'
+import { Empty, Loading } from '@/ui/states'
+import { TextField } from '@/ui/text-field'
+import { useFamilyChoice } from './family-choice'
+import { TYPE_NAMES } from './groups-screen'
+
+export function EnterCodeScreen(): ReactElement {
+  const form = useZodForm(z.object({ code: inviteCode }), { code: '' }, async ({ code }) => {
+    const failure = await orFault(client.view('previewCode', { code }), () =>
+      router.replace(`/join/${code}`),
+    )
+    return failure && { ...failure, field: 'code' }
+  })
+  return (
+    <Screen title="Join with code" back="/" footer={<Submit form={form} label="Continue" />}>
+      <TextField
+        label="Invite code"
+        hint="Six characters, from whoever invited you."
+        autoFocus
+        autoCapitalize="characters"
+        autoCorrect={false}
+        {...form.bind('code')}
+        onSubmitEditing={form.submit}
+      />
+    </Screen>
+  )
+}
+
+function Invitation({
+  code,
+  preview: { group, familyName, kind },
+}: {
+  code: string
+  preview: ViewOutput<'previewCode'>
+}): ReactElement {
+  const { family, regularChildIds, fields } = useFamilyChoice(({ id }) =>
+    can('joinGroup', { familyId: id }),
+  )
+
+  if (!group) {
+    return (
+      <Empty
+        icon="home"
+        title={`The ${familyName} family`}
+        body={`They have invited you as a ${kind === 'carer' ? 'nanny or carer' : 'guardian'}. You can drive, track and chat for their children.`}
+      >
+        <Button
+          label="Join family"
+          onPress={async () => (await act('joinFamily', { code })) && router.dismissTo('/')}
+        />
+      </Empty>
+    )
+  }
+  if (!family) return <Redirect href={{ pathname: '/setup', params: { next: `/join/${code}` } }} />
+
+  async function join(): Promise<void> {
+    const joined = await act('joinGroup', { familyId: family?.id ?? '', code, regularChildIds })
+    if (joined) router.replace(`/groups/${joined.id}/our-rides?joined=1`)
+  }
+  return (
+    <Empty
+      icon={group.type === 'walk' ? 'walk' : 'car'}
+      title={group.name}
+      body={`${TYPE_NAMES[group.type]} organised by the ${familyName} family. ${counted(group.families, 'family', 'families')} so far.`}
+    >
+      {fields}
+      <Button label="Join group" onPress={join} />
+    </Empty>
+  )
+}
+
+export function InvitationScreen(): ReactElement {
+  const code = inviteCode.safeParse(useLocalSearchParams().code).data ?? ''
+  const { data, error } = useView('previewCode', { code })
+  return (
+    <Screen title="You're invited" back="/">
+      {data ? (
+        <Invitation code={code} preview={data} />
+      ) : error ? (
+        <Notice tone="danger" title={error.message}>
+          <Button kind="quiet" label="Enter a code" onPress={() => router.replace('/join')} />
+        </Notice>
+      ) : (
+        <Loading />
+      )}
+    </Screen>
+  )
+}

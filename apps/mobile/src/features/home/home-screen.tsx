@@ -1,0 +1,149 @@
+import {
+  type AgendaItem,
+  addDays,
+  agendaOf,
+  dayAt,
+  type GroupState,
+  isOpen,
+  needsClosing,
+  tripName,
+} from '@carpool/domain'
+import { router } from 'expo-router'
+import type { ReactElement } from 'react'
+import { can } from '@/data/commands'
+import { useGroups, useNow, useUser } from '@/data/state'
+import { Button, IconButton } from '@/ui/button'
+import { deviceLocale, longDay, relativeDay } from '@/ui/format'
+import { List, ListRow, Section } from '@/ui/list'
+import { Notice } from '@/ui/notice'
+import { Screen } from '@/ui/screen'
+import { Empty } from '@/ui/states'
+import { ReachWarning } from '../alerts/reach-warning'
+import { CalendarTrouble } from '../calendar/calendar-trouble'
+import { GroupEntrances } from '../groups/groups-screen'
+import { isUnseen } from '../rides/change-receipts'
+import { TradeOffer } from '../rides/crew-section'
+import { NoRideHome } from '../rides/no-ride-home'
+import { RideRow } from '../rides/ride-row'
+import { isUncovered, pathOf } from '../rides/ride-words'
+import { OutboxNotes } from '../shell/outbox-notes'
+import { LeadCard, leadingItem } from './lead-card'
+
+/** "Today" is the day where the rides are, wherever the phone is. */
+export function todayIn(groups: GroupState[], now: number): string {
+  return dayAt(now, groups[0]?.info.zone ?? deviceLocale().zone)
+}
+
+function NoRides({ groups }: { groups: GroupState[] }): ReactElement {
+  const organised = groups.find(({ id }) => can('addTrip', { groupId: id }))
+  const body =
+    groups.length === 0
+      ? 'Start a group with families you trust, or join theirs.'
+      : organised
+        ? 'Add a trip, and it shows here.'
+        : 'They show here once an organiser adds a trip.'
+  return (
+    <Empty icon="car" title="No rides yet" body={body}>
+      {organised ? (
+        <Button
+          icon="add"
+          label="Add trip"
+          onPress={() => router.push(`/groups/${organised.id}/add-trip`)}
+        />
+      ) : (
+        <GroupEntrances />
+      )}
+    </Empty>
+  )
+}
+
+export function HomeScreen(): ReactElement {
+  const groups = useGroups()
+  const now = useNow(5000)
+  const todays = new Map(groups.map(({ id, info }) => [id, dayAt(now, info.zone)]))
+  const tomorrows = new Map([...todays].map(([id, today]) => [id, addDays(today, 1)]))
+  const items = agendaOf(
+    groups,
+    useUser().id,
+    (it) => it.date >= (todays.get(it.groupId) ?? '') || isOpen(it, now),
+  )
+  const concernsMe = (it: AgendaItem): boolean =>
+    it.role !== 'none' || it.viewer.organises || isUncovered(it, now)
+  const on = (days: Map<string, string>): AgendaItem[] =>
+    items.filter((it) => it.occurrence.date === days.get(it.group.id) && concernsMe(it))
+  const days = { Today: on(todays), Tomorrow: on(tomorrows) }
+  const soon = [...days.Today, ...days.Tomorrow]
+  const lead = leadingItem(items, soon, now)
+  const open = soon.filter((it) => isOpen(it.occurrence, now))
+  const elsewhen = items.filter(
+    (it) =>
+      !soon.includes(it) &&
+      it !== lead &&
+      ((it.ride.cover && isUncovered(it, now)) ||
+        (it.role === 'driving' && needsClosing(it.occurrence, it.ride, now))),
+  )
+
+  return (
+    <Screen
+      title="Today"
+      subtitle={longDay(todayIn(groups, now))}
+      actions={
+        items.length > 0 && (
+          <IconButton label="Week view" icon="calendar" onPress={() => router.push('/week')} />
+        )
+      }
+    >
+      <OutboxNotes refusedOnly about={() => true} />
+      {items.length === 0 && <NoRides groups={groups} />}
+      {lead && <LeadCard item={lead} now={now} />}
+      {open
+        .filter((it) => it !== lead && isUncovered(it, now))
+        .slice(0, 1)
+        .map((it) => (
+          <LeadCard key={it.ride.id} item={it} now={now} />
+        ))}
+      {open
+        .filter((it) => it.role !== 'none' && isUnseen(it))
+        .map((it) => (
+          <Notice
+            key={it.ride.id}
+            icon="edit"
+            title={`${relativeDay(it.occurrence.date, todays.get(it.group.id) ?? '')}'s ${tripName(it.occurrence)} has changed`}
+          >
+            <Button kind="quiet" label="See the change" onPress={() => router.push(pathOf(it))} />
+          </Notice>
+        ))}
+      {open.map((it) => (
+        <NoRideHome key={it.ride.id} item={it} now={now} />
+      ))}
+      {items
+        .filter(({ ride }) => ride.trade)
+        .map((it) => (
+          <TradeOffer key={it.ride.id} item={it} />
+        ))}
+      {items.length > 0 &&
+        Object.entries(days).map(([title, rides]) => (
+          <Section key={title} title={title}>
+            <List>
+              {rides.length > 0 ? (
+                rides.map((it) => <RideRow key={it.ride.id} item={it} now={now} />)
+              ) : (
+                <ListRow icon="dayOff" title="No rides" />
+              )}
+            </List>
+          </Section>
+        ))}
+      {elsewhen.length > 0 && (
+        <Section title="Needs someone">
+          <List>
+            {elsewhen.map((it) => (
+              <RideRow key={it.ride.id} dated item={it} now={now} />
+            ))}
+          </List>
+        </Section>
+      )}
+      {items.length > 0 && <ReachWarning />}
+      <CalendarTrouble />
+    </Screen>
+  )
+}

@@ -1,0 +1,90 @@
+import { addDays, agendaOf, daysFrom, WINDOW_DAYS } from '@carpool/domain'
+import { router } from 'expo-router'
+import { type ReactElement, useState } from 'react'
+import { useFamilies, useGroups, useNow, useUser } from '@/data/state'
+import { Button, IconButton } from '@/ui/button'
+import { OneOf } from '@/ui/choices'
+import { dayRange, relativeDay } from '@/ui/format'
+import { List, Section } from '@/ui/list'
+import { Screen } from '@/ui/screen'
+import { Empty } from '@/ui/states'
+import { RideRow } from '../rides/ride-row'
+import { todayIn } from './home-screen'
+
+export function WeekScreen(): ReactElement {
+  const groups = useGroups()
+  const now = useNow()
+  const [weeksAhead, setWeeksAhead] = useState(0)
+  const [childId, setChildId] = useState<string>()
+  const children = useFamilies().flatMap((family) => Object.values(family.children))
+  const today = todayIn(groups, now)
+  const first = addDays(today, 7 * weeksAhead)
+  const days = daysFrom(first, 7)
+  const items = agendaOf(groups, useUser().id, ({ date }) => days.includes(date)).filter(
+    ({ role, ownRiders }) =>
+      childId ? ownRiders.some((rider) => rider.childId === childId) : role !== 'none',
+  )
+
+  return (
+    <Screen
+      title="Week"
+      subtitle={dayRange(first, addDays(first, 6))}
+      back="/"
+      actions={
+        <>
+          <IconButton
+            label="Previous week"
+            icon="left"
+            disabled={weeksAhead <= -1}
+            onPress={() => setWeeksAhead(weeksAhead - 1)}
+          />
+          <IconButton
+            label="Next week"
+            icon="right"
+            disabled={7 * (weeksAhead + 1) >= WINDOW_DAYS}
+            onPress={() => setWeeksAhead(weeksAhead + 1)}
+          />
+        </>
+      }
+      footer={
+        children.length > 0 && (
+          <Button
+            kind="secondary"
+            icon="dayOff"
+            label="A child is away"
+            onPress={() => router.push('/away')}
+          />
+        )
+      }
+    >
+      {children.length > 1 && (
+        <OneOf
+          label="Show"
+          options={[
+            { value: undefined, label: 'Everyone' },
+            ...children.map(({ id, firstName }) => ({ value: id, label: firstName })),
+          ]}
+          value={childId}
+          onChange={setChildId}
+        />
+      )}
+      {items.length === 0 && (
+        <Empty icon="calendar" title="A quiet week" body="There are no rides on these days." />
+      )}
+      {days.map((day) => {
+        const rides = items.filter(({ occurrence }) => occurrence.date === day)
+        return (
+          rides.length > 0 && (
+            <Section key={day} title={relativeDay(day, today)}>
+              <List>
+                {rides.map((item) => (
+                  <RideRow key={item.ride.id} item={item} now={now} />
+                ))}
+              </List>
+            </Section>
+          )
+        )
+      })}
+    </Screen>
+  )
+}

@@ -1,0 +1,143 @@
+import { PLACE_SEARCH } from '@carpool/contract'
+import { type Place, type PlaceMatch, type Point, pointFromText } from '@carpool/domain'
+import { keepPreviousData, useQuery } from '@tanstack/react-query'
+import { type ReactElement, useEffect, useState } from 'react'
+import { client } from '@/data/client'
+import { unwrap } from '@/data/queries'
+import { location } from '@/platform/location'
+import { List, ListRow } from '@/ui/list'
+import { Notice } from '@/ui/notice'
+import { Failed } from '@/ui/states'
+import { Detail } from '@/ui/text'
+import { TextBox } from '@/ui/text-field'
+import type { Draft } from './pin-step'
+
+const TYPING_PAUSE_MS = 150
+const DOOR_VIEW_METRES = 400
+const ROUGH_VIEW_METRES = { street: 800, town: 4000 }
+
+interface Props {
+  text: string
+  onText(text: string): void
+  near?: Point
+  onFound(place: Place): void
+  onDraft(draft: Draft): void
+}
+
+function useSettled(text: string): string {
+  const [settled, setSettled] = useState(text)
+  useEffect(() => {
+    const timer = setTimeout(setSettled, TYPING_PAUSE_MS, text)
+    return () => clearTimeout(timer)
+  }, [text])
+  return settled
+}
+
+export function PlaceSearch({ text, onText, near, onFound, onDraft }: Props): ReactElement {
+  const [trouble, setTrouble] = useState<string>()
+  const pasted = pointFromText(text)
+  const query = useSettled(text.trim().slice(0, 200))
+  const searching = query.length > 1 && !pasted
+  const bias = near && { lat: near.lat, lng: near.lng }
+  const results = useQuery({
+    queryKey: ['places', query, bias],
+    queryFn: () => unwrap(client.call(PLACE_SEARCH, { text: query, near: bias })),
+    enabled: searching,
+    placeholderData: keepPreviousData,
+  })
+  const label = pasted ? '' : text.trim()
+
+  function choose(match: PlaceMatch): void {
+    if (match.kind === 'address' || match.kind === 'place') onFound(match)
+    else
+      onDraft({
+        label: /\d/.test(label) ? label : '',
+        centre: match,
+        metres: ROUGH_VIEW_METRES[match.kind],
+        placed: false,
+      })
+  }
+
+  async function tryToFind(finding: Promise<Point | undefined>, otherwise: string): Promise<void> {
+    const centre = await finding.catch(() => undefined)
+    if (centre) onDraft({ label, centre, metres: DOOR_VIEW_METRES, placed: true })
+    else setTrouble(otherwise)
+  }
+
+  return (
+    <>
+      <TextBox
+        label="Address, place or town"
+        placeholder="Address, place or town"
+        autoFocus
+        autoCorrect={false}
+        value={text}
+        onChange={onText}
+      />
+      {trouble ? <Notice title={trouble} /> : null}
+      {searching && results.error && (
+        <Failed message={results.error.message} retry={results.refetch} />
+      )}
+      <List>
+        {pasted && (
+          <ListRow
+            icon="pin"
+            title="Use these coordinates"
+            onPress={() =>
+              onDraft({ label, centre: pasted, metres: DOOR_VIEW_METRES, placed: true })
+            }
+          />
+        )}
+        {searching &&
+          results.data?.map((match) => (
+            <ListRow
+              key={`${match.label} ${match.lat}`}
+              icon={match.kind === 'address' ? 'home' : match.kind === 'place' ? 'flag' : 'pin'}
+              title={match.label}
+              detail={
+                match.kind === 'street' || match.kind === 'town' ? 'Then place a pin' : undefined
+              }
+              onPress={() => choose(match)}
+            />
+          ))}
+      </List>
+      <List>
+        <ListRow
+          icon="locate"
+          title="Use my current location"
+          onPress={() =>
+            tryToFind(
+              location.current(),
+              "Couldn't get your exact location. Search for your town and place a pin.",
+            )
+          }
+        />
+        {location.geocode && searching && (
+          <ListRow
+            icon="search"
+            title="Look it up on this phone"
+            detail="Sends the address to Apple or Google"
+            onPress={() =>
+              tryToFind(
+                Promise.resolve(location.geocode?.(text)),
+                "The phone couldn't find that address.",
+              )
+            }
+          />
+        )}
+        {near && (
+          <ListRow
+            icon="pin"
+            title="Place a pin nearby"
+            onPress={() =>
+              onDraft({ label, centre: near, metres: ROUGH_VIEW_METRES.town, placed: false })
+            }
+          />
+        )}
+      </List>
+      <Detail>
+        Not listed? Search for your town and place a pin, or paste coordinates or a maps link.
+      </Detail>
+    </>
+  )
+}

@@ -1,0 +1,62 @@
+import {
+  type AgendaItem,
+  adultsOf,
+  familyIn,
+  idsOf,
+  isOpen,
+  listed,
+  ridingOn,
+} from '@carpool/domain'
+import { useIsFocused } from 'expo-router'
+import { type ReactElement, useEffect } from 'react'
+import { client } from '@/data/client'
+import { clockAt } from '@/ui/format'
+import { Notice } from '@/ui/notice'
+import { CallButton } from '../groups/call-button'
+
+export function isUnseen({ occurrence: { notice }, viewer }: AgendaItem): boolean {
+  return notice !== null && !viewer.familyIds.every((id) => notice.seenByFamilyIds.includes(id))
+}
+
+/** After a late change: who has seen it, and a way to ring those who have not. Opening it counts as seeing it. */
+export function ChangeReceipts({
+  item,
+  now,
+}: {
+  item: AgendaItem
+  now: number
+}): ReactElement | null {
+  const { group, viewer, occurrence, ride } = item
+  const { notice } = occurrence
+  const { groupId, occurrenceId } = idsOf(occurrence, ride)
+  const changedAt = useIsFocused() && isUnseen(item) ? notice?.at : undefined
+  useEffect(() => {
+    if (changedAt) void client.send('seeChange', { groupId, occurrenceId, changedAt })
+  }, [changedAt, groupId, occurrenceId])
+  if (!notice || ride.status !== 'scheduled' || !isOpen(occurrence, now)) return null
+
+  const concerned = [
+    ...new Set([...ridingOn(occurrence), ...ride.crew].map(({ familyId }) => familyId)),
+  ]
+  const unseen = concerned.filter((id) => !notice.seenByFamilyIds.includes(id))
+  const names = (ids: string[]): string => listed(ids.map((id) => familyIn(group, id)?.name ?? ''))
+  const seen = names(concerned.filter((id) => !unseen.includes(id)))
+  const body =
+    unseen.length === 0
+      ? 'Every family has seen it.'
+      : `${seen && `Seen by ${seen}. `}Not seen yet by ${names(unseen)}.`
+  const toCall = viewer.welcomedFamilyIds.length > 0 ? adultsOf(group, unseen) : []
+  return (
+    <Notice
+      tone={unseen.length > 0 ? 'attention' : 'done'}
+      icon="show"
+      title={`Changed at ${clockAt(notice.at, occurrence.zone)}`}
+      body={body}
+    >
+      {toCall.length > 0 &&
+        toCall.map(({ id, userId }) => (
+          <CallButton key={id} prominent quiet group={group} viewer={viewer} userId={userId} />
+        ))}
+    </Notice>
+  )
+}

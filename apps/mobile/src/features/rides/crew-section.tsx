@@ -1,0 +1,181 @@
+import {
+  type AgendaItem,
+  adultName,
+  adultsNeeded,
+  agendaOf,
+  counted,
+  familyIn,
+  idsOf,
+  isWelcomed,
+  tripName,
+  whyAssigned,
+  wordsFor,
+} from '@carpool/domain'
+import type { ReactElement } from 'react'
+import { act, can } from '@/data/commands'
+import { Avatar } from '@/ui/avatar'
+import { Button } from '@/ui/button'
+import { choose, offer } from '@/ui/dialogs'
+import { shortDay, wallClock } from '@/ui/format'
+import { List, ListRow, Section } from '@/ui/list'
+import { Notice } from '@/ui/notice'
+import { toast } from '@/ui/toast'
+import { CallButton } from '../groups/call-button'
+import { askForCover, book, takeRide } from './ride-actions'
+
+function chooseDriver({ group, viewer, occurrence, ride }: AgendaItem): Promise<void> {
+  const ids = idsOf(occurrence, ride)
+  const adults = Object.values(group.groupAdults).filter(
+    ({ familyId }) => viewer.organises || isWelcomed(group, familyId),
+  )
+  return offer(`Who will ${wordsFor(group).drive}?`, [
+    ...adults.map(({ userId, familyId, name }) => ({
+      label: name,
+      detail: `${familyIn(group, familyId)?.name} family`,
+      value: () => book('setDriver', { ...ids, driver: { userId, familyId } }),
+    })),
+    ride.crew.length > 0 && {
+      label: occurrence.rotation ? 'Let rotation choose' : 'Nobody yet',
+      icon: 'repeat',
+      value: () => act('setDriver', { ...ids, driver: null }),
+    },
+  ])
+}
+
+function tradeableRides({ group, viewer }: AgendaItem): AgendaItem[] {
+  return agendaOf([group], viewer.userId).filter(
+    ({ occurrence, ride }) =>
+      ride.crew[0]?.userId === viewer.userId && can('confirmRide', idsOf(occurrence, ride)),
+  )
+}
+
+const whenIs = ({ occurrence }: Pick<AgendaItem, 'occurrence'>): string =>
+  `${shortDay(occurrence.date)}, ${wallClock(occurrence.time)}`
+
+async function offerTrade(item: AgendaItem): Promise<void> {
+  const choices = tradeableRides(item).map((it) => ({
+    label: whenIs(it),
+    detail: tripName(it.occurrence),
+    value: idsOf(it.occurrence, it.ride),
+  }))
+  const mine = await choose('Which of yours would they take?', choices)
+  if (mine && (await act('offerTrade', { ...idsOf(item.occurrence, item.ride), mine })))
+    toast('Offered. Nothing changes until they accept.')
+}
+
+export function TradeOffer({ item }: { item: AgendaItem }): ReactElement | null {
+  const { group, occurrence, ride } = item
+  const ids = idsOf(occurrence, ride)
+  const theirs = group.occurrences[ride.trade?.occurrenceId ?? '']
+  if (!ride.trade || !theirs || !can('answerTrade', ids)) return null
+  return (
+    <Notice
+      tone="action"
+      icon="trade"
+      title={`${adultName(group, ride.trade.userId)} would like to trade`}
+      body={`They would take your ${whenIs(item)}, and you their ${whenIs({ occurrence: theirs })}.`}
+    >
+      <Button
+        grow
+        label="Accept trade"
+        onPress={() => act('answerTrade', { ...ids, accept: true })}
+      />
+      <Button
+        grow
+        kind="quiet"
+        label="No thanks"
+        onPress={() => act('answerTrade', { ...ids, accept: false })}
+      />
+    </Notice>
+  )
+}
+
+export function CrewSection({ item, now }: { item: AgendaItem; now: number }): ReactElement {
+  const { group, viewer, occurrence, ride } = item
+  const ids = idsOf(occurrence, ride)
+  const words = wordsFor(group)
+  const me = ride.crew.find(({ userId }) => userId === viewer.userId)
+  const needed = adultsNeeded(group, occurrence)
+  const ahead = can('confirmRide', ids)
+
+  return (
+    <Section title={needed > 1 ? `Adults: ${ride.crew.length} of ${needed}` : words.Driver}>
+      {ride.cover && (
+        <Notice
+          title={
+            ride.cover.userId === viewer.userId
+              ? 'You have asked for cover'
+              : `${adultName(group, ride.cover.userId)} can't ${words.drive}`
+          }
+          body={`Until someone takes it, this ${words.ride} is still ${ride.cover.userId === viewer.userId ? 'yours' : 'theirs'}.`}
+        />
+      )}
+      {ride.crew.length > 0 && ride.crew.length < needed && ride.status === 'scheduled' && (
+        <Notice
+          title={`Short of ${counted(needed - ride.crew.length, 'adult')}`}
+          body={`This group wants an adult for every ${counted(group.info.childrenPerAdult ?? 0, 'child', 'children')}.`}
+        />
+      )}
+      <TradeOffer item={item} />
+      <List>
+        {ride.crew.map(({ userId, familyId, confirmedAt }) => (
+          <ListRow
+            key={userId}
+            leading={<Avatar name={adultName(group, userId)} />}
+            title={adultName(group, userId)}
+            detail={[
+              `${familyIn(group, familyId)?.name} family`,
+              ride.status === 'scheduled' && (confirmedAt ? 'Confirmed' : 'Not confirmed yet'),
+            ]
+              .filter(Boolean)
+              .join(' · ')}
+            trailing={<CallButton group={group} viewer={viewer} userId={userId} />}
+          />
+        ))}
+        {ride.crew.length === 0 && <ListRow icon="warning" tone="attention" title="Nobody yet" />}
+        {can('takeRide', ids) && (
+          <ListRow
+            icon="check"
+            tone="action"
+            title={`I'll ${words.drive}`}
+            onPress={() => takeRide(item)}
+          />
+        )}
+        {ahead && !me?.confirmedAt && (
+          <ListRow
+            icon="check"
+            tone="action"
+            title={
+              ride.cover?.userId === viewer.userId ? `I can ${words.drive} after all` : 'Confirm'
+            }
+            onPress={() => act('confirmRide', ids)}
+          />
+        )}
+        {can('askForCover', ids) && (
+          <ListRow
+            icon="warning"
+            title={`I can't ${words.drive}`}
+            onPress={() => askForCover(item)}
+          />
+        )}
+        {me && ahead && (
+          <ListRow
+            icon="info"
+            title="Why me?"
+            onPress={() => offer('Why me?', [], whyAssigned(group, occurrence, me, now))}
+          />
+        )}
+        {can('offerTrade', ids) && tradeableRides(item).length > 0 && (
+          <ListRow icon="trade" title="Offer a trade" onPress={() => offerTrade(item)} />
+        )}
+        {can('setDriver', ids) && (
+          <ListRow
+            icon="person"
+            title={ride.crew.length > 0 ? `Change ${words.driver}` : `Choose a ${words.driver}`}
+            onPress={() => chooseDriver(item)}
+          />
+        )}
+      </List>
+    </Section>
+  )
+}

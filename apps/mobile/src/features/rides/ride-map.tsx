@@ -1,0 +1,62 @@
+import type { RideSheet } from '@carpool/client'
+import { POSITIONS } from '@carpool/contract'
+import {
+  type AgendaItem,
+  counted,
+  idsOf,
+  type LivePosition,
+  signalOf,
+  waitingAt,
+  wordsFor,
+} from '@carpool/domain'
+import { useQuery } from '@tanstack/react-query'
+import type { ReactElement } from 'react'
+import { client } from '@/data/client'
+import { unwrap } from '@/data/queries'
+import { StreetMap } from '../places/street-map'
+import { shownStops, stopTitle } from './stop-list'
+
+interface Props {
+  item: AgendaItem
+  sheet: RideSheet | undefined
+  position: LivePosition | undefined
+  now: number
+}
+
+export function RideMap({ item, sheet, position, now }: Props): ReactElement | null {
+  const { group, occurrence, ride } = item
+  const ids = idsOf(occurrence, ride)
+  const roads = useQuery({
+    queryKey: ['path', ids, ride.plan?.digest],
+    queryFn: () => unwrap(client.call(POSITIONS.path, ids)),
+    enabled: ride.plan?.times === 'roads',
+  })
+  const planned = shownStops(item)
+  const stops = planned.flatMap((stop, index) => {
+    const point = sheet?.places[stop.id]
+    const done = waitingAt(occurrence, stop).length === 0
+    return point
+      ? [{ id: stop.id, point, done, mark: stop.place === 'destination' ? '★' : `${index + 1}` }]
+      : []
+  })
+  if (stops.length === 0) return null
+
+  const car = position?.car
+    ? { ...position.car, stale: signalOf(position, now) !== 'live' }
+    : undefined
+  const next = planned.find((stop) => waitingAt(occurrence, stop).length > 0)
+  const where =
+    car && next
+      ? ` The ${wordsFor(group).car} ${car.stale ? 'was last seen' : 'is'} on its way to ${stopTitle(item, next)}.`
+      : ''
+  const straight = [...(sheet?.start ? [sheet.start] : []), ...stops.map(({ point }) => point)]
+  return (
+    <StreetMap
+      height={260}
+      description={`A map of ${counted(stops.length, 'stop')}.${where}`}
+      stops={stops}
+      route={roads.data ?? straight}
+      car={car}
+    />
+  )
+}

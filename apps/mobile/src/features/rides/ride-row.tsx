@@ -1,0 +1,74 @@
+import { type AgendaItem, tripName } from '@carpool/domain'
+import { router } from 'expo-router'
+import type { ReactElement } from 'react'
+import { IconButton } from '@/ui/button'
+import { Chip } from '@/ui/chip'
+import { offer } from '@/ui/dialogs'
+import { clockAt, shortDay } from '@/ui/format'
+import { Row } from '@/ui/layout'
+import { ListRow } from '@/ui/list'
+import { Text } from '@/ui/text'
+import { quickActions } from './ride-actions'
+import { pathOf, plannedClock, rideStatus, roleLine } from './ride-words'
+
+/** A time as in a timetable: the figures large, and any "AM" under them. */
+function Time({ at, zone }: { at: number; zone: string }): ReactElement {
+  const [, figures, rest] = clockAt(at, zone).match(/^(\d\S*)\s*(.*)$/) ?? [
+    '',
+    clockAt(at, zone),
+    '',
+  ]
+  return (
+    <Text variant="title" style={{ minWidth: 56, flexShrink: 0 }}>
+      {figures}
+      {rest ? <Text variant="caption" ink="secondary">{`\n${rest}`}</Text> : null}
+    </Text>
+  )
+}
+
+export function RideMenu({ item, now }: { item: AgendaItem; now: number }): ReactElement | null {
+  const { occurrence } = item
+  const actions = quickActions(item, now)
+  const title = `${tripName(occurrence)}, ${shortDay(occurrence.date)}`
+  return actions.length > 0 ? (
+    <IconButton
+      label={`Change plans for ${title}`}
+      icon="more"
+      onPress={() => offer(title, actions)}
+    />
+  ) : null
+}
+
+export function RideRow({
+  item,
+  now,
+  dated,
+}: {
+  item: AgendaItem
+  now: number
+  dated?: boolean
+}): ReactElement {
+  const { occurrence, ride, role, at } = item
+  const ownTime =
+    role !== 'none' &&
+    at !== occurrence.at &&
+    ride.status === 'scheduled' &&
+    `${role === 'driving' ? 'leave' : 'pickup'} at ${plannedClock(item, at)}`
+  return (
+    <ListRow
+      leading={<Time at={occurrence.at} zone={occurrence.zone} />}
+      title={
+        dated ? `${shortDay(occurrence.date)} · ${tripName(occurrence)}` : tripName(occurrence)
+      }
+      detail={[roleLine(item), occurrence.cancelledBy === null && ownTime]
+        .filter(Boolean)
+        .join(', ')}
+      trailing={<RideMenu item={item} now={now} />}
+      onPress={() => router.push(pathOf(item))}
+    >
+      <Row style={{ paddingTop: 2 }}>
+        <Chip {...rideStatus(item, now)} />
+      </Row>
+    </ListRow>
+  )
+}

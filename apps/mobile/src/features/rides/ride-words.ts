@@ -1,0 +1,98 @@
+import {
+  type AgendaItem,
+  adultName,
+  childName,
+  isAhead,
+  isOverdue,
+  listed,
+  needsAdult,
+  needsClosing,
+  type Rider,
+  ridersIn,
+  wordsFor,
+} from '@carpool/domain'
+import type { Status } from '@/ui/chip'
+import { clockAt } from '@/ui/format'
+
+export const pathOf = ({ occurrence }: Pick<AgendaItem, 'occurrence'>): string =>
+  `/groups/${occurrence.groupId}/rides/${occurrence.id}`
+
+export const namesOf = ({ group }: Pick<AgendaItem, 'group'>, childIds: string[]): string =>
+  listed(childIds.map((id) => childName(group, id)))
+
+export const crewNames = ({ group, ride }: AgendaItem): string =>
+  listed(ride.crew.map(({ userId }) => adultName(group, userId)))
+
+export const ownRiding = ({ ownRiders }: AgendaItem): string[] =>
+  ownRiders.filter((it) => !it.withdrawn).map((it) => it.childId)
+
+/** A time worked out from straight lines is only ever "about". */
+export function plannedClock({ occurrence, ride }: AgendaItem, at: number): string {
+  const exact = ride.plan?.times === 'roads' || at === occurrence.at
+  return `${exact ? '' : 'about '}${clockAt(at, occurrence.zone)}`
+}
+
+/** Whether the ride is still to come, has riders, and lacks someone to take them. */
+export function isUncovered({ group, occurrence, ride }: AgendaItem, now: number): boolean {
+  return (
+    occurrence.cancelledBy === null &&
+    isAhead(occurrence, ride, now) &&
+    ridersIn(occurrence, ride).length > 0 &&
+    needsAdult(group, occurrence, ride)
+  )
+}
+
+export function rideStatus(item: AgendaItem, now: number): Status {
+  const { group, occurrence, ride } = item
+  if (occurrence.cancelledBy !== null)
+    return { label: 'Cancelled', icon: 'cancelled', tone: 'danger' }
+  if (ride.status === 'completed') return { label: 'Completed', icon: 'done', tone: 'done' }
+  if (needsClosing(occurrence, ride, now))
+    return { label: 'Needs closing', icon: 'warning', tone: 'attention' }
+  if (ride.status === 'in_progress') return { label: 'Under way', icon: 'live', tone: 'action' }
+  if (ridersIn(occurrence, ride).length === 0)
+    return { label: 'No riders today', icon: 'absent', tone: 'secondary' }
+  if (!isAhead(occurrence, ride, now))
+    return { label: 'Never started', icon: 'clock', tone: 'secondary' }
+  if (isUncovered(item, now)) {
+    const label = ride.cover
+      ? 'Needs cover'
+      : ride.crew.length > 0
+        ? 'Needs another adult'
+        : `No ${wordsFor(group).driver}`
+    return { label, icon: 'warning', tone: 'attention' }
+  }
+  if (isOverdue(occurrence, ride, now))
+    return { label: 'Not started yet', icon: 'warning', tone: 'attention' }
+  return ride.crew.every(({ confirmedAt }) => confirmedAt)
+    ? { label: 'Confirmed', icon: 'check', tone: 'done' }
+    : { label: 'Scheduled', icon: 'clock', tone: 'secondary' }
+}
+
+export function riderStatus({ group }: AgendaItem, { state, withdrawn }: Rider): Status {
+  const words = wordsFor(group)
+  if (withdrawn) return { label: 'Not riding', icon: 'absent', tone: 'secondary' }
+  const statuses: Record<Rider['state'], Status> = {
+    expected: { label: 'Expected', icon: 'clock', tone: 'secondary' },
+    picked_up: { label: words.pickedUp, icon: 'check', tone: 'action' },
+    dropped_off: { label: words.droppedOff, icon: 'done', tone: 'done' },
+    absent: { label: 'Absent', icon: 'absent', tone: 'attention' },
+  }
+  return statuses[state]
+}
+
+/** My part in a ride, in a few words: "You drive", "Ann rides with Sam Lee". */
+export function roleLine(item: AgendaItem): string {
+  const { group, role, ownRiders } = item
+  const words = wordsFor(group)
+  const riding = ownRiding(item)
+  const crew = crewNames(item)
+  if (role === 'driving') return `You ${words.drive}`
+  if (role === 'none') return crew && `${words.Driver}: ${crew}`
+  if (riding.length === 0)
+    return `${namesOf(
+      item,
+      ownRiders.map(({ childId }) => childId),
+    )} not riding`
+  return `${namesOf(item, riding)} ${words.ride}${riding.length === 1 ? 's' : ''}${crew && ` with ${crew}`}`
+}

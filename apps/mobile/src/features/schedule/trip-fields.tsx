@@ -1,0 +1,118 @@
+import {
+  type Direction,
+  familyIn,
+  type GroupState,
+  type Place,
+  type TripDetails,
+  wordsFor,
+} from '@carpool/domain'
+import type { ReactElement } from 'react'
+import { AnyOf, OneOf } from '@/ui/choices'
+import type { Bound } from '@/ui/field'
+import { List } from '@/ui/list'
+import { MomentField } from '@/ui/moment-field'
+import { ToggleRow } from '@/ui/toggle-row'
+import { PlaceField } from '../places/place-field'
+
+export function RiderPicker({
+  group,
+  ...bound
+}: { group: GroupState } & Bound<string[]>): ReactElement {
+  const children = Object.values(group.groupChildren).sort((a, b) =>
+    a.firstName.localeCompare(b.firstName),
+  )
+  const options = children.map(({ childId, firstName, familyId }) => {
+    const hasNamesake = children.some(
+      (other) => other.childId !== childId && other.firstName === firstName,
+    )
+    return {
+      value: childId,
+      label: hasNamesake ? `${firstName} ${familyIn(group, familyId)?.name}` : firstName,
+    }
+  })
+  const hint =
+    options.length > 0
+      ? 'Families who join later add their own children.'
+      : 'Add a child to your family, or invite a family, first.'
+  return <AnyOf ticks label="Riders" hint={hint} options={options} {...bound} />
+}
+
+export function TimeFields({
+  direction,
+  time,
+  timeIs,
+}: {
+  direction: Direction
+  time: Bound<string>
+  timeIs: Bound<TripDetails['timeIs']>
+}): ReactElement {
+  if (direction === 'from') return <MomentField mode="time" label="Collect at" {...time} />
+  const arrives = timeIs.value === 'arrive'
+  return (
+    <>
+      <OneOf
+        label="The time is when you"
+        options={[
+          { value: 'depart', label: 'Leave' },
+          { value: 'arrive', label: 'Must arrive' },
+        ]}
+        {...timeIs}
+      />
+      <MomentField
+        mode="time"
+        label={arrives ? 'Arrive by' : 'Departure time'}
+        hint={arrives ? "Each door's time is worked back from this." : undefined}
+        {...time}
+      />
+    </>
+  )
+}
+
+export function EndDateField({
+  value,
+  onChange,
+  error,
+  from,
+}: Bound<string | null> & { from: string }): ReactElement {
+  return (
+    <>
+      <List>
+        <ToggleRow
+          label="Ends on a date"
+          value={value !== null}
+          onChange={(ends) => onChange(ends ? from : null)}
+        />
+      </List>
+      {value !== null && (
+        <MomentField mode="date" label="End date" {...{ value, onChange, error }} />
+      )}
+    </>
+  )
+}
+
+export function RotationRow({
+  group,
+  ...bound
+}: { group: GroupState } & Bound<boolean>): ReactElement {
+  return (
+    <ToggleRow
+      label={`${wordsFor(group).Driver} rotation`}
+      hint="Shares the turns fairly among the families"
+      {...bound}
+    />
+  )
+}
+
+export function MeetingPointField({
+  group,
+  ...bound
+}: { group: GroupState } & Bound<Place | null>): ReactElement {
+  return (
+    <PlaceField
+      label="Meeting point"
+      near={group.info.destination}
+      none={{ label: 'None: door to door', choose: () => bound.onChange(null) }}
+      {...bound}
+    />
+  )
+}

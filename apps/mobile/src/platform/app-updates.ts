@@ -1,0 +1,2 @@
+/** Phones get new releases from their stores. */
+export function keepAppCurrent(): void {}

@@ -1,0 +1,23 @@
+import type { Point } from '@carpool/domain'
+
+export interface MapStop {
+  id: string
+  point: Point
+  /** A character or two, drawn on the marker. */
+  mark: string
+  done?: boolean
+}
+
+export interface MapProps {
+  /** What the map shows, in words. */
+  description: string
+  height: number
+  stops: MapStop[]
+  route?: Point[]
+  car?: Point & { heading: number | null; stale: boolean }
+  /** What to show instead of fitting the stops and the car. */
+  focus?: { centre: Point; metres: number }
+  onPick?(point: Point): void
+  /** The web map's style. Without one it draws on a plain ground. */
+  styleUrl?: string
+}

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react'
+import { Text, View } from 'react-native'
+
+/** Each carries white text at 4.5:1 or more, in either theme. */
+const COLOURS = [
+  '#B4432B',
+  '#0F766E',
+  '#6D3FC0',
+  '#A3551A',
+  '#B02E6B',
+  '#2563A8',
+  '#4D6B1B',
+  '#7A4B6B',
+]
+
+/** A name's initial, in a colour that stays with that name. */
+export function Avatar({ name, size = 36 }: { name: string; size?: number }): ReactElement {
+  const letters = [...name]
+  const backgroundColor =
+    COLOURS[
+      letters.reduce((sum, letter) => sum * 3 + (letter.codePointAt(0) ?? 0), 0) % COLOURS.length
+    ]
+  return (
+    <View
+      aria-hidden
+      style={{
+        backgroundColor,
+        width: size,
+        height: size,
+        borderRadius: size,
+        alignItems: 'center',
+        justifyContent: 'center',
+      }}
+    >
+      <Text
+        allowFontScaling={false}
+        style={{ color: '#FFFFFF', fontSize: size * 0.44, fontWeight: '700' }}
+      >
+        {letters[0]?.toUpperCase()}
+      </Text>
+    </View>
+  )
+}

@@ -1,0 +1,80 @@
+import { type ReactElement, useEffect } from 'react'
+import { AccessibilityInfo, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { create } from 'zustand'
+import { Button, IconButton } from './button'
+import { Row } from './layout'
+import { COLUMN } from './screen'
+import { OnSolid, Text } from './text'
+import { MARGIN, RADIUS, useTheme } from './theme'
+
+const SHOWN_MS = 6000
+
+interface Toast {
+  message: string
+  failed?: boolean
+  action?: { label: string; run(): unknown }
+}
+
+const useToast = create<{ shown?: Toast }>(() => ({}))
+const hide = (): void => useToast.setState({ shown: undefined })
+
+export function toast(message: string, more: Omit<Toast, 'message'> = {}): void {
+  useToast.setState({ shown: { message, ...more } })
+  AccessibilityInfo.announceForAccessibility(message)
+}
+
+/** At the top, where it never covers the button that a thumb is about to press. */
+export function Toasts(): ReactElement {
+  const { shown } = useToast()
+  const theme = useTheme()
+  const { top } = useSafeAreaInsets()
+  useEffect(() => {
+    const timer = shown && setTimeout(hide, shown.failed ? 2 * SHOWN_MS : SHOWN_MS)
+    return () => clearTimeout(timer)
+  }, [shown])
+
+  return (
+    <View
+      role="status"
+      style={[
+        COLUMN,
+        {
+          position: 'absolute',
+          top: top + 60,
+          paddingHorizontal: MARGIN,
+          pointerEvents: 'box-none',
+        },
+      ]}
+    >
+      {shown && (
+        <Row
+          gap={0}
+          style={{
+            backgroundColor: shown.failed ? theme.danger : theme.text,
+            borderRadius: RADIUS,
+            paddingLeft: MARGIN,
+            boxShadow: '0 6px 24px #00000040',
+          }}
+        >
+          <OnSolid value>
+            <Text variant="label" style={{ flex: 1, paddingVertical: 12 }}>
+              {shown.message}
+            </Text>
+            {shown.action && (
+              <Button
+                kind="quiet"
+                label={shown.action.label}
+                onPress={() => {
+                  hide()
+                  shown.action?.run()
+                }}
+              />
+            )}
+            <IconButton label="Dismiss" icon="close" onPress={hide} />
+          </OnSolid>
+        </Row>
+      )}
+    </View>
+  )
+}
