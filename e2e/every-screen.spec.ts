@@ -1,0 +1,115 @@
+import AxeBuilder from '@axe-core/playwright'
+import { HOUSEHOLDS } from '@carpool/domain/testing'
+import { expect, ridePath, schoolWeek, tap, test } from './fixtures'
+
+const LOOKS = {
+  light: { colorScheme: 'light' },
+  dark: { colorScheme: 'dark' },
+  'small with large text': { viewport: { width: 320, height: 640 } },
+} as const
+
+for (const [look, options] of Object.entries(LOOKS)) {
+  test(`every screen passes axe and fits its width: ${look}`, async ({
+    server,
+    phone,
+  }, testInfo) => {
+    test.slow()
+    const { groupId, parents, childIds, on, clock } = await schoolWeek(server, 4, {
+      rotation: true,
+      homeTime: '15:10',
+    })
+    const [sam, priya, tom] = parents
+    await priya.do('sendMessage', { groupId, text: 'Ben has his cello today. Is there room?' })
+    await sam.do('sendMessage', { groupId, text: 'Plenty.' })
+    await tom.do('editProfile', { phone: '555 0102' })
+    await priya.do('editChild', {
+      familyId: priya.family.id,
+      childId: priya.childIds[0],
+      notes: 'Side gate.',
+    })
+    await priya.do('setDriver', {
+      ...on('12'),
+      driver: { userId: priya.id, familyId: priya.family.id },
+    })
+    await priya.do('askForCover', on('12'))
+    await clock('11 07:25')
+
+    const page = await phone(undefined, options)
+    async function check(name: string, path?: string) {
+      if (path) await page.goto(path)
+      if (look.includes('large'))
+        await page.evaluate(() => document.documentElement.style.setProperty('font-size', '200%'))
+      await expect(page.getByRole('heading', { level: 1 }).first()).toBeVisible()
+      await page.waitForTimeout(400)
+      await page.screenshot({ path: testInfo.outputPath(`${name}.png`) })
+      const { violations } = await new AxeBuilder({ page }).analyze()
+      expect
+        .soft(
+          violations.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 160)}`),
+          name,
+        )
+        .toEqual([])
+      const overflowing = await page.$$eval(
+        '[role=button], [role=heading], [role=tab], input',
+        (all) =>
+          all
+            .filter((it) => it.getBoundingClientRect().right > innerWidth + 1)
+            .map((it) => it.textContent),
+      )
+      expect.soft(overflowing, name).toEqual([])
+    }
+
+    for (const name of ['sign-up', 'forgot-password', 'reset-password', 'privacy', 'sign-in'])
+      await check(name, `/${name}`)
+    await page.getByLabel('E-mail').fill(sam.email)
+    await page.getByLabel('Password', { exact: true }).fill('walnut ferry lantern')
+    await tap(page, 'Sign in')
+    await expect(page.getByRole('tab', { name: 'Today' })).toBeVisible()
+
+    const group = `/groups/${groupId}`
+    const family = `/families/${sam.family.id}`
+    const screens = {
+      today: '/',
+      ...Object.fromEntries(
+        ['week', 'away', 'groups', 'alerts', 'settings', 'setup', 'join'].map((name) => [
+          name,
+          `/${name}`,
+        ]),
+      ),
+      ...Object.fromEntries(
+        ['profile', 'password', 'delete-account', 'availability', 'alerts', 'calendar'].map(
+          (name) => [`settings-${name}`, `/settings/${name}`],
+        ),
+      ),
+      ...Object.fromEntries(
+        ['schedule', 'members', 'fairness', 'chat'].map((name) => [name, `${group}?tab=${name}`]),
+      ),
+      ...Object.fromEntries(
+        ['edit', 'invite', 'our-rides', 'route', 'add-trip', 'days-off', 'history'].map((name) => [
+          `group-${name}`,
+          `${group}/${name}`,
+        ]),
+      ),
+      'new-group': '/groups/new',
+      invitation: `/join/${await sam.inviteCode()}`,
+      family,
+      'family-edit': `${family}/edit`,
+      child: `${family}/child?childId=${sam.childIds[0]}`,
+      ride: ridePath(on('11')),
+      cover: ridePath(on('12')),
+      'ride-edit': ridePath(on('12'), '/edit?scope=following'),
+      'before-drive': ridePath(on('11'), '/drive'),
+      'before-track': ridePath(on('11'), '/track'),
+    }
+    for (const [name, path] of Object.entries(screens)) await check(name, path)
+
+    await sam.do('startRide', on('11'))
+    await sam.do('markRiders', { ...on('11'), childIds: [childIds[0]], mark: 'picked_up' })
+    await sam.reportAt(on('11'), { ...HOUSEHOLDS[0].home, lat: 40.705 }, { heading: 0 })
+    await check('drive', ridePath(on('11'), '/drive'))
+    await check('track', ridePath(on('11'), '/track'))
+    await page.goto('/groups/new')
+    await tap(page, /^Usual destination/)
+    await check('place-search')
+  })
+}
