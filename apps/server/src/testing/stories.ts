@@ -1,8 +1,11 @@
 import type { RideIds } from '@carpool/domain'
 import { at, occurrenceOn, rideIds, schoolRun } from '@carpool/domain/testing'
-import { onTestFinished } from 'vitest'
+import { onTestFinished, vi } from 'vitest'
 import type { Person } from './person'
 import { type TestOptions, TestServer } from './test-server'
+
+export const eventually = <Result>(check: () => Result): Promise<Result> =>
+  vi.waitFor(check, { timeout: 20_000, interval: 20 })
 
 export async function serverForTest(options?: TestOptions): Promise<TestServer> {
   const server = await TestServer.start(options)

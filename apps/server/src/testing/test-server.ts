@@ -72,6 +72,7 @@ export class TestServer {
 
   /** Sets the clock, runs what is due, and tells every open app the time. */
   async advanceTo(instant: number): Promise<void> {
+    await this.finishSending()
     this.clock.set(instant)
     await this.runJobs()
     await Promise.all(this.services.hub.all().map((connection) => connection.beat()))
@@ -79,10 +80,14 @@ export class TestServer {
   }
 
   async runJobs(): Promise<void> {
-    const { jobs, travel, background } = this.services
-    await travel.idle()
-    for (const job of ['tend', 'forget-positions', 'deliver']) await jobs.run(job)
-    await background.idle()
+    await this.services.travel.idle()
+    for (const job of ['tend', 'forget-positions']) await this.services.jobs.run(job)
+    await this.finishSending()
+  }
+
+  private async finishSending(): Promise<void> {
+    await this.services.jobs.run('deliver')
+    await this.services.background.idle()
   }
 
   async catchUp(): Promise<void> {

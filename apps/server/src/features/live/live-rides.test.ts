@@ -1,9 +1,9 @@
 import { POSITIONS } from '@carpool/contract'
 import { signalOf } from '@carpool/domain'
 import { at, HOUSEHOLDS } from '@carpool/domain/testing'
-import { expect, test, vi } from 'vitest'
+import { expect, test } from 'vitest'
 import { dumpDatabase, succeeded } from '../../testing'
-import { rideUnderWay } from '../../testing/stories'
+import { eventually, rideUnderWay } from '../../testing/stories'
 
 const RAO_DOOR = HOUSEHOLDS[1].home
 const south = (metres) => ({ lat: RAO_DOOR.lat - metres / 111_320, lng: RAO_DOOR.lng })
@@ -36,11 +36,11 @@ test('a watcher sees the car and its ETA, and after the ride no position is anyw
   } = await rideUnderWay(2, options)
   const car = { lat: 40.7012345, lng: -73.7006789 }
   await sam.reportAt(ride, car)
-  await vi.waitFor(() => expect(seen(priya, ride).car).toMatchObject(car))
+  await eventually(() => expect(seen(priya, ride).car).toMatchObject(car))
   expect(seen(priya, ride).arrivals[priya.family.id]).toBeGreaterThan(server.clock.now())
 
   await finish(sam, ride, childIds)
-  await vi.waitFor(() => expect(seen(priya, ride)).toBeUndefined())
+  await eventually(() => expect(seen(priya, ride)).toBeUndefined())
   expect(await read(priya, ride)).toBeNull()
   expect(server.services.live.size).toBe(0)
   expect(JSON.stringify(await dumpDatabase(server.services.db))).not.toContain('7012345')
@@ -205,7 +205,7 @@ test('only the driver reports, and a family with no child in the car sees nothin
   await tom.do('setRider', { ...ride, childId: tom.childIds[0], riding: false })
   expect((await priya.reportAt(ride, south(100))).ok).toBe(false)
   await sam.reportAt(ride, south(1500))
-  await vi.waitFor(() => expect(seen(priya, ride).car).toMatchObject(south(1500)))
+  await eventually(() => expect(seen(priya, ride).car).toMatchObject(south(1500)))
   expect(seen(tom, ride)).toBeUndefined()
   expect(await read(tom, ride)).toBeNull()
   expect(Object.keys(succeeded(await tom.client.rideSheet(ride)).places)).toEqual(['destination'])

@@ -1,0 +1,92 @@
+import { messagesOf, specOf, TABLE_NAMES } from '@carpool/domain'
+import { expect, onTestFinished, test } from 'vitest'
+import { migrate } from '../db/migrate'
+import { untyped } from '../db/schema'
+import { nodeHost } from '../testing'
+import { eventually, mondayRide, rideUnderWay, serverForTest } from '../testing/stories'
+import { JOB } from './engine'
+
+test("the migration has a column for each field of the domain's rows, and no other", async () => {
+  const { db } = (await serverForTest()).services
+  const tables = await db.introspection.getTables()
+  const snake = (name) => name.replace(/[A-Z]/g, (it) => `_${it.toLowerCase()}`)
+  for (const table of TABLE_NAMES) {
+    const { row, archives } = specOf(table)
+    const columns = tables.find(({ name }) => name === snake(table)).columns.map(({ name }) => name)
+    expect(columns.sort(), table).toEqual(
+      [...Object.keys(row.shape).map(snake), ...(archives ? ['archived'] : [])].sort(),
+    )
+  }
+})
+
+test('data from a newer release is refused, with the reason', async () => {
+  const { db } = (await serverForTest()).services
+  await untyped(db)
+    .insertInto('kyselyMigration')
+    .values({ name: '9999-future', timestamp: '' })
+    .execute()
+  await expect(migrate({ db })).rejects.toThrow('newer release')
+})
+
+test('a write that fails takes none of its batch with it, and leaves nothing behind', async () => {
+  const {
+    server,
+    groupId,
+    parents: [sam],
+  } = await mondayRide(1)
+  const { engine } = server.services
+  const say = (text) => (world) =>
+    world.add('messages', {
+      id: world.newId(),
+      groupId,
+      senderId: sam.id,
+      text,
+      sentAt: text.length,
+    })
+  const outcomes = await Promise.allSettled([
+    engine.perform(JOB, say('a')),
+    engine.perform(JOB, say('lost'), () => Promise.reject(new Error('no room'))),
+    engine.perform(JOB, (world) => say('lost too')(world) ?? world.group('nowhere')),
+    engine.perform(JOB, say('bb')),
+  ])
+  expect(outcomes.map(({ status }) => status)).toEqual([
+    'fulfilled',
+    'rejected',
+    'rejected',
+    'fulfilled',
+  ])
+  await server.catchUp()
+  expect(messagesOf(sam.group).map(({ text }) => text)).toEqual(['a', 'bb'])
+})
+
+test.runIf(process.env.TEST_DATABASE_URL)(
+  'two servers on one PostgreSQL share writes, positions and sign-outs',
+  async () => {
+    const {
+      server,
+      groupId,
+      parents: [sam, priya],
+      ride,
+    } = await rideUnderWay()
+    const peer = await server.startPeer()
+    onTestFinished(() => peer.stop())
+    const elsewhere = await server.phoneOf(priya.name, nodeHost(peer.url)).signIn()
+    await eventually(() => expect(elsewhere.client.store.getState().connection).toBe('live'))
+
+    await sam.reportAt(ride, { lat: 40.701, lng: -73.7 })
+    await eventually(() =>
+      expect(elsewhere.client.store.getState().positions[ride.rideId].car.lat).toBe(40.701),
+    )
+    await Promise.all(
+      [sam, elsewhere].map(async (person) => {
+        for (let count = 0; count < 20; count++)
+          await person.do('sendMessage', { groupId, text: `${count}` })
+      }),
+    )
+    await eventually(() => expect(messagesOf(elsewhere.group)).toHaveLength(40))
+    expect(new Set(messagesOf(elsewhere.group).map(({ sentAt }) => sentAt)).size).toBe(40)
+
+    await server.services.sessions.endAll(priya.id)
+    await eventually(() => expect(elsewhere.client.store.getState().phase).toBe('signed_out'))
+  },
+)
