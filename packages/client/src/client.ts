@@ -190,7 +190,7 @@ export class CarpoolClient {
     await removeAll(this.host.storage, (key) => !isKept(key))
   }
 
-  private setClock(serverNow: number): void {
+  protected setClock(serverNow: number): void {
     if (Math.abs(serverNow - this.now()) < CLOCK_TOLERANCE_MS) return
     const clockOffset = serverNow - Date.now()
     this.store.setState({ clockOffset })

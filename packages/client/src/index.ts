@@ -1,4 +1,5 @@
 export { CarpoolClient } from './client'
+export { GuestClient } from './guest-client'
 export * from './host'
 export type { Entry, Sent } from './outbox'
 export * from './result'

@@ -2,6 +2,8 @@ import type { z } from 'zod'
 import { chatCommands } from './chat/operations'
 import type { Command, View } from './engine'
 import { groupCommands, groupViews } from './groups/operations'
+import { homeCommands } from './homes/operations'
+import { linkCommands } from './links/operations'
 import { peopleCommands } from './people/operations'
 import { rideCommands, rideViews } from './rides/operations'
 import { rotationCommands } from './rotation/operations'
@@ -15,6 +17,8 @@ export const COMMANDS = {
   ...rideCommands,
   ...rotationCommands,
   ...chatCommands,
+  ...homeCommands,
+  ...linkCommands,
 }
 
 /** Every read that is filtered for its viewer. */

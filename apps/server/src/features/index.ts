@@ -6,6 +6,7 @@ import { resetRoutes } from './auth/reset-routes'
 import { feedRoutes } from './calendar/feed-routes'
 import { historyRoutes } from './history/history-routes'
 import { statsJob } from './history/stats-job'
+import { linkRoutes } from './links/link-routes'
 import { liveRoutes } from './live/live-routes'
 import { operationRoutes } from './operations/operation-routes'
 import { placeRoutes } from './places/place-routes'
@@ -25,6 +26,7 @@ export const FEATURES: ((router: Router, services: Services) => void)[] = [
   socketRoute,
   fanOut,
   liveRoutes,
+  linkRoutes,
   placeRoutes,
   alertRoutes,
   feedRoutes,

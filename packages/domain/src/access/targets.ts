@@ -1,4 +1,5 @@
 import { forbidden, isRefusal, missing, type Refusal, Target, type World } from '../engine'
+import { DEAD_LINK, openLink } from '../links/live-link'
 import {
   type FamilyMember,
   type FamilyState,
@@ -73,9 +74,17 @@ export const onOccurrence = new Target(
   },
 )
 
+function rideByLink(world: World, rideId: string): RideSubject | Refusal {
+  const subject = openLink(world)
+  if (isRefusal(subject)) return subject
+  return subject.link.kind === 'driver' && subject.ride.id === rideId ? subject : DEAD_LINK
+}
+
+/** The one target that admits a link as well as a person. */
 export const onRide = new Target(
   { ...onOccurrence.ids, rideId: field.id },
   (world, ids): RideSubject | Refusal => {
+    if (world.actor.kind === 'link') return rideByLink(world, ids.rideId)
     const subject = onOccurrence.resolve(world, ids)
     if (isRefusal(subject)) return subject
     const ride = subject.occurrence.rides.find(({ id }) => id === ids.rideId)

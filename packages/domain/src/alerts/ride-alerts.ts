@@ -1,6 +1,7 @@
 import { isWelcomed } from '../access'
 import type { World } from '../engine'
 import { adultName, childName, userIdsOf } from '../groups/members'
+import { homesOf } from '../homes/homes-of'
 import type { GroupState, Occurrence, Ride, Rider } from '../model'
 import { isCrew } from '../rides/ride-state'
 import { ridersIn } from '../schedule/occurrences'
@@ -97,16 +98,17 @@ export function alertRideProgress(world: World): void {
       const started = before.rides.find(({ id }) => id === ride.id)?.status === 'scheduled'
       const told = new Map<string, { moment: Moment; familyId: string; riders: Rider[] }>()
       for (const rider of ridersIn(after, ride)) {
-        const { familyId, childId } = rider
         const moment = momentOf(
-          before.riders.find((it) => it.childId === childId),
+          before.riders.find((it) => it.childId === rider.childId),
           rider,
           started,
         )
-        // "Nearly there" gives the car's position away.
-        if (!moment || (moment === 'approaching' && !isWelcomed(group, familyId))) continue
-        const key = `${moment} ${familyId}`
-        told.set(key, { moment, familyId, riders: [...(told.get(key)?.riders ?? []), rider] })
+        for (const familyId of homesOf(group, rider)) {
+          // "Nearly there" gives the car's position away.
+          if (!moment || (moment === 'approaching' && !isWelcomed(group, familyId))) continue
+          const key = `${moment} ${familyId}`
+          told.set(key, { moment, familyId, riders: [...(told.get(key)?.riders ?? []), rider] })
+        }
       }
       for (const { moment, familyId, riders } of told.values()) {
         const userIds = userIdsOf(group, [familyId]).filter((userId) => !isCrew(ride, userId))

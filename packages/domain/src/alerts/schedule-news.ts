@@ -1,6 +1,8 @@
 import { dequal } from 'dequal/lite'
 import type { World } from '../engine'
 import { adultName, childName, currentFamilies, userIdsOf } from '../groups/members'
+import { homesOf } from '../homes/homes-of'
+import { contactFor } from '../links/guests'
 import type { AlertTopic, GroupState, Occurrence, Rider } from '../model'
 import { doorTimeOf } from '../rides/stops'
 import { ridingOn } from '../schedule/occurrences'
@@ -27,7 +29,11 @@ export interface News {
 const crewOf = (occurrence: Occurrence | null): string[] =>
   occurrence?.rides.flatMap((ride) => ride.crew.map(({ userId }) => userId)) ?? []
 
-const familiesOf = (riders: Rider[]): string[] => riders.map(({ familyId }) => familyId)
+const contactsOf = (occurrence: Occurrence | null): string[] =>
+  occurrence?.rides.flatMap((ride) => ride.crew.map(contactFor)) ?? []
+
+const familiesOf = (group: GroupState, riders: Rider[]): string[] =>
+  riders.flatMap((rider) => homesOf(group, rider))
 
 export function doorTimeFor(occurrence: Occurrence, rider: Rider): number | null {
   const ride = occurrence.rides.find(({ id }) => id === rider.rideId)
@@ -54,7 +60,11 @@ function tripNews(
 ): News | undefined {
   const occurrence = (after ?? before) as Occurrence
   const riders = [...(before ? ridingOn(before) : []), ...ridingOn(occurrence)]
-  const userIds = [...userIdsOf(group, familiesOf(riders)), ...crewOf(before), ...crewOf(after)]
+  const userIds = [
+    ...userIdsOf(group, familiesOf(group, riders)),
+    ...contactsOf(before),
+    ...contactsOf(after),
+  ]
   const news = (summary: string, body: News['body']): News => ({
     occurrence,
     userIds,
@@ -105,7 +115,7 @@ function driverNews(
   const families = byHand
     ? currentFamilies(group).map(({ familyId }) => familyId)
     : soon
-      ? familiesOf(ridingOn(after))
+      ? familiesOf(group, ridingOn(after))
       : []
   const words = wordsFor(group)
   const names = listed(now.map((userId) => adultName(group, userId)))
@@ -139,7 +149,7 @@ function riderNews(group: GroupState, before: Occurrence, after: Occurrence): Ne
     return [
       {
         occurrence: after,
-        userIds: [...crewOf(after), ...userIdsOf(group, familiesOf(riders))],
+        userIds: [...contactsOf(after), ...userIdsOf(group, familiesOf(group, riders))],
         topic: 'absence',
         title: `${names} ${isOrAre(riders)} ${what}`,
         summary: `where ${names} ${isOrAre(riders)} ${what}`,
@@ -149,12 +159,31 @@ function riderNews(group: GroupState, before: Occurrence, after: Occurrence): Ne
   })
 }
 
+/** The homes hear of it as a change of nights. The driver has only this to go by. */
+function otherDoorNews(group: GroupState, before: Occurrence, after: Occurrence): News[] {
+  const moved = ridingOn(after).filter(({ childId, familyId }) =>
+    ridingOn(before).some((was) => was.childId === childId && was.familyId !== familyId),
+  )
+  if (moved.length === 0) return []
+  const names = listed(moved.map(({ childId }) => childName(group, childId)))
+  return [
+    {
+      occurrence: after,
+      userIds: contactsOf(after),
+      topic: 'schedule',
+      title: `A different door for ${names}`,
+      summary: `with a different door for ${names}`,
+      body: (ride) => `${ride} goes by their other home.`,
+    },
+  ]
+}
+
 function doorNews(group: GroupState, after: Occurrence): News[] {
   const shifted = ridingOn(after).filter((rider) => doorShifted(after, rider))
   const what = after.direction === 'to' ? 'pickup' : 'drop-off'
   return [...new Map(shifted.map((rider) => [rider.familyId, rider])).values()].map((rider) => ({
     occurrence: after,
-    userIds: userIdsOf(group, [rider.familyId]),
+    userIds: userIdsOf(group, homesOf(group, rider)),
     topic: 'schedule',
     title: `New ${what} time`,
     summary: `with a new ${what} time`,
@@ -171,6 +200,10 @@ export function newsOf(
 ): News[] {
   const trip = tripNews(world, group, before, after)
   if (!before || !after || after.cancelledBy !== null) return trip ? [trip] : []
-  const people = [...driverNews(world, group, before, after), ...riderNews(group, before, after)]
+  const people = [
+    ...driverNews(world, group, before, after),
+    ...riderNews(group, before, after),
+    ...otherDoorNews(group, before, after),
+  ]
   return trip ? [trip, ...people] : [...people, ...doorNews(group, after)]
 }

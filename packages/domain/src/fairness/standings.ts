@@ -1,4 +1,5 @@
 import type { World } from '../engine'
+import { belongsTo } from '../homes/homes-of'
 import type { GroupFamily, GroupState, Occurrence, Ride } from '../model'
 import { ridersIn } from '../schedule/occurrences'
 import { addToTallies, byTurn, deficitOf, type LedgerEntry, type Tally } from './ledger'
@@ -61,7 +62,7 @@ export function standingsOf(group: GroupState, extra: LedgerEntry[] = []): Stand
     .map(({ familyId, name, excused, leftAt, welcomedAt }) => {
       const tally = tallies[familyId] as Tally
       const deficit = deficitOf(tally).valueOf()
-      const childrenInGroup = regulars.filter((child) => child.familyId === familyId).length
+      const childrenInGroup = regulars.filter((child) => belongsTo(group, child, [familyId])).length
       const canBeAsked = leftAt === null && welcomedAt !== null && !excused && childrenInGroup > 0
       return {
         familyId,

@@ -1,4 +1,5 @@
 import { familyIn } from '../groups/members'
+import { dayHomeOf } from '../homes/homes-of'
 import type { GroupState, Occurrence } from '../model'
 import { ridingOn } from '../schedule/occurrences'
 
@@ -20,7 +21,9 @@ export function weightsFor(group: GroupState, occurrence: Occurrence): Record<st
   if (occurrence.weights) return occurrence.weights
   const regulars =
     group.info.shareBy === 'children'
-      ? Object.values(group.groupChildren).filter((it) => it.regular)
+      ? Object.values(group.groupChildren)
+          .filter((it) => it.regular)
+          .map((child) => ({ familyId: dayHomeOf(occurrence, child) }))
       : []
   // If nobody else owes it, a drive is its own driver's share, which keeps the books balanced.
   const drivers = occurrence.rides.flatMap((ride) => ride.crew).map(({ familyId }) => [familyId, 1])

@@ -76,6 +76,8 @@ export const previewCode = onAccount.view({
     kind: inviteRow.shape.kind,
     /** The family that is inviting: for a group, its organiser's. */
     familyName: z.string(),
+    /** The child whom a second home is asked to share. */
+    childName: z.string().optional(),
     group: z
       .object({ id: field.id, name: z.string(), type: groupType, families: z.number() })
       .nullable(),
@@ -85,9 +87,12 @@ export const previewCode = onAccount.view({
   read({ world }, { code }) {
     const invite = liveInvite(world, code)
     if (isRefusal(invite)) return invite
-    const { kind, groupId, familyId } = invite
-    if (groupId === null)
-      return { kind, familyName: world.family(familyId ?? '').info.name, group: null }
+    const { kind, groupId, familyId, childId } = invite
+    if (groupId === null) {
+      const { info, children } = world.family(familyId ?? '')
+      const childName = children[childId ?? '']?.firstName
+      return { kind, familyName: info.name, childName, group: null }
+    }
     const group = world.group(groupId)
     const { name, type, organiserId } = group.info
     const organiser = Object.values(group.groupAdults).find(({ userId }) => userId === organiserId)

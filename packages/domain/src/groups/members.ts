@@ -45,7 +45,13 @@ export function welcomedFamilyIds(group: GroupState): string[] {
 
 export function adultName(group: GroupState, userId: string): string {
   const adult = Object.values(group.groupAdults).find((it) => it.userId === userId)
-  return adult?.name ?? 'A former member'
+  return adult?.name ?? guestNamed(group, userId) ?? 'A former member'
+}
+
+function guestNamed(group: GroupState, guestId: string): string | undefined {
+  return Object.values(group.occurrences)
+    .flatMap(({ rides }) => rides.flatMap(({ crew }) => crew))
+    .find(({ userId }) => userId === guestId)?.guest?.name
 }
 
 export function childName(group: GroupState, childId: string): string {

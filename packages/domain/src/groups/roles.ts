@@ -19,8 +19,13 @@ import { NO_SUCH_FAMILY } from './membership'
 const CANNOT_ORGANISE = invalid('userId', 'Only a guardian in a welcomed family can organise.')
 
 /** People arrange rides for their own children, and organisers for any. */
-export function mayArrange(viewer: Viewer, child: { familyId: string }): boolean {
-  return viewer.organises || viewer.familyIds.includes(child.familyId)
+export function mayArrange(
+  viewer: Viewer,
+  { familyId, otherHome }: Pick<GroupChild, 'familyId'> & Partial<GroupChild>,
+): boolean {
+  return (
+    viewer.organises || viewer.familyIds.some((id) => id === familyId || id === otherHome?.familyId)
+  )
 }
 
 export function childToArrange(

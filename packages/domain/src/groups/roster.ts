@@ -1,4 +1,5 @@
 import type { World } from '../engine'
+import { mergeHomes } from '../homes/merge-homes'
 import { type GroupAdult, type GroupChild, type GroupState, linkId } from '../model'
 import { childIn, currentFamilies } from './members'
 
@@ -44,9 +45,10 @@ export function syncRoster(world: World, group: GroupState): void {
         firstName,
         regular: childIn(group, id)?.regular ?? false,
         routeStopId: childIn(group, id)?.routeStopId ?? null,
+        otherHome: null,
       }),
     )
-  world.replace('groupChildren', group.groupChildren, children)
+  world.replace('groupChildren', group.groupChildren, mergeHomes(world, group, families, children))
 
   const coOrganiserIds = group.info.coOrganiserIds.filter((id) =>
     adults.some(({ userId }) => userId === id),

@@ -50,10 +50,10 @@ export const absenceRow = z.object({
 })
 export type Absence = z.infer<typeof absenceRow>
 
-/** A code that lets a family into a group, or an adult into a family. */
+/** A code that lets a family into a group, an adult into a family, or a child into a second home. */
 export const inviteRow = z.object({
   id: z.string(),
-  kind: z.enum(['group', 'guardian', 'carer']),
+  kind: z.enum(['group', 'guardian', 'carer', 'home']),
   groupId: id.nullable(),
   familyId: id.nullable(),
   childId: id.nullable(),

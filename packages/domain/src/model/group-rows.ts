@@ -71,6 +71,8 @@ export const groupChildRow = z.object({
   regular: z.boolean(),
   /** Where they join a fixed route. Null means the stop nearest their door. */
   routeStopId: id.nullable(),
+  /** Their second home and its own record of them, if that family is in the group too. */
+  otherHome: z.object({ familyId: id, childId: id }).nullable(),
 })
 export type GroupChild = z.infer<typeof groupChildRow>
 

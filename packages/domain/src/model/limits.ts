@@ -12,5 +12,7 @@ export const LIMITS = {
   unavailabilityPerAdult: 100,
   skipRangesPerGroup: 200,
   codesPerFamily: 20,
+  linksPerFamily: 200,
+  changedNights: 400,
   routeStops: 30,
 } as const

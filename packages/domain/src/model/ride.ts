@@ -26,6 +26,8 @@ export const crewMember = z.object({
   familyId: id,
   assignedBy: z.enum(['hand', 'rotation', 'turn']),
   confirmedAt: instant.nullable(),
+  /** They have no account, and drive by a link. `userId` is then the link's `guestId`. */
+  guest: z.object({ name: z.string(), senderId: id, revoked: z.boolean() }).optional(),
 })
 export type CrewMember = z.infer<typeof crewMember>
 

@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { place } from '../places/place'
+import { dayHome } from './custody-row'
 import { day, direction, id, instant, time, weekday } from './fields'
 import { ride, rider } from './ride'
 
@@ -48,6 +49,8 @@ export const occurrenceRow = tripDetails.extend({
   /** Children put on or taken off this date alone. `riders` follows from these and the series. */
   addedChildIds: z.array(id),
   removedChildIds: z.array(id),
+  /** By child id, for children with two homes. */
+  dayHomes: z.record(z.string(), dayHome),
   riders: z.array(rider),
   rides: z.array(ride),
   /** Each family's weight in sharing out its drives, frozen when its first ride completes. */

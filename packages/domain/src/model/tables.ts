@@ -1,4 +1,5 @@
 import type { z } from 'zod'
+import { custodyRow } from './custody-row'
 import { absenceRow, childRow, familyMemberRow, familyRow, inviteRow } from './family-rows'
 import {
   groupAdultRow,
@@ -8,6 +9,7 @@ import {
   messageRow,
   skipRangeRow,
 } from './group-rows'
+import { rideLinkRow } from './ride-link-row'
 import { occurrenceRow, seriesRow } from './schedule-rows'
 import { bookingRow, notificationRow, readMarkRow, unavailabilityRow, userRow } from './user-rows'
 
@@ -38,6 +40,8 @@ export const TABLES = {
   familyMembers: { row: familyMemberRow, in: { family: ['familyId'], user: ['userId'] } },
   children: { row: childRow, in: { family: ['familyId'] } },
   absences: { row: absenceRow, in: { family: ['familyId'] } },
+  custodies: { row: custodyRow, in: { family: ['firstFamilyId', 'secondFamilyId'] } },
+  rideLinks: { row: rideLinkRow, in: { key: ['id'], family: ['familyId'] } },
   invites: {
     row: inviteRow,
     in: { key: ['id'], group: ['groupId'], family: ['familyId'] },

@@ -58,7 +58,8 @@ export const joinFamily = onAccount.command({
   run({ world, user }, { code }) {
     const invite = liveInvite(world, code)
     if (isRefusal(invite)) return invite
-    if (invite.familyId === null || invite.kind === 'group') return UNKNOWN_CODE
+    if (invite.familyId === null || invite.kind === 'group' || invite.kind === 'home')
+      return UNKNOWN_CODE
     const family = world.family(invite.familyId)
     const members = Object.values(family.familyMembers)
     if (members.some(({ userId }) => userId === user.id)) return { id: family.id }

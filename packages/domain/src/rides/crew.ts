@@ -4,6 +4,7 @@ import { isWelcomed, mustBeWelcomed, onRide, type RideSubject } from '../access'
 import { conflict, forbidden, invalid, type Refusal, type World } from '../engine'
 import { adultIn, adultName } from '../groups/members'
 import { welcome } from '../groups/membership'
+import { isPresent } from '../links/guests'
 import { type CrewMember, field, type GroupState, type Ride } from '../model'
 import { CANCELLED, STARTED } from '../schedule/edit-occurrence'
 import { drivesElsewhere } from './bookings'
@@ -63,7 +64,7 @@ export const setDriver = onRide.command({
 export function releaseDepartedCrew(world: World, group: GroupState): void {
   for (const occurrence of Object.values(group.occurrences)) {
     for (const ride of occurrence.rides) {
-      const crew = ride.crew.filter((member) => adultIn(group, member))
+      const crew = ride.crew.filter((member) => isPresent(group, member))
       if (crew.length === ride.crew.length || !isAhead(occurrence, ride, world.now)) continue
       editRide(world, occurrence, ride, (draft) => assignCrew(draft, crew))
     }

@@ -4,7 +4,8 @@ import { mustBeCrew, onRide, type RideSubject } from '../access'
 import { listed } from '../alerts/words'
 import { conflict, invalid, type Refusal } from '../engine'
 import { weightsFor } from '../fairness/weights'
-import { adultIn, childName } from '../groups/members'
+import { childName } from '../groups/members'
+import { isPresent } from '../links/guests'
 import { field, LIMITS, type Ride, type RideEvent, type RiderState } from '../model'
 import { OVER } from '../schedule/edit-occurrence'
 import { ridersIn } from '../schedule/occurrences'
@@ -40,8 +41,11 @@ function mustBeRunning({ ride }: RideSubject): Refusal | undefined {
 const whileDriving = (subject: RideSubject): Refusal | undefined =>
   mustBeCrew(subject) ?? mustBeRunning(subject)
 
-const crewOrOrganiser = (subject: RideSubject): Refusal | undefined =>
-  subject.viewer.organises ? undefined : mustBeCrew(subject)
+function crewOrOrganiser(subject: RideSubject): Refusal | undefined {
+  const { viewer, ride } = subject
+  const sentGuest = ride.crew.some(({ guest }) => guest?.senderId === viewer.userId)
+  return viewer.organises || sentGuest ? undefined : mustBeCrew(subject)
+}
 
 /** A queued tap keeps its own time, within what is possible. */
 function tapTime({ world, ride }: RideSubject, at = world.now): number {
@@ -180,7 +184,7 @@ export const closeRide = onRide.command({
   guard(subject) {
     const { world, group, occurrence, ride } = subject
     const abandoned =
-      needsClosing(occurrence, ride, world.now) || !ride.crew.some((it) => adultIn(group, it))
+      needsClosing(occurrence, ride, world.now) || !ride.crew.some((it) => isPresent(group, it))
     return (
       crewOrOrganiser(subject) ??
       mustBeRunning(subject) ??

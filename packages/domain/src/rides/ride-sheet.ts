@@ -1,6 +1,9 @@
 import { z } from 'zod'
 import { anyMember, isWelcomed, onRide, type Viewer, viewerOf } from '../access'
 import { childIn, organiserIdsOf, userIdsOf } from '../groups/members'
+import { ownChild } from '../homes/custody'
+import { homesOf } from '../homes/homes-of'
+import { isPresent } from '../links/guests'
 import { field, type GroupState, type Occurrence, type Ride } from '../model'
 import { place } from '../places'
 import { ridersIn } from '../schedule/occurrences'
@@ -9,15 +12,18 @@ import { DESTINATION_STOP, placesByStop, startOf } from './sites'
 
 /** The families that may see a ride's position and addresses, besides the organisers. */
 export function familiesFollowing(group: GroupState, occurrence: Occurrence, ride: Ride): string[] {
-  const familyIds = [...ridersIn(occurrence, ride), ...ride.crew].map(({ familyId }) => familyId)
+  const familyIds = [
+    ...ridersIn(occurrence, ride).flatMap((rider) => homesOf(group, rider)),
+    ...ride.crew.map(({ familyId }) => familyId),
+  ]
   return [...new Set(familyIds)].filter((familyId) => isWelcomed(group, familyId))
 }
 
 export function followersOf(group: GroupState, occurrence: Occurrence, ride: Ride): string[] {
   const organisers = organiserIdsOf(group).filter((userId) => viewerOf(group, userId))
-  return [
-    ...new Set([...userIdsOf(group, familiesFollowing(group, occurrence, ride)), ...organisers]),
-  ]
+  const guests = ride.crew.filter((it) => it.guest && isPresent(group, it)).map((it) => it.userId)
+  const families = userIdsOf(group, familiesFollowing(group, occurrence, ride))
+  return [...new Set([...families, ...organisers, ...guests])]
 }
 
 export function mayFollow(
@@ -51,7 +57,8 @@ export const rideSheet = onRide.view({
       )
       .filter(({ childId }) => childIn(group, childId))
       .flatMap(({ familyId, childId }) => {
-        const child = world.family(familyId).children[childId]
+        const family = world.findFamily(familyId)
+        const child = family && ownChild(family, childId)
         return child ? [{ childId, notes: child.notes, needsBooster: child.needsBooster }] : []
       })
     const driverIsIn = ride.crew[0] && isWelcomed(group, ride.crew[0].familyId)

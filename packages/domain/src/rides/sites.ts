@@ -1,5 +1,6 @@
 import type { World } from '../engine'
-import { childIn } from '../groups/members'
+import { childIn, familyIn } from '../groups/members'
+import { ownChild } from '../homes/custody'
 import type { GroupState, Occurrence, Ride, Rider, RouteStop } from '../model'
 import { distanceMetres, type Place } from '../places'
 import { ridersIn } from '../schedule/occurrences'
@@ -36,9 +37,10 @@ function siteFor(
   if (occurrence.meetingPoint)
     return { id: 'meeting', kind: 'shared', place: occurrence.meetingPoint }
   // A family that has left takes its address with it.
-  if (!childIn(group, rider.childId)) return undefined
+  if (!childIn(group, rider.childId) || familyIn(group, rider.familyId)?.leftAt !== null)
+    return undefined
   const family = world.family(rider.familyId)
-  const pickup = family.children[rider.childId]?.pickup
+  const pickup = ownChild(family, rider.childId)?.pickup
   const stop = routeStopFor(group, rider.childId, pickup ?? family.info.home)
   if (stop) return { ...stop, kind: 'shared' }
   return { id: pickup ? rider.childId : family.id, kind: 'door', place: pickup ?? family.info.home }

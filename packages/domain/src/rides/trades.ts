@@ -25,7 +25,8 @@ export const offerTrade = onRide.command({
   input: { mine: z.object({ occurrenceId: field.id, rideId: field.id }) },
   offline: 'refuse',
   guard(subject) {
-    const isAnothers = leadOf(subject) !== undefined && !isCrew(subject.ride, subject.viewer.userId)
+    const [lead] = subject.ride.crew
+    const isAnothers = lead && !lead.guest && !isCrew(subject.ride, subject.viewer.userId)
     return (
       mustBeWelcomed(subject) ??
       mustBeAhead(subject) ??

@@ -1,5 +1,6 @@
 import { anyMember, groupIdsOf, onFamily } from '../access'
 import { conflict, overLimit, type World } from '../engine'
+import { ownChild } from '../homes/custody'
 import { type FamilyState, field, type GroupState, LIMITS } from '../model'
 import { NO_SUCH_CHILD } from '../people/family-commands'
 import { addDays, dayAt } from '../time'
@@ -25,7 +26,7 @@ export const markNotRiding = onFamily.command({
   offline: 'queue',
   guard: anyMember,
   run({ world, family }, absence) {
-    const child = family.children[absence.childId]
+    const child = ownChild(family, absence.childId)
     if (!child) return NO_SUCH_CHILD
     if (absence.lastDate < absence.firstDate) return LAST_BEFORE_FIRST
     const groups = groupsOf(world, family)
@@ -34,7 +35,8 @@ export const markNotRiding = onFamily.command({
     )
     if (
       riders.some(
-        ({ childId, state }) => childId === child.id && state !== 'expected' && state !== 'absent',
+        ({ childId, state }) =>
+          ownChild(family, childId) === child && state !== 'expected' && state !== 'absent',
       )
     ) {
       return conflict('picked_up', `${child.firstName} has been picked up already.`)
@@ -44,7 +46,7 @@ export const markNotRiding = onFamily.command({
     for (const old of Object.values(family.absences))
       if (old.lastDate < cutoff) world.remove('absences', old)
     const id = world.newId()
-    world.add('absences', { ...absence, id, familyId: family.id })
+    world.add('absences', { ...absence, id, childId: child.id, familyId: family.id })
     for (const group of groups) syncRiders(world, group)
     return (
       overLimit(

@@ -1,4 +1,5 @@
 import { type Viewer, viewerOf } from '../access'
+import { belongsTo } from '../homes/homes-of'
 import type { GroupState, Occurrence, Ride, Rider } from '../model'
 import { departureOf, isCrew } from '../rides/ride-state'
 import { doorTimeOf } from '../rides/stops'
@@ -19,7 +20,7 @@ export interface AgendaItem {
 }
 
 export function agendaItem(group: GroupState, viewer: Viewer, occurrence: Occurrence): AgendaItem {
-  const ownRiders = occurrence.riders.filter(({ familyId }) => viewer.familyIds.includes(familyId))
+  const ownRiders = occurrence.riders.filter((rider) => belongsTo(group, rider, viewer.familyIds))
   const riding = ownRiders.filter(({ withdrawn }) => !withdrawn)
   const driven = occurrence.rides.find((it) => isCrew(it, viewer.userId))
   const ride =

@@ -41,6 +41,7 @@ export function newOccurrence(
     cancelledBy: null,
     addedChildIds: [],
     removedChildIds: [],
+    dayHomes: {},
     riders: [],
     rides: [newRide(world)],
     weights: null,

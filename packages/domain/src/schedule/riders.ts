@@ -1,6 +1,8 @@
 import type { World } from '../engine'
 import { childIn } from '../groups/members'
-import type { Absence, GroupState, Occurrence, Rider, Series } from '../model'
+import { ownChild } from '../homes/custody'
+import { dayHomeOf } from '../homes/homes-of'
+import type { Absence, FamilyState, GroupState, Occurrence, Rider, Series } from '../model'
 import { isOpen } from '../rides/ride-state'
 import { type Day, weekdayOf } from '../time'
 import { seriesOf } from './occurrences'
@@ -18,6 +20,18 @@ export function absenceCovers(absence: Absence, occurrence: Occurrence): boolean
     occurrence.date >= absence.firstDate &&
     occurrence.date <= absence.lastDate &&
     (absence.direction ?? occurrence.direction) === occurrence.direction
+  )
+}
+
+/** The absences by which a family has taken a child off an occurrence. */
+export function absencesFrom(
+  family: FamilyState,
+  childId: string,
+  occurrence: Occurrence,
+): Absence[] {
+  const ownId = ownChild(family, childId)?.id
+  return Object.values(family.absences).filter(
+    (absence) => absence.childId === ownId && absenceCovers(absence, occurrence),
   )
 }
 
@@ -41,11 +55,10 @@ export function ridersFor(world: World, group: GroupState, occurrence: Occurrenc
     if (rider && rider.state !== 'expected') return [rider]
     const child = childIn(group, childId)
     if (!child) return []
+    const familyId = dayHomeOf(occurrence, child)
     // A device sees only its own families' absences, and keeps what it was told of the others.
-    const withdrawn = world.holds('family', child.familyId)
-      ? Object.values(world.family(child.familyId).absences).some(
-          (absence) => absence.childId === childId && absenceCovers(absence, occurrence),
-        )
+    const withdrawn = world.holds('family', familyId)
+      ? absencesFrom(world.family(familyId), childId, occurrence).length > 0
       : (rider?.withdrawn ?? false)
     return [
       {
@@ -53,7 +66,7 @@ export function ridersFor(world: World, group: GroupState, occurrence: Occurrenc
         toldDoorAt: null,
         ...rider,
         childId,
-        familyId: child.familyId,
+        familyId,
         state: 'expected',
         withdrawn,
         rideId: withdrawn ? null : (onlyRide?.id ?? rider?.rideId ?? null),

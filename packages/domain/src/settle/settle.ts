@@ -4,6 +4,11 @@ import { alertScheduleChanges } from '../alerts/schedule-alerts'
 import { changesByScope, type World } from '../engine'
 import { forgetLostGroups } from '../groups/leaving'
 import { syncRoster } from '../groups/roster'
+import { alertCustodyChanges, alertUndecidedSeats } from '../homes/custody-alerts'
+import { syncDayHomes } from '../homes/day-homes'
+import { syncCustodies } from '../homes/sharing'
+import { forgetGuests } from '../links/guests'
+import { revokeOrphanedLinks } from '../links/link-commands'
 import { type GroupState, parseScopeKey } from '../model'
 import { syncFamilyMembers } from '../people/family-members'
 import { syncBookings } from '../rides/bookings'
@@ -22,8 +27,10 @@ import { rearmWatch } from '../watch/keep-watch'
 const GROUP_STAGES: ((world: World, group: GroupState) => void)[] = [
   syncRoster,
   topUp,
+  syncDayHomes,
   syncRiders,
   releaseDepartedCrew,
+  forgetGuests,
   rotate,
   planRides,
   rearmWatch,
@@ -31,9 +38,12 @@ const GROUP_STAGES: ((world: World, group: GroupState) => void)[] = [
 
 /** Each looks at what changed, whoever or whatever changed it. */
 const REACTIONS: ((world: World) => void)[] = [
+  revokeOrphanedLinks,
   syncBookings,
   alertRideProgress,
   alertScheduleChanges,
+  alertCustodyChanges,
+  alertUndecidedSeats,
   forgetLostGroups,
 ]
 
@@ -62,6 +72,7 @@ export function settleGroups(world: World, groupIds: string[]): void {
 
 export function settle(world: World): void {
   syncFamilyMembers(world)
+  syncCustodies(world)
   settleGroups(world, affectedGroupIds(world))
 }
 

@@ -2,6 +2,7 @@ import { notify } from '../alerts/notify'
 import { wordsFor } from '../alerts/words'
 import type { World } from '../engine'
 import { adultName, userIdsOf } from '../groups/members'
+import { homesOf } from '../homes/homes-of'
 import { familiesFollowing } from '../rides/ride-sheet'
 import { editRide, isCrew, isSharing, type RideIds } from '../rides/ride-state'
 import { ridersIn } from '../schedule/occurrences'
@@ -39,7 +40,7 @@ export function recordProgress(
     state === 'expected' || (occurrence.direction === 'from' && state === 'picked_up')
   const waiting = ridersIn(occurrence, ride)
     .filter(({ state }) => isWaiting(state))
-    .map(({ familyId }) => familyId)
+    .flatMap((rider) => homesOf(group, rider))
   const familyIds = familiesFollowing(group, occurrence, ride).filter((id) => waiting.includes(id))
   notify(
     world,

@@ -4,6 +4,8 @@ import { notify } from '../alerts/notify'
 import { clock, listed, wordsFor } from '../alerts/words'
 import type { World } from '../engine'
 import { adultName, childName, userIdsOf, welcomedFamilyIds } from '../groups/members'
+import { homesOf } from '../homes/homes-of'
+import { contactFor } from '../links/guests'
 import type { GroupState, Occurrence, Ride, Rider } from '../model'
 import { needsAdult } from '../rides/cover'
 import { departureOf, isCrew, sharingEndsAt } from '../rides/ride-state'
@@ -82,7 +84,7 @@ export function driverDuties(group: GroupState, occurrence: Occurrence, ride: Ri
   const words = wordsFor(group)
   const crewIds = ride.crew.map(({ userId }) => userId)
   const driver = listed(crewIds.map((userId) => adultName(group, userId)))
-  const familyIds = ridersIn(occurrence, ride).map(({ familyId }) => familyId)
+  const familyIds = ridersIn(occurrence, ride).flatMap((rider) => homesOf(group, rider))
   return [
     ...ride.crew
       .filter(({ userId }) => userId !== ride.cover?.userId)
@@ -142,7 +144,7 @@ export function driverDuties(group: GroupState, occurrence: Occurrence, ride: Ri
 }
 
 export function closingDuty(occurrence: Occurrence, ride: Ride): Duty {
-  const crewIds = ride.crew.map(({ userId }) => userId)
+  const crewIds = ride.crew.map(contactFor)
   return {
     key: `close:${ride.id}`,
     at: sharingEndsAt(occurrence, ride),
@@ -187,7 +189,7 @@ export function rideHomeDuties(group: GroupState, occurrence: Occurrence): Duty[
     carryOut: (world) =>
       notify(
         world,
-        userIdsOf(group, [familyId]),
+        userIdsOf(group, homesOf(group, { childId, familyId })),
         aboutRide(
           world,
           occurrence,

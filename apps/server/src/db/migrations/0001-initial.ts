@@ -76,6 +76,18 @@ create table absences (
   id text not null primary key, family_id text not null ${owner('families')}, child_id text not null,
   first_date text not null, last_date text not null, direction text, occurrence_id text);
 create index absences_by_family on absences (family_id);
+create table custodies (
+  id text not null primary key, first_family_id text not null ${owner('families')},
+  second_family_id text not null ${owner('families')}, homes text not null, pattern text not null,
+  overrides text not null);
+create index custodies_by_first_family on custodies (first_family_id);
+create index custodies_by_second_family on custodies (second_family_id);
+create table ride_links (
+  id text not null primary key, kind text not null, family_id text not null ${owner('families')},
+  sender_id text not null, group_id text not null, occurrence_id text not null,
+  ride_id text not null, guest_id text not null, guest_name text not null,
+  created_at bigint not null);
+create index ride_links_by_family on ride_links (family_id);
 
 create table groups (
   id text not null primary key, name text not null, type text not null, organiser_id text not null,
@@ -99,7 +111,8 @@ create table group_adults (
 create index group_adults_by_group on group_adults (group_id);
 create table group_children (
   id text not null primary key, group_id text not null ${owner('groups')}, family_id text not null,
-  child_id text not null, first_name text not null, regular integer not null, route_stop_id text);
+  child_id text not null, first_name text not null, regular integer not null, route_stop_id text,
+  other_home text);
 create index group_children_by_group on group_children (group_id);
 create table skip_ranges (
   id text not null primary key, group_id text not null ${owner('groups')}, label text not null,
@@ -120,7 +133,8 @@ create table occurrences (
   id text not null primary key, group_id text not null ${owner('groups')}, ${TRIP_DETAILS},
   series_id text, original_date text not null, date text not null, at bigint not null,
   is_exception integer not null, cancelled_by text, added_child_ids text not null,
-  removed_child_ids text not null, riders text not null, rides text not null, weights text,
+  removed_child_ids text not null, day_homes text not null,
+  riders text not null, rides text not null, weights text,
   raised text not null, notice text, archived integer not null);
 create index occurrences_by_group on occurrences (group_id, archived, at);
 create unique index occurrences_once on occurrences (series_id, original_date)

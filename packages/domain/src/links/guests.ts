@@ -1,0 +1,33 @@
+import type { World } from '../engine'
+import { adultIn } from '../groups/members'
+import type { CrewMember, GroupState } from '../model'
+import { DAY_MS } from '../time'
+
+/** Whether one of a crew still has a place in the group. A guest has it through whoever sent them. */
+export function isPresent(group: GroupState, member: CrewMember): boolean {
+  const sponsor = { familyId: member.familyId, userId: contactFor(member) }
+  return !member.guest?.revoked && adultIn(group, sponsor) !== undefined
+}
+
+/** Whom to tell what a driver must know. A guest has no inbox, so their sender hears instead. */
+export function contactFor(member: CrewMember): string {
+  return member.guest?.senderId ?? member.userId
+}
+
+const UNNAMED_GUEST = 'A guest'
+/** Well before a ride is archived, so that history names nobody. */
+const NAME_KEPT_MS = 7 * DAY_MS
+
+/** A guest has no account to delete, so their name goes by itself: with its sender, or after a week. */
+export function forgetGuests(world: World, group: GroupState): void {
+  for (const occurrence of Object.values(group.occurrences)) {
+    if (!occurrence.rides.some(({ crew }) => crew.some(({ guest }) => guest))) continue
+    const isOld = occurrence.at < world.now - NAME_KEPT_MS
+    world.edit('occurrences', occurrence, ({ rides }) => {
+      for (const { familyId, guest } of rides.flatMap(({ crew }) => crew)) {
+        if (guest && (isOld || !adultIn(group, { familyId, userId: guest.senderId })))
+          guest.name = UNNAMED_GUEST
+      }
+    })
+  }
+}

@@ -1,0 +1,5 @@
+export * from './guest-page'
+export * from './guests'
+export * from './link-commands'
+export * from './live-link'
+export * from './token'

@@ -1,0 +1,3 @@
+import { revokeLink, sendDriverLink, sendFollowLink } from './link-commands'
+
+export const linkCommands = { sendDriverLink, sendFollowLink, revokeLink }
