@@ -6,6 +6,7 @@ import {
   commandEndpoint,
   DEVICES,
   HISTORY,
+  LINKS,
   PLACE_SEARCH,
   POSITIONS,
   SERVER_INFO,
@@ -13,6 +14,7 @@ import {
   SYNC,
   viewEndpoint,
 } from '@carpool/contract'
+import { hashLinkToken } from '@carpool/domain'
 import {
   at,
   familyInput,
@@ -30,9 +32,19 @@ import { eventually } from './testing/stories'
 
 /*
  * The Lees organise. The Raos are a welcomed family with an admin (the "guardian") and a carer; the
- * guardian drives. The Diazes have joined but are not welcomed. The Okoros were removed.
+ * guardian drives. The Diazes have joined but are not welcomed. The Okoros were removed. The
+ * Raos have unlinked a nanny, and share their child with another home that is not in the group.
  */
-const ROLES = ['stranger', 'removed', 'unwelcomed', 'carer', 'guardian', 'organiser']
+const ROLES = [
+  'stranger',
+  'removed',
+  'unlinked',
+  'otherHome',
+  'unwelcomed',
+  'carer',
+  'guardian',
+  'organiser',
+]
 const ANYONE = ROLES
 const MEMBERS = ['unwelcomed', 'carer', 'guardian', 'organiser']
 const WELCOMED = ['carer', 'guardian', 'organiser']
@@ -60,6 +72,20 @@ async function setUp() {
   const familyId = guardian.family.id
   await carer.do('joinFamily', {
     code: await guardian.do('inviteAdult', { familyId, role: 'carer' }),
+  })
+  const unlinked = await server.signUp('Form Er')
+  await unlinked.do('joinFamily', {
+    code: await guardian.do('inviteAdult', { familyId, role: 'carer' }),
+  })
+  await guardian.do('unlinkAdult', { familyId, userId: unlinked.id })
+  const otherHome = await (await server.signUp('Jo Kim')).setUp({
+    ...HOUSEHOLDS[3],
+    name: 'Kim',
+    children: [],
+  })
+  await otherHome.do('acceptChild', {
+    familyId: otherHome.family.id,
+    code: await guardian.do('inviteHome', { familyId, childId: guardian.childIds[0] }),
   })
   await guardian.do('editProfile', { phone: '555 0101' })
   await guardian.do('editChild', {
@@ -90,7 +116,7 @@ async function setUp() {
   await server.advanceTo(at('2027-01-11 07:30'))
   await guardian.do('startRide', running)
   await guardian.reportAt(running, { lat: 40.7123, lng: -73.7 })
-  const people = { stranger, removed, unwelcomed, carer, guardian, organiser }
+  const people = { stranger, removed, unlinked, otherHome, unwelcomed, carer, guardian, organiser }
   return {
     server,
     people,
@@ -103,6 +129,7 @@ async function setUp() {
     open,
     lees,
     childId: guardian.childIds[0],
+    custodyId: Object.keys(otherHome.family.custodies)[0],
     carerId: carer.id,
     guardianId: guardian.id,
     code: await organiser.inviteCode(),
@@ -111,6 +138,11 @@ async function setUp() {
 
 const days = { firstDate: '2027-02-01', lastDate: '2027-02-02' }
 const NO_ID = '0'.repeat(20)
+const newLink = (familyId, token = crypto.randomUUID()) => ({
+  familyId,
+  tokenHash: hashLinkToken(token),
+  guestName: 'June',
+})
 const fix = (s) => ({
   fix: {
     lat: 40.7124,
@@ -134,6 +166,27 @@ const COMMANDS = {
   joinFamily: [ANYONE, () => ({ code: 'AAAAAA' })],
   unlinkAdult: [FAMILY, (s) => ({ ...s, userId: s.carerId })],
   handOverFamily: [GUARDIAN, (s) => ({ ...s, userId: s.carerId })],
+  inviteHome: [GUARDIAN, (s) => s],
+  acceptChild: [GUARDIAN, (s) => ({ ...s, code: 'AAAAAA' })],
+  setCustodyPattern: [
+    GUARDIAN,
+    (s) => ({
+      ...s,
+      pattern: {
+        kind: 'alternate_weeks',
+        familyId: s.familyId,
+        weekdays: [],
+        startDate: '2027-01-10',
+        changeover: '12:00',
+      },
+    }),
+  ],
+  setCustodyNight: [GUARDIAN, (s) => ({ ...s, date: days.firstDate, withFamilyId: s.familyId })],
+  decideSeat: [OWN_CHILD_OR_ORGANISER, (s) => ({ ...s, ...s.later, riding: true })],
+  endSharing: [GUARDIAN, (s) => s],
+  sendFollowLink: [GUARDIAN, (s) => ({ ...s.later, ...newLink(s.familyId) })],
+  sendDriverLink: [GUARDIAN, (s) => ({ ...s.open, ...newLink(s.familyId) })],
+  revokeLink: [GUARDIAN, (s) => newLink(s.familyId)],
   markNotRiding: [FAMILY, (s) => ({ ...s, ...days })],
   undoNotRiding: [FAMILY, (s) => ({ ...s, absenceId: NO_ID })],
   editProfile: [ANYONE, () => ({ phone: '' })],
@@ -219,7 +272,24 @@ const ROWS = [
 const OPEN = [AUTH.signUp, AUTH.signIn, AUTH.askForReset, AUTH.resetPassword, SERVER_INFO].map(
   ({ path }) => path,
 )
-const OPEN_PATHS = [...OPEN, '/healthz', '/openapi.json', '/calendar/{token}/rides.ics']
+/** Each endpoint that a ride link opens: the links that may call it, and a request. */
+const LINK_ROWS = [
+  [LINKS.open, ['live driver', 'live follow'], () => ({})],
+  [LINKS.report, ['live driver'], fix],
+  [
+    LINKS.command,
+    ['live driver'],
+    (s) => ({ name: 'reorderStops', input: { ...s.open, stopIds: null } }),
+  ],
+].map(([{ method, path }, allowed, input]) => ({ method, path, allowed, input }))
+
+const OPEN_PATHS = [
+  ...OPEN,
+  ...LINK_ROWS.map(({ path }) => path),
+  '/healthz',
+  '/openapi.json',
+  '/calendar/{token}/rides.ics',
+]
 
 async function request(story, { method, path, input }, token) {
   const { server: _server, people: _people, ...ids } = story
@@ -345,10 +415,67 @@ describe('those who may not', () => {
   })
 })
 
+describe('ride links', () => {
+  let story: Awaited<ReturnType<typeof setUp>>
+  const tokens: Record<string, string> = {}
+  const byLink = (row, token) =>
+    request(story, { ...row, input: (s) => ({ ...row.input(s), token }) })
+
+  beforeAll(async () => {
+    story = await setUp()
+    const { guardian } = story.people
+    for (const [state, ride] of Object.entries({
+      expired: story.later,
+      revoked: story.open,
+      live: story.open,
+    })) {
+      for (const [kind, command] of Object.entries({
+        driver: 'sendDriverLink',
+        follow: 'sendFollowLink',
+      })) {
+        const token = crypto.randomUUID().replaceAll('-', '')
+        const link = newLink(story.familyId, token)
+        tokens[`${state} ${kind}`] = token
+        await guardian.do(command, { ...ride, ...link })
+        if (state === 'revoked') await guardian.do('revokeLink', link)
+      }
+    }
+    await story.server.advanceTo(at('2027-01-13 07:30'))
+    const start = { ...LINKS.command, input: (s) => ({ name: 'startRide', input: s.open }) }
+    await byLink(start, tokens['live driver'])
+  })
+  afterAll(() => story.server.stop())
+
+  test.each(LINK_ROWS)('$path lets in only the links that it should', async (row) => {
+    for (const [link, token] of Object.entries({ ...tokens, 'made-up': '0'.repeat(32) })) {
+      const answer = await byLink(row, token)
+      const isRight = row.allowed.includes(link) ? answer.status === 200 : isDenied(answer)
+      expect(isRight, `${link} got ${JSON.stringify(answer)}`).toBe(true)
+    }
+  })
+
+  test('a live link signs nobody in', async () => {
+    for (const row of ROWS) {
+      for (const link of ['live driver', 'live follow'])
+        expect((await request(story, row, tokens[link])).status, row.path).toBe(401)
+    }
+  })
+
+  test("a driver link shows every stop and note, and a follow link only its own child's door", async () => {
+    const secrets = ['2 Birch Road', '1 Alder Road', '"Ann"', 'Peanut allergy', '555 0101', 'Hello']
+    const shownBy = async (link) => {
+      const page = JSON.stringify(await byLink(LINK_ROWS[0], tokens[link]))
+      return secrets.filter((secret) => page.includes(secret))
+    }
+    expect(await shownBy('live driver')).toEqual(secrets.slice(0, 4))
+    expect(await shownBy('live follow')).toEqual(['2 Birch Road'])
+  })
+})
+
 describe('those who may', () => {
   /** These take away what later rows need, so the story is told afresh after each. */
   const DESTRUCTIVE =
-    /delete|remove|leave|unlink|hand-over|co-organiser|renew|cancel|series|set-driver|logout/
+    /delete|remove|leave|unlink|hand-over|co-organiser|renew|cancel|series|set-driver|driver-link|logout/
   let story
   afterAll(() => story?.server.stop())
 
