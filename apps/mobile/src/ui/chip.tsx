@@ -41,7 +41,7 @@ export function Badge({ count }: { count: number }): ReactElement | null {
   if (count === 0) return null
   return (
     <View style={{ backgroundColor, borderRadius: 20, minWidth: 18, paddingHorizontal: 5 }}>
-      <Text variant="caption" ink="onSolid" centred>
+      <Text variant="fixed" ink="onSolid" centred>
         {count > 49 ? '50+' : count}
       </Text>
     </View>

@@ -17,7 +17,7 @@ export function deviceLocale(): { locale: string; zone: string } {
 }
 
 export const clockAt = (instant: number, timeZone: string): string =>
-  format(instant, { timeZone, hour: 'numeric', minute: '2-digit' })
+  format(instant, { timeZone, hour: 'numeric', minute: '2-digit' }).replace(/\s/g, '\u00a0')
 
 export const wallClock = (time: string): string => clockAt(Date.parse(`2001-01-15T${time}Z`), 'UTC')
 

@@ -68,7 +68,7 @@ export function Screen({
             minHeight: TARGET + 8,
             paddingLeft: back ? 4 : MARGIN,
             paddingRight: 4,
-            paddingTop: back ? 4 : 16,
+            paddingTop: back ? 8 : 16,
           },
         ]}
       >
@@ -80,10 +80,10 @@ export function Screen({
           />
         )}
         <Stack gap={0} grow style={{ paddingRight: 12 }}>
-          <Text variant={back ? 'title' : 'display'} heading={1} numberOfLines={2}>
+          <Text variant={back ? 'title' : 'display'} heading={1} numberOfLines={1}>
             {title}
           </Text>
-          {subtitle ? <Detail numberOfLines={2}>{subtitle}</Detail> : null}
+          {subtitle ? <Detail numberOfLines={1}>{subtitle}</Detail> : null}
         </Stack>
         {actions}
       </Row>

@@ -110,13 +110,7 @@ export function TabBar({
                   <Badge count={tab.badge ?? 0} />
                 </View>
               </View>
-              <Text
-                variant="caption"
-                ink={ink}
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.4}
-                style={{ maxWidth: '100%' }}
-              >
+              <Text variant="fixed" ink={ink}>
                 {tab.label}
               </Text>
             </Touchable>

@@ -26,6 +26,7 @@ export function Text({
 }: Props): ReactElement {
   return (
     <NativeText
+      allowFontScaling={variant !== 'fixed'}
       {...(heading && { role: 'heading', 'aria-level': heading })}
       style={[
         TYPE[variant],

@@ -88,4 +88,6 @@ export const TYPE = {
   detail: font(15, 20, '400'),
   label: font(15, 20, '600'),
   caption: font(13, 17, '600'),
+  /** For the tab bar and badges, which have no room to grow. Each has a spoken label too. */
+  fixed: { ...font(13, 17, '600'), fontSize: 13, lineHeight: 17 },
 }

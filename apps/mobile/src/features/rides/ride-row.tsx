@@ -5,7 +5,7 @@ import { IconButton } from '@/ui/button'
 import { Chip } from '@/ui/chip'
 import { offer } from '@/ui/dialogs'
 import { clockAt, shortDay } from '@/ui/format'
-import { Row } from '@/ui/layout'
+import { Row, Stack } from '@/ui/layout'
 import { ListRow } from '@/ui/list'
 import { Text } from '@/ui/text'
 import { quickActions } from './ride-actions'
@@ -19,10 +19,14 @@ function Time({ at, zone }: { at: number; zone: string }): ReactElement {
     '',
   ]
   return (
-    <Text variant="title" style={{ minWidth: 56, flexShrink: 0 }}>
-      {figures}
-      {rest ? <Text variant="caption" ink="secondary">{`\n${rest}`}</Text> : null}
-    </Text>
+    <Stack gap={0} style={{ minWidth: 56 }}>
+      <Text variant="title">{figures}</Text>
+      {rest ? (
+        <Text variant="caption" ink="secondary">
+          {rest}
+        </Text>
+      ) : null}
+    </Stack>
   )
 }
 

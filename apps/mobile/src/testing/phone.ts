@@ -1,0 +1,62 @@
+import { AUTH } from '@carpool/contract'
+import { occurrenceOn, rideIds, schoolRun } from '@carpool/domain/testing'
+import type { Person, TestServer } from '@carpool/server/testing'
+import { act, configure, fireEvent, screen } from '@testing-library/react-native'
+import { renderRouter } from 'expo-router/testing-library'
+import '@/background'
+import { client, startClient } from '@/data/client'
+import { queries } from '@/data/queries'
+
+export const server: TestServer = globalThis.outside.server
+
+configure({ asyncUtilTimeout: 20_000 })
+// Updates come from a real socket, at moments that no test can wrap in `act`.
+jest.spyOn(console, 'error').mockImplementation((message, ...rest) => {
+  if (!String(message).includes('act(')) console.warn(message, ...rest)
+})
+afterAll(async () => {
+  await client.stop()
+  queries.clear()
+})
+
+export function openApp(initialUrl = '/'): void {
+  renderRouter('./src/app', { initialUrl })
+  jest.useRealTimers()
+}
+
+export async function signInAs({ email }: Person): Promise<void> {
+  await startClient()
+  const session = await client.call(AUTH.signIn, { email, password: 'walnut ferry lantern' })
+  if (!session.ok) throw new Error(session.failure.message)
+  await client.enter(session.value)
+}
+
+export async function tap(
+  name: string | RegExp,
+  role: 'button' | 'switch' | 'tab' = 'button',
+): Promise<void> {
+  const [control] = await screen.findAllByRole(role, { name })
+  await act(async () => fireEvent.press(control))
+}
+
+export const sees = (text: string | RegExp): Promise<unknown> => screen.findAllByText(text)
+
+/** Two families with a weekday school run. Sam drives from Monday to Wednesday. */
+export async function schoolWeek(): Promise<{
+  sam: Person
+  priya: Person
+  childIds: string[]
+  on(day: number): ReturnType<typeof rideIds>
+}> {
+  const {
+    groupId,
+    parents: [sam, priya],
+    childIds,
+  } = await server.carpool()
+  await sam.do('addTrip', schoolRun(groupId, childIds))
+  const on = (day: number): ReturnType<typeof rideIds> =>
+    rideIds(occurrenceOn(sam.group, `2027-01-${day}`))
+  for (const day of [11, 12, 13])
+    await sam.do('setDriver', { ...on(day), driver: { userId: sam.id, familyId: sam.family.id } })
+  return { sam, priya, childIds, on }
+}

@@ -1,0 +1,17 @@
+import { AppState } from 'react-native'
+
+const { server, ...networking } = globalThis.outside
+for (const [name, value] of Object.entries(networking))
+  Object.defineProperty(globalThis, name, { value, configurable: true, writable: true })
+AppState.currentState = 'active'
+
+jest.mock('expo-constants', () => {
+  const actual = jest.requireActual('expo-constants')
+  const extra = { serverUrl: globalThis.outside.server.url, hasGoogleMaps: false }
+  return {
+    ...actual,
+    __esModule: true,
+    default: { ...actual.default, expoConfig: { scheme: 'carpool', extra } },
+  }
+})
+jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').randomFillSync }))
