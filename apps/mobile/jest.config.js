@@ -7,7 +7,7 @@ const STAND_INS = [
   'react-native-maps',
 ]
 const PUBLISHED_AS_MODULES =
-  '(jest-)?react-native|@react-native|expo|@expo|@noble|@sentry|lucide-react-native|standard-navigation'
+  '(jest-)?react-native|@react-native|expo|@expo|immer|@noble|@sentry|lucide-react-native|standard-navigation'
 
 /** The same tests run under each phone's preset, on stand-ins for the native modules. */
 const project = (platform) => ({

@@ -15,6 +15,9 @@ test.each([
   expect([lat, lng]).toEqual([expect.closeTo(40.7125, 6), -73.75])
 })
 
-test.each(['89-12 212 St', '12, 14', '95.5, 10.5', 'https://maps.app.goo.gl/abc'])('%s holds none', (text) => {
-  expect(pointFromText(text)).toBeUndefined()
-})
+test.each(['89-12 212 St', '12, 14', '95.5, 10.5', 'https://maps.app.goo.gl/abc'])(
+  '%s holds none',
+  (text) => {
+    expect(pointFromText(text)).toBeUndefined()
+  },
+)

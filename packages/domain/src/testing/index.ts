@@ -1,5 +1,5 @@
 export * from './carpool'
 export * from './cast'
+export * from './school-week'
 export * from './school-year'
 export * from './town'
-export * from './school-week'

@@ -36,14 +36,22 @@ export function schoolWeek(size = 2, trip: Partial<CommandInput<'addTrip'>> = {}
 
   return {
     ...{ town, groupId, seriesId, parents, childIds, group, on, ids },
-    assign: (day, { userId, familyId }, direction) => void town.do(organiserId, 'setDriver', { ...ids(day, direction), driver: { userId, familyId } }),
+    assign: (day, { userId, familyId }, direction) =>
+      void town.do(organiserId, 'setDriver', {
+        ...ids(day, direction),
+        driver: { userId, familyId },
+      }),
     clock: (time) => town.advanceTo(at(`2027-${time}`)),
-    news: ({ userId }) => town.inbox(userId).flatMap(({ id, title }) => (told.size < told.add(id).size ? [title] : [])),
+    news: ({ userId }) =>
+      town.inbox(userId).flatMap(({ id, title }) => (told.size < told.add(id).size ? [title] : [])),
     drive(day, direction): void {
       town.advanceTo(on(day, direction).at)
       const { rides, riders } = on(day, direction)
       const driverId = rides[0]?.crew[0]?.userId ?? ''
-      const ride = { ...ids(day, direction), childIds: riders.filter((it) => !it.withdrawn).map((it) => it.childId) }
+      const ride = {
+        ...ids(day, direction),
+        childIds: riders.filter((it) => !it.withdrawn).map((it) => it.childId),
+      }
       town.do(driverId, 'startRide', ride)
       town.do(driverId, 'markRiders', { ...ride, mark: 'picked_up' })
       town.do(driverId, 'markRiders', { ...ride, mark: 'dropped_off' })

@@ -8,11 +8,18 @@ const THURSDAY = { repeat: null, date: '2027-01-14' }
 /** Wakes the group only when it asks to be, as the server does, and lists what a parent hears and when. */
 function heardUntil({ town, group, news }, parents, until) {
   const heard = parents.map(() => [])
-  for (let due = town.now; due < at(`2027-${until}`); due = Math.max(town.now + 1, nextTendAt(group(), town.now))) {
+  for (
+    let due = town.now;
+    due < at(`2027-${until}`);
+    due = Math.max(town.now + 1, nextTendAt(group(), town.now))
+  ) {
     town.advanceTo(due)
     town.advanceTo(due)
     const { date, time } = wallTimeAt(due, group().info.zone)
-    parents.forEach((parent, index) => void heard[index].push(...news(parent).map((title) => `${date.slice(8)} ${time} ${title}`)))
+    parents.forEach(
+      (parent, index) =>
+        void heard[index].push(...news(parent).map((title) => `${date.slice(8)} ${time} ${title}`)),
+    )
   }
   return heard
 }
@@ -20,7 +27,12 @@ function heardUntil({ town, group, news }, parents, until) {
 test('a ride with no driver is raised 48 hours ahead, the evening before and an hour before, each once', () => {
   const week = schoolWeek(2, THURSDAY)
   expect(heardUntil(week, [week.parents[1]], '01-15 00:00')).toEqual([
-    ['12 07:30 No driver yet', '13 18:00 No driver yet', '14 06:30 No driver yet', '14 07:40 The ride has not started'],
+    [
+      '12 07:30 No driver yet',
+      '13 18:00 No driver yet',
+      '14 06:30 No driver yet',
+      '14 07:40 The ride has not started',
+    ],
   ])
 })
 
@@ -36,19 +48,36 @@ test('a driver is reminded, then nudged, and only then are the guardians told', 
 
 test('a ride that loses its driver within 48 hours is raised at once, each time', () => {
   const week = schoolWeek(3, THURSDAY)
-  const { town, parents: [sam, priya, tom], ids, assign, clock, news } = week
+  const {
+    town,
+    parents: [sam, priya, tom],
+    ids,
+    assign,
+    clock,
+    news,
+  } = week
   clock('01-13 12:00')
   for (const round of [1, 2]) {
     assign('01-14', priya)
     town.do(sam.userId, 'setDriver', { ...ids('01-14'), driver: null })
     news(tom)
-    expect(heardUntil(week, [tom], '01-13 13:00'), `round ${round}`).toEqual([['13 12:00 No driver yet']])
+    expect(heardUntil(week, [tom], '01-13 13:00'), `round ${round}`).toEqual([
+      ['13 12:00 No driver yet'],
+    ])
   }
 })
 
 test('cover asks the free families who owe most first, and everyone later', () => {
   const week = schoolWeek(4, { repeat: { weekdays: [1, 4], endDate: '2027-01-14' } })
-  const { town, parents: [sam, priya, tom, uma], ids, assign, drive, news, on } = week
+  const {
+    town,
+    parents: [sam, priya, tom, uma],
+    ids,
+    assign,
+    drive,
+    news,
+    on,
+  } = week
   assign('01-11', priya)
   drive('01-11')
   assign('01-14', sam)
@@ -60,19 +89,43 @@ test('cover asks the free families who owe most first, and everyone later', () =
 })
 
 test('a child with a ride there but not their usual ride home is pointed out to their own family', () => {
-  const week = schoolWeek(2, { homeTime: '15:10', repeat: { weekdays: [4], endDate: '2027-01-14' } })
-  const { town, parents: [sam, priya], ids, assign, news } = week
+  const week = schoolWeek(2, {
+    homeTime: '15:10',
+    repeat: { weekdays: [4], endDate: '2027-01-14' },
+  })
+  const {
+    town,
+    parents: [sam, priya],
+    ids,
+    assign,
+    news,
+  } = week
   for (const direction of ['to', 'from']) assign('01-14', sam, direction)
-  town.do(sam.userId, 'setRider', { ...ids('01-14', 'from'), childId: priya.childIds[0], riding: false })
+  town.do(sam.userId, 'setRider', {
+    ...ids('01-14', 'from'),
+    childId: priya.childIds[0],
+    riding: false,
+  })
   week.parents.forEach(news)
   const [toSam, toPriya] = heardUntil(week, week.parents, '01-14 07:00')
-  expect([toSam.join().includes('no ride home'), toPriya]).toEqual([false, ['13 18:00 Ben has no ride home']])
+  expect([toSam.join().includes('no ride home'), toPriya]).toEqual([
+    false,
+    ['13 18:00 Ben has no ride home'],
+  ])
 })
 
 test('a change on the day keeps track of the families that have seen it', () => {
-  const { town, parents: [sam, priya], ids, on } = schoolWeek(3)
+  const {
+    town,
+    parents: [sam, priya],
+    ids,
+    on,
+  } = schoolWeek(3)
   town.do(sam.userId, 'editOccurrence', { ...ids('01-14'), time: '07:45' })
   town.do(sam.userId, 'editOccurrence', { ...ids('01-11'), time: '07:45' })
   town.do(priya.userId, 'seeChange', { ...ids('01-11'), changedAt: on('01-11').notice.at })
-  expect([on('01-14').notice, on('01-11').notice.seenByFamilyIds]).toEqual([null, [sam.familyId, priya.familyId]])
+  expect([on('01-14').notice, on('01-11').notice.seenByFamilyIds]).toEqual([
+    null,
+    [sam.familyId, priya.familyId],
+  ])
 })
