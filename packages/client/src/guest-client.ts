@@ -71,9 +71,9 @@ export class GuestClient extends CarpoolClient {
 
   override async start(): Promise<void> {
     await this.outbox.load()
-    this.store.setState({ phase: 'signed_out' })
     this.timer = setInterval(() => void this.resume(), POLL_MS)
-    void this.resume()
+    await this.resume()
+    this.store.setState({ phase: 'signed_out' })
   }
 
   override async resume(): Promise<void> {

@@ -1,16 +1,21 @@
-import { CarpoolClient } from '@carpool/client'
+import { CarpoolClient, GuestClient, type Host } from '@carpool/client'
 import { serverUrl } from '@/platform/connectivity'
+import { openedLinkToken } from '@/platform/opened-link'
 import { randomId } from '@/platform/random-id'
 import { secrets, storage } from '@/platform/storage'
 
-export const client = new CarpoolClient({
+const host: Host = {
   serverUrl,
   storage,
   secrets,
   randomId,
   fetch: (url, init) => fetch(url, init),
   openSocket: (url) => new WebSocket(url),
-})
+}
+
+/** A page that was opened by a ride link is that link's, whoever is signed in on the browser. */
+export const client: CarpoolClient =
+  openedLinkToken === undefined ? new CarpoolClient(host) : new GuestClient(host, openedLinkToken)
 
 let starting: Promise<void> | undefined
 

@@ -20,15 +20,15 @@ const OVERRIDES_KEPT_DAYS = 3
 const EVERY_NIGHT = [0, 1, 2, 3, 4, 5, 6]
 const NOT_A_HOME = "Choose one of the child's two homes."
 
+export const NOT_SHARED = missing('not_shared', 'This child is no longer shared between two homes.')
+
 const onCustody = new Target(
   { ...onFamily.ids, custodyId: field.id },
   (world, ids): (FamilySubject & { custody: Custody }) | Refusal => {
     const subject = onFamily.resolve(world, ids)
     if (isRefusal(subject)) return subject
     const custody = subject.family.custodies[ids.custodyId]
-    return custody
-      ? { ...subject, custody }
-      : missing('not_shared', 'This child is no longer shared between two homes.')
+    return custody ? { ...subject, custody } : NOT_SHARED
   },
 )
 

@@ -27,7 +27,7 @@ import { namesOf, pathOf, riderStatus } from '../rides/ride-words'
 import { usePosition } from '../rides/use-position'
 import { useRideSheet } from '../rides/use-ride-sheet'
 import { OutboxNotes } from '../shell/outbox-notes'
-import { onOccurrence } from '../shell/subjects'
+import { onOccurrence, type RidePage } from '../shell/subjects'
 import { audienceLine, SharingNotice, shareLocation } from './location-consent'
 import { lastMark, undo, unlessDoubleTap } from './marks'
 import { NextStop, StopButton } from './next-stop'
@@ -84,7 +84,7 @@ function UndoButton({ item }: { item: AgendaItem }): ReactElement | null {
   )
 }
 
-export const DriveScreen = onOccurrence(function Drive({ item }): ReactElement {
+export function Drive({ item, standalone }: RidePage): ReactElement {
   const { group, occurrence, ride, role } = item
   const ids = idsOf(occurrence, ride)
   const now = useNow(2000)
@@ -94,7 +94,11 @@ export const DriveScreen = onOccurrence(function Drive({ item }): ReactElement {
   const running = ride.status === 'in_progress'
   const sharing = isSharing(occurrence, ride, now)
   const stop = running ? stopAtHand(occurrence, ride, position?.atStopId) : undefined
-  const frame = { title: tripName(occurrence), subtitle: group.info.name, back: pathOf(item) }
+  const frame = {
+    title: tripName(occurrence),
+    subtitle: group.info.name,
+    back: standalone ? undefined : pathOf(item),
+  }
   useEffect(() => (sharing ? keepAwake() : undefined), [sharing])
 
   if (role !== 'driving') return <Redirect href={pathOf(item)} />
@@ -173,4 +177,6 @@ export const DriveScreen = onOccurrence(function Drive({ item }): ReactElement {
       </Detail>
     </Screen>
   )
-})
+}
+
+export const DriveScreen = onOccurrence(Drive)

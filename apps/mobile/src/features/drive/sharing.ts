@@ -1,7 +1,8 @@
-import { type ClientState, selectGroups } from '@carpool/client'
+import type { ClientState } from '@carpool/client'
 import {
   type AgendaItem,
   type Fix,
+  type GroupState,
   idsOf,
   isInaccurate,
   isSharing,
@@ -13,9 +14,9 @@ import { create } from 'zustand'
 import { client } from '@/data/client'
 import { isForeground } from '@/platform/connectivity'
 import { location } from '@/platform/location'
-import { storage } from '@/platform/storage'
 
 const KEY = 'sharing'
+const { storage } = client.host
 
 /** The ride that this device shares its position with. A driver's other devices share nothing. */
 interface Sharing {
@@ -65,8 +66,8 @@ export async function reportFixes(fixes: Fix[]): Promise<void> {
 }
 
 function runningRideIds(state: ClientState): string[] {
-  return selectGroups(state)
-    .flatMap((group) => Object.values(group.occurrences))
+  return Object.values(state.scopes)
+    .flatMap((scope) => Object.values((scope as Partial<GroupState>).occurrences ?? {}))
     .flatMap((occurrence) =>
       occurrence.rides.filter(
         (ride) =>

@@ -1,5 +1,5 @@
-import { childDetails, familyDetails } from '@carpool/domain'
-import { useLocalSearchParams } from 'expo-router'
+import { childDetails, custodyOf, familyDetails, otherHomeIn } from '@carpool/domain'
+import { router, useLocalSearchParams } from 'expo-router'
 import type { ReactElement } from 'react'
 import { z } from 'zod'
 import { client } from '@/data/client'
@@ -7,10 +7,11 @@ import { act, orFault } from '@/data/commands'
 import { Button } from '@/ui/button'
 import { confirm } from '@/ui/dialogs'
 import { Submit, useZodForm } from '@/ui/form'
-import { List } from '@/ui/list'
+import { List, ListRow } from '@/ui/list'
 import { goBack, Screen } from '@/ui/screen'
 import { TextField } from '@/ui/text-field'
 import { ToggleRow } from '@/ui/toggle-row'
+import { twoHomesPath } from '../homes/custody-words'
 import { PlaceField } from '../places/place-field'
 import { inFamily } from '../shell/subjects'
 
@@ -53,13 +54,16 @@ export const ChildScreen = inFamily(function Child({ family }): ReactElement {
       ),
   )
   const place = form.bind('pickup')
+  const custody = child && custodyOf(family, child.id)
 
   async function remove(): Promise<void> {
     if (
       !child ||
       !(await confirm({
         title: `Remove ${child.firstName}?`,
-        body: 'They come off every ride to come.',
+        body: custody
+          ? 'The sharing ends, and their other home keeps its own record and any seats in its groups.'
+          : 'They come off every ride to come.',
         yes: 'Remove',
         danger: true,
       }))
@@ -89,6 +93,14 @@ export const ChildScreen = inFamily(function Child({ family }): ReactElement {
       />
       <List>
         <ToggleRow label="Needs a booster seat" {...form.bind('needsBooster')} />
+        {child && (
+          <ListRow
+            icon="home"
+            title="Two homes"
+            detail={custody && `Shared with the ${otherHomeIn(custody, familyId).name} family`}
+            onPress={() => router.push(twoHomesPath(familyId, child.id))}
+          />
+        )}
       </List>
       {child && <Button kind="danger" label={`Remove ${child.firstName}`} onPress={remove} />}
     </Screen>

@@ -1,4 +1,4 @@
-import { type FamilyMember, type FamilyRole, mayUnlink } from '@carpool/domain'
+import { custodyOf, type FamilyMember, type FamilyRole, mayUnlink } from '@carpool/domain'
 import { router } from 'expo-router'
 import { type ReactElement, useState } from 'react'
 import { act, can } from '@/data/commands'
@@ -9,6 +9,7 @@ import { List, ListRow, Section } from '@/ui/list'
 import { Screen } from '@/ui/screen'
 import { Sheet } from '@/ui/sheet'
 import { InviteCard } from '../groups/invite-card'
+import { twoHomesPath } from '../homes/custody-words'
 import { type InFamily, inFamily } from '../shell/subjects'
 
 export const ROLE_NAMES: Record<FamilyRole, string> = {
@@ -110,8 +111,18 @@ export const FamilyScreen = inFamily(function Family({ family, me }): ReactEleme
               key={id}
               leading={<Avatar name={firstName} />}
               title={firstName}
-              detail={[notes, pickup && `Collected at ${pickup.label}`].filter(Boolean).join(' · ')}
-              onPress={edits ? () => router.push(`${path}/child?childId=${id}`) : undefined}
+              detail={[
+                custodyOf(family, id) && 'Two homes',
+                notes,
+                pickup && `Collected at ${pickup.label}`,
+              ]
+                .filter(Boolean)
+                .join(' · ')}
+              onPress={
+                edits
+                  ? () => router.push(`${path}/child?childId=${id}`)
+                  : custodyOf(family, id) && (() => router.push(twoHomesPath(family.id, id)))
+              }
             />
           ))}
           {can('addChild', ids) && (

@@ -11,6 +11,7 @@ import { Notice } from '@/ui/notice'
 import { Screen } from '@/ui/screen'
 import { Empty, Loading } from '@/ui/states'
 import { TextField } from '@/ui/text-field'
+import { AcceptChild } from '../homes/accept-child'
 import { useFamilyChoice } from './family-choice'
 import { TYPE_NAMES } from './groups-screen'
 
@@ -84,7 +85,9 @@ export function InvitationScreen(): ReactElement {
   const { data, error } = useView('previewCode', { code })
   return (
     <Screen title="You're invited" back="/">
-      {data ? (
+      {data?.childName ? (
+        <AcceptChild code={code} familyName={data.familyName} childName={data.childName} />
+      ) : data ? (
         <Invitation code={code} preview={data} />
       ) : error ? (
         <Notice tone="danger" title={error.message}>

@@ -1,5 +1,6 @@
 import {
   adultsOf,
+  belongsTo,
   currentFamilies,
   type GroupFamily,
   listed,
@@ -94,7 +95,9 @@ function FamilyCard({ group, viewer, family }: InGroup & { family: GroupFamily }
   const { familyId, name, welcomedAt, excused } = family
   const ids = { groupId: group.id, familyId }
   const isOurs = viewer.familyIds.includes(familyId)
-  const children = Object.values(group.groupChildren).filter((child) => child.familyId === familyId)
+  const children = Object.values(group.groupChildren).filter((child) =>
+    belongsTo(group, child, [familyId]),
+  )
   const regulars = listed(
     children.filter(({ regular }) => regular).map(({ firstName }) => firstName),
   )

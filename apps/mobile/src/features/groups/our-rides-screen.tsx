@@ -1,4 +1,12 @@
-import { dayAt, familyIn, type GroupChild, type Series, tripName, wordsFor } from '@carpool/domain'
+import {
+  belongsTo,
+  dayAt,
+  familyIn,
+  type GroupChild,
+  type Series,
+  tripName,
+  wordsFor,
+} from '@carpool/domain'
 import { router, useLocalSearchParams } from 'expo-router'
 import type { ReactElement } from 'react'
 import { act } from '@/data/commands'
@@ -83,8 +91,8 @@ export const OurRidesScreen = inGroup(function OurRides({ group, viewer }): Reac
   const { joined } = useLocalSearchParams()
   const today = dayAt(useNow(), group.info.zone)
   const path = `/groups/${group.id}`
-  const children = Object.values(group.groupChildren).filter(({ familyId }) =>
-    viewer.familyIds.includes(familyId),
+  const children = Object.values(group.groupChildren).filter((child) =>
+    belongsTo(group, child, viewer.familyIds),
   )
   const [familyId] = viewer.welcomedFamilyIds
   const trips = Object.values(group.series)

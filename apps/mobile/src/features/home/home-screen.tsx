@@ -21,12 +21,15 @@ import { Empty } from '@/ui/states'
 import { ReachWarning } from '../alerts/reach-warning'
 import { CalendarTrouble } from '../calendar/calendar-trouble'
 import { GroupEntrances } from '../groups/groups-screen'
+import { SeatDecisions } from '../homes/seat-decisions'
 import { isUnseen } from '../rides/change-receipts'
 import { TradeOffer } from '../rides/crew-section'
 import { NoRideHome } from '../rides/no-ride-home'
 import { RideRow } from '../rides/ride-row'
 import { isUncovered, pathOf } from '../rides/ride-words'
 import { OutboxNotes } from '../shell/outbox-notes'
+import { useChildFilter } from './child-filter'
+import { ClashNotice } from './clash-notice'
 import { LeadCard, leadingItem } from './lead-card'
 
 /** "Today" is the day where the rides are, wherever the phone is. */
@@ -60,6 +63,7 @@ function NoRides({ groups }: { groups: GroupState[] }): ReactElement {
 export function HomeScreen(): ReactElement {
   const groups = useGroups()
   const now = useNow(5000)
+  const { carriesChosen = () => true, field: childFilter } = useChildFilter()
   const todays = new Map(groups.map(({ id, info }) => [id, dayAt(now, info.zone)]))
   const tomorrows = new Map([...todays].map(([id, today]) => [id, addDays(today, 1)]))
   const items = agendaOf(
@@ -113,6 +117,8 @@ export function HomeScreen(): ReactElement {
             <Button kind="quiet" label="See the change" onPress={() => router.push(pathOf(it))} />
           </Notice>
         ))}
+      <ClashNotice items={items} now={now} />
+      <SeatDecisions items={open} now={now} />
       {open.map((it) => (
         <NoRideHome key={it.ride.id} item={it} now={now} />
       ))}
@@ -121,12 +127,15 @@ export function HomeScreen(): ReactElement {
         .map((it) => (
           <TradeOffer key={it.ride.id} item={it} />
         ))}
+      {items.length > 0 && childFilter}
       {items.length > 0 &&
         Object.entries(days).map(([title, rides]) => (
           <Section key={title} title={title}>
             <List>
-              {rides.length > 0 ? (
-                rides.map((it) => <RideRow key={it.ride.id} item={it} now={now} />)
+              {rides.some(carriesChosen) ? (
+                rides
+                  .filter(carriesChosen)
+                  .map((it) => <RideRow key={it.ride.id} item={it} now={now} />)
               ) : (
                 <ListRow icon="dayOff" title="No rides" />
               )}

@@ -22,6 +22,7 @@ import { Hero } from '@/ui/list'
 import { Text } from '@/ui/text'
 import type { Tone } from '@/ui/theme'
 import { CallButton } from '../groups/call-button'
+import { doorLine } from '../homes/door-line'
 import { takeRide } from '../rides/ride-actions'
 import { RideMenu } from '../rides/ride-row'
 import {
@@ -172,7 +173,9 @@ function useLead(item: AgendaItem, now: number): Lead {
   return {
     tone: 'action',
     title: `${namesOf(item, ownRiding(item))}: pickup at ${plannedClock(item, at)}`,
-    line: `With ${crewNames(item)}. ${countdown('Pickup', at, now)}`,
+    line: [doorLine(item), `With ${crewNames(item)}`, countdown('Pickup', at, now)]
+      .filter(Boolean)
+      .join('. '),
     buttons: open('Details'),
   }
 }

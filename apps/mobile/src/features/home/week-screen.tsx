@@ -2,28 +2,34 @@ import { addDays, agendaOf, daysFrom, WINDOW_DAYS } from '@carpool/domain'
 import { router } from 'expo-router'
 import { type ReactElement, useState } from 'react'
 import { useFamilies, useGroups, useNow, useUser } from '@/data/state'
+import { printPage } from '@/platform/printing'
 import { Button, IconButton } from '@/ui/button'
-import { OneOf } from '@/ui/choices'
 import { dayRange, relativeDay } from '@/ui/format'
 import { List, Section } from '@/ui/list'
 import { Screen } from '@/ui/screen'
 import { Empty } from '@/ui/states'
+import { toast } from '@/ui/toast'
 import { RideRow } from '../rides/ride-row'
+import { useChildFilter } from './child-filter'
 import { todayIn } from './home-screen'
+import { printableWeek } from './printable-week'
 
 export function WeekScreen(): ReactElement {
   const groups = useGroups()
   const now = useNow()
   const [weeksAhead, setWeeksAhead] = useState(0)
-  const [childId, setChildId] = useState<string>()
+  const { carriesChosen, field: childFilter } = useChildFilter()
   const children = useFamilies().flatMap((family) => Object.values(family.children))
   const today = todayIn(groups, now)
   const first = addDays(today, 7 * weeksAhead)
   const days = daysFrom(first, 7)
   const items = agendaOf(groups, useUser().id, ({ date }) => days.includes(date)).filter(
-    ({ role, ownRiders }) =>
-      childId ? ownRiders.some((rider) => rider.childId === childId) : role !== 'none',
+    carriesChosen ?? (({ role }) => role !== 'none'),
   )
+  const print = (): Promise<void> =>
+    printPage(printableWeek(days, items, today)).catch(() =>
+      toast("Couldn't open the printer. Try again.", { failed: true }),
+    )
 
   return (
     <Screen
@@ -32,6 +38,7 @@ export function WeekScreen(): ReactElement {
       back="/"
       actions={
         <>
+          <IconButton label="Print this week" icon="printer" onPress={print} />
           <IconButton
             label="Previous week"
             icon="left"
@@ -57,17 +64,7 @@ export function WeekScreen(): ReactElement {
         )
       }
     >
-      {children.length > 1 && (
-        <OneOf
-          label="Show"
-          options={[
-            { value: undefined, label: 'Everyone' },
-            ...children.map(({ id, firstName }) => ({ value: id, label: firstName })),
-          ]}
-          value={childId}
-          onChange={setChildId}
-        />
-      )}
+      {childFilter}
       {items.length === 0 && (
         <Empty icon="calendar" title="A quiet week" body="There are no rides on these days." />
       )}

@@ -1,7 +1,7 @@
 import { selectFamilies } from '@carpool/client'
 import {
   type AgendaItem,
-  absenceCovers,
+  absencesFrom,
   type CommandInput,
   childName,
   familyIn,
@@ -80,6 +80,9 @@ async function withdraw(
 export function absenceActions(item: AgendaItem, rider: Rider, now: number): Action[] {
   const { group, occurrence } = item
   const { childId, familyId } = rider
+  // For a child with two homes, only the home whose time it is can say.
+  const family = selectFamilies(client.store.getState()).find(({ id }) => id === familyId)
+  if (!family) return []
   if (rider.state !== 'expected' || occurrence.cancelledBy !== null || !isOpen(occurrence, now))
     return []
   const name = childName(group, childId)
@@ -99,10 +102,7 @@ export function absenceActions(item: AgendaItem, rider: Rider, now: number): Act
       },
     ]
   }
-  const family = selectFamilies(client.store.getState()).find(({ id }) => id === familyId)
-  const absences = Object.values(family?.absences ?? {}).filter(
-    (it) => it.childId === childId && absenceCovers(it, occurrence),
-  )
+  const absences = absencesFrom(family, childId, occurrence)
   const span = absences.find(({ occurrenceId }) => occurrenceId === null)
   return [
     {

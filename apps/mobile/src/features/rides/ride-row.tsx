@@ -8,6 +8,7 @@ import { clockAt, shortDay } from '@/ui/format'
 import { Row, Stack } from '@/ui/layout'
 import { ListRow } from '@/ui/list'
 import { Text } from '@/ui/text'
+import { doorLine } from '../homes/door-line'
 import { quickActions } from './ride-actions'
 import { pathOf, plannedClock, rideStatus, roleLine } from './ride-words'
 
@@ -64,7 +65,11 @@ export function RideRow({
       title={
         dated ? `${shortDay(occurrence.date)} · ${tripName(occurrence)}` : tripName(occurrence)
       }
-      detail={[roleLine(item), occurrence.cancelledBy === null && ownTime]
+      detail={[
+        roleLine(item),
+        occurrence.cancelledBy === null && ownTime,
+        doorLine(item).replace(/^./, (it) => it.toLowerCase()),
+      ]
         .filter(Boolean)
         .join(', ')}
       trailing={<RideMenu item={item} now={now} />}

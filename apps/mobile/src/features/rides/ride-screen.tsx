@@ -20,6 +20,8 @@ import { Notice } from '@/ui/notice'
 import { Screen } from '@/ui/screen'
 import { Detail, Text } from '@/ui/text'
 import { CallButton } from '../groups/call-button'
+import { SeatDecisions } from '../homes/seat-decisions'
+import { LinksSection } from '../links/links-section'
 import { OutboxNotes } from '../shell/outbox-notes'
 import { onOccurrence } from '../shell/subjects'
 import { ChangeReceipts } from './change-receipts'
@@ -101,6 +103,7 @@ export const RideScreen = onOccurrence(function Ride({ item }): ReactElement {
         </Notice>
       )}
       <ChangeReceipts item={item} now={now} />
+      <SeatDecisions items={[item]} now={now} />
       {isOpen(occurrence, now) && <NoRideHome item={item} now={now} />}
       {isOn && <CrewSection item={item} now={now} />}
       <RidersSection item={item} sheet={sheet} now={now} />
@@ -109,6 +112,7 @@ export const RideScreen = onOccurrence(function Ride({ item }): ReactElement {
           <StopList item={item} sheet={sheet} />
         </Section>
       )}
+      <LinksSection item={item} now={now} />
       <ScheduleActions item={item} />
     </Screen>
   )

@@ -5,6 +5,7 @@ import {
   familyIn,
   idsOf,
   mayArrange,
+  needsDecision,
   type Rider,
 } from '@carpool/domain'
 import type { ReactElement } from 'react'
@@ -14,6 +15,7 @@ import { IconButton } from '@/ui/button'
 import { Chip } from '@/ui/chip'
 import { offer } from '@/ui/dialogs'
 import { List, ListRow, Section } from '@/ui/list'
+import { doorLine } from '../homes/door-line'
 import { type Action, absenceActions } from './ride-actions'
 import { riderStatus } from './ride-words'
 
@@ -74,7 +76,9 @@ export function RidersSection({
               key={rider.childId}
               leading={<Avatar name={name} />}
               title={name}
-              detail={notesFor(sheet, rider.childId)}
+              detail={[doorLine(item, [rider]), notesFor(sheet, rider.childId)]
+                .filter(Boolean)
+                .join('. ')}
               trailing={
                 actions.length > 0 && (
                   <IconButton
@@ -85,6 +89,9 @@ export function RidersSection({
                 )
               }
             >
+              {needsDecision(occurrence, rider) && (
+                <Chip tone="attention" icon="home" label="Needs a decision" />
+              )}
               {(rider.withdrawn || ride.status !== 'scheduled') && (
                 <Chip {...riderStatus(item, rider)} />
               )}

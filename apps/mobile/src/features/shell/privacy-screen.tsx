@@ -11,6 +11,8 @@ const SECTIONS: Record<string, string[]> = {
   'Who sees what': [
     'Everyone in a group sees its families, first names, schedule, chat and driving history.',
     "A home address goes to the families on the same ride and the organisers. A child's notes go to their own family and that ride's adults. Phone numbers go to welcomed families.",
+    "A guardian can send a link to one ride. A driver link shows that ride's stops and notes, and a follow link shows the sender's own children and the car. Both end with the ride.",
+    "A child's two homes share their family names and which nights are whose. In a group that both have joined, each is a family on that child's rides.",
   ],
   'What is kept': [
     'Your account, family, groups, messages and completed rides stay until they are deleted. The inbox keeps your last 100 alerts.',

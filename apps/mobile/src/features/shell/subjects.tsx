@@ -28,6 +28,12 @@ export interface InFamily {
   me: FamilyMember
 }
 
+export interface RidePage {
+  item: AgendaItem
+  /** Opened by a ride link, with no app to go back to. */
+  standalone?: boolean
+}
+
 export function inGroup(Content: ComponentType<InGroup>): () => ReactElement {
   return function GroupRoute() {
     const { groupId } = useLocalSearchParams()

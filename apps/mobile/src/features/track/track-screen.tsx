@@ -23,7 +23,7 @@ import { RideMap } from '../rides/ride-map'
 import { crewNames, namesOf, pathOf } from '../rides/ride-words'
 import { usePosition } from '../rides/use-position'
 import { useRideSheet } from '../rides/use-ride-sheet'
-import { onOccurrence } from '../shell/subjects'
+import { onOccurrence, type RidePage } from '../shell/subjects'
 import { headlineOf, signalLine } from './headline'
 
 /** One line for each thing that happened. Children marked together share a line. */
@@ -68,7 +68,7 @@ function timelineOf(item: AgendaItem): LineStop[] {
     })
 }
 
-export const TrackScreen = onOccurrence(function Track({ item }): ReactElement {
+export function Track({ item, standalone }: RidePage): ReactElement {
   const { group, viewer, occurrence, ride } = item
   const now = useNow(1000)
   const position = usePosition(item, now)
@@ -83,7 +83,7 @@ export const TrackScreen = onOccurrence(function Track({ item }): ReactElement {
     <Screen
       title={`Track ${words.ride}`}
       subtitle={tripName(occurrence)}
-      back={pathOf(item)}
+      back={standalone ? undefined : pathOf(item)}
       actions={lead && <CallButton group={group} viewer={viewer} userId={lead.userId} />}
     >
       {ride.status === 'scheduled' ? (
@@ -137,4 +137,6 @@ export const TrackScreen = onOccurrence(function Track({ item }): ReactElement {
       )}
     </Screen>
   )
-})
+}
+
+export const TrackScreen = onOccurrence(Track)

@@ -1,0 +1,1 @@
+export { TwoHomesScreen as default } from '@/features/homes/two-homes-screen'
