@@ -65,7 +65,8 @@ test('Journey: nobody is coming', async ({ server, phone }) => {
 
   await test.step('A driver who has not started is nudged, and only later is the family told', async () => {
     await clock('11 07:36')
-    await sees(driver, 'Are you on your way?')
+    await tab(driver, 'Alerts')
+    await expect(button(driver, /^Are you on your way/)).toBeVisible()
     await seesNo(waiting, /has not set off|has not started/)
     await clock('11 07:41')
     await sees(waiting, 'Sam Lee has not set off')
@@ -90,7 +91,7 @@ test('Journey: nobody is coming', async ({ server, phone }) => {
   })
 
   await test.step('The ride that was left running is closed, with no drop-off made up', async () => {
-    await driver.reload()
+    await driver.goto('/')
     await tap(driver, /Needs closing/)
     await tap(driver, /^Close this ride/)
     await waiting.goto(ridePath(on('11'), '/track'))

@@ -3,7 +3,7 @@ import { AccessibilityInfo, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { create } from 'zustand'
 import { Button, IconButton } from './button'
-import { Row } from './layout'
+import { Row, Stack } from './layout'
 import { COLUMN } from './screen'
 import { OnSolid, Text } from './text'
 import { MARGIN, RADIUS, useTheme } from './theme'
@@ -12,6 +12,7 @@ const SHOWN_MS = 6000
 
 interface Toast {
   message: string
+  detail?: string
   failed?: boolean
   action?: { label: string; run(): unknown }
 }
@@ -58,9 +59,14 @@ export function Toasts(): ReactElement {
           }}
         >
           <OnSolid value>
-            <Text variant="label" style={{ flex: 1, paddingVertical: 12 }}>
-              {shown.message}
-            </Text>
+            <Stack gap={0} grow style={{ paddingVertical: 12 }}>
+              <Text variant="label">{shown.message}</Text>
+              {shown.detail ? (
+                <Text variant="detail" numberOfLines={2}>
+                  {shown.detail}
+                </Text>
+              ) : null}
+            </Stack>
             {shown.action && (
               <Button
                 kind="quiet"

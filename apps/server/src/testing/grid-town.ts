@@ -1,10 +1,12 @@
 import { open } from 'node:fs/promises'
 import { deflateSync } from 'node:zlib'
+import { seededRandom } from '@carpool/domain'
 import { PbfWriter } from 'pbf'
 
 // Writes a made-up town as an OpenStreetMap extract, by the PBF format's field numbers.
 
 const SPACING_DEGREES = 0.002
+const NODES_PER_BLOCK = 5000
 const ORIGIN = { lat: 40.698, lng: -73.706 }
 
 interface Item {
@@ -74,10 +76,10 @@ function block(nodes: Node[], ways: Way[]): Buffer {
 const ordinal = (number: number): string =>
   number + ((Math.floor(number / 10) % 10 !== 1 && ['', 'st', 'nd', 'rd'][number % 10]) || 'th')
 
-/** Gridton: avenues run east and streets north, with an address at every `housesEvery` corners and one school. */
+/** Gridton: avenues run east and streets north, with an address at each corner and one school. Scattered nodes add bulk, and every eighth is a home. */
 export async function writeGridTown(
   path: string,
-  { avenues = 30, streets = 8, housesEvery = 1 } = {},
+  { avenues = 30, streets = 8, scatteredNodes = 0 } = {},
 ): Promise<void> {
   const file = await open(path, 'w')
   const count = (length: number): number[] => Array.from({ length }, (_, index) => index)
@@ -98,7 +100,7 @@ export async function writeGridTown(
       }
       const school = avenue === 26 &&
         street === 1 && { amenity: 'school', name: 'Gridton Primary School' }
-      const tags = { ...(street % housesEvery === 0 && address), ...school }
+      const tags = { ...address, ...school }
       return {
         id: idOf(avenue, street),
         lat: ORIGIN.lat + avenue * SPACING_DEGREES,
@@ -107,6 +109,23 @@ export async function writeGridTown(
       }
     })
     await file.write(block(corners, []))
+  }
+  const random = seededRandom(1)
+  for (let first = 0; first < scatteredNodes; first += NODES_PER_BLOCK) {
+    const scattered = count(NODES_PER_BLOCK).map((index): Node => {
+      const home = {
+        'addr:housenumber': `${index}`,
+        'addr:street': `Block ${first / NODES_PER_BLOCK} Road`,
+      }
+      const id = 1 + avenues * streets + first + index
+      return {
+        id,
+        lat: ORIGIN.lat + random() / 10,
+        lng: ORIGIN.lng + random() / 10,
+        tags: index % 8 === 0 ? home : {},
+      }
+    })
+    await file.write(block(scattered, []))
   }
   const road = (id: number, name: string, refs: number[]): Buffer =>
     block([], [{ id, refs, tags: { highway: 'residential', name } }])

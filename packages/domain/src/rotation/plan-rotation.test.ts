@@ -31,10 +31,8 @@ const problem = (size, tripCount) =>
 function costOf({ families, trips }, plan) {
   const deficits = families.map(({ deficit }) => deficit)
   return trips.reduce((cost, { shares, drivers, canDrive }, trip) => {
-    deficits.forEach(
-      (_, family) =>
-        void (deficits[family] += shares[family] - Number(plan[trip].includes(family))),
-    )
+    for (const family of deficits.keys())
+      deficits[family] += shares[family] - Number(plan[trip].includes(family))
     const moved = drivers.filter(
       (family) => canDrive[family] && !plan[trip].includes(family),
     ).length

@@ -117,6 +117,9 @@ export function simulateYear(
     const indexes = Array.from({ length: PLANNED }, (_, ahead) => today + ahead).filter(
       (it) => !cancelled.has(it),
     )
+    // Round robin is dealt again from the next week when a family joins.
+    if (method === 'round robin' && today === joinsAt)
+      drivers.length = Math.min(drivers.length, today + LOCKED)
     const trips = indexes.map(tripAt)
     const plan =
       method === 'ours' ? planRotation(families, trips) : trips.map((trip) => trip.drivers)

@@ -71,7 +71,10 @@ function useSocketAlerts(user: UserState): void {
       const { access, registered } = usePush.getState()
       const url = alertUrl(alert)
       if (isForeground())
-        toast(alert.title, { action: { label: 'Open', run: () => router.navigate(url) } })
+        toast(alert.title, {
+          detail: alert.body,
+          action: { label: 'Open', run: () => router.navigate(url) },
+        })
       else if (access === 'granted' && !registered && alert.deliverAt <= client.now())
         notifications.show({ ...alert, url }).catch(reportError)
     }
