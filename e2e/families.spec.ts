@@ -68,7 +68,9 @@ test('Journey: two homes', async ({ server, phone }) => {
   await test.step('Jo takes Wednesday and Thursday nights, and the seats wait for a decision', async () => {
     await tap(jo, /^By weekday/)
     for (const day of ['Wednesday', 'Thursday']) await choice(jo, 'checkbox', day).click()
+    await choice(jo, 'radio', '2-2-3').click()
     await looksRight(jo, 'pattern')
+    await choice(jo, 'radio', 'By weekday').click()
     await tap(jo, 'Save')
     await sees(sam, /Kim: Wed, Thu/)
     await sees(sam, "Ann's seat needs a decision")
@@ -99,7 +101,7 @@ test('Journey: two homes', async ({ server, phone }) => {
     await seesNo(sam, "Ann's seat needs a decision")
     await tap(sam, 'Wed, Jan 13: Kim')
     await tap(sam, 'Change this night')
-    await expect(button(sam, 'Wed, Jan 13: Lee, changed')).toBeVisible()
+    await expect(button(sam, 'Wed, Jan 13: Our home, changed')).toBeVisible()
     await sees(jo, 'To the Lee home')
     await jo.goto('/alerts')
     await sees(jo, 'The night of Wed, Jan 13 is with the Lee family.')
@@ -264,6 +266,7 @@ test('Journey: grandparent link', async ({ server, phone }) => {
       /Cleo.*3 Cedar Road/,
       /Hillside School/,
     ])
+    await stops(june).scrollIntoViewIfNeeded()
     await looksRight(june, 'before-drive')
     await tap(june, "Yes, I'll drive")
     await sees(priya, 'Lee family · Confirmed')
@@ -291,6 +294,11 @@ test('Journey: grandparent link', async ({ server, phone }) => {
     await sees(june, /^Stop 2 of 4/)
     await june.reload()
     await sees(june, /^Stop 2 of 4/)
+    await seesNo(june, 'This ride was left running')
+    await june.context().setGeolocation({ ...geolocation, latitude: 40.7056 })
+    const carAt = async () =>
+      (await server.services.live.positionFor(parents[0].id, on('11')))?.car?.lat
+    await expect.poll(carAt).toBe(40.7056)
     await looksRight(june, 'drive')
     await tapAtStop(june, 'Picked up')
     await sees(raj, 'Ben is on board')

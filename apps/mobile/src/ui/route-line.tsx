@@ -19,7 +19,15 @@ const DOT = 16
 const LINE = 4
 
 /** Stops along a line, as on a bus map. It shows both a route to come and a timeline so far. */
-export function RouteLine({ label, stops }: { label: string; stops: LineStop[] }): ReactElement {
+export function RouteLine({
+  label,
+  stops,
+  large,
+}: {
+  label: string
+  stops: LineStop[]
+  large?: boolean
+}): ReactElement {
   const theme = useTheme()
   return (
     <View
@@ -57,8 +65,8 @@ export function RouteLine({ label, stops }: { label: string; stops: LineStop[] }
             </View>
             <Row grow wrap gap={0} style={{ paddingVertical: 10, justifyContent: 'space-between' }}>
               <Stack gap={0} style={{ flexGrow: 1, flexBasis: 120, minWidth: 0 }}>
-                <Text variant="strong">{title}</Text>
-                {detail ? <Detail>{detail}</Detail> : null}
+                <Text variant={large ? 'display' : 'strong'}>{title}</Text>
+                {detail ? <Detail variant={large ? 'address' : 'detail'}>{detail}</Detail> : null}
               </Stack>
               {time ? (
                 <Text variant="label" ink="secondary" style={{ paddingHorizontal: 8 }}>

@@ -16,6 +16,7 @@ function custodyNews(
   before: Custody | null,
   after: Custody | null,
   names: { child: string; otherHome: string },
+  familyId: string,
   locale: string,
 ): Pick<Alert, 'title' | 'body'> | undefined {
   const { child, otherHome } = names
@@ -40,7 +41,8 @@ function custodyNews(
     .at(-1)
   if (!date) return undefined
   const night = shortDay(Date.parse(date), 'UTC', locale)
-  return { title, body: `The night of ${night} is with the ${homeOn(after, date).name} family.` }
+  const home = homeOn(after, date).familyId === familyId ? 'you' : `the ${otherHome} family`
+  return { title, body: `The night of ${night} is with ${home}.` }
 }
 
 /** Tells both homes whenever what they share begins, changes or ends. */
@@ -53,7 +55,7 @@ export function alertCustodyChanges(world: World): void {
       if (!family || !child) continue
       const names = { child: child.firstName, otherHome: otherHomeIn(custody, familyId).name }
       for (const userId of adultIdsOf(family)) {
-        const news = custodyNews(before, after, names, world.user(userId).info.locale)
+        const news = custodyNews(before, after, names, familyId, world.user(userId).info.locale)
         if (news) notify(world, [userId], { ...news, topic: 'people' })
       }
     }

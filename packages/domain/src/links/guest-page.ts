@@ -83,6 +83,7 @@ function groupWithOnly(
     groupFamilies: byId(families),
     groupAdults: byId([
       ...ride.crew.map(({ userId, familyId }) => adult(userId, familyId, adultName(group, userId))),
+      adult(link.senderId, link.familyId, adultName(group, link.senderId)),
       adult(link.guestId, link.familyId, link.guestName),
     ]),
     groupChildren: byId(children),

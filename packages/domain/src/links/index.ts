@@ -1,4 +1,5 @@
 export * from './guest-page'
+export * from './guest-reminder'
 export * from './guests'
 export * from './link-commands'
 export * from './live-link'

@@ -5,6 +5,7 @@ import { clock, listed, wordsFor } from '../alerts/words'
 import type { World } from '../engine'
 import { adultName, childName, userIdsOf, welcomedFamilyIds } from '../groups/members'
 import { homesOf } from '../homes/homes-of'
+import { remindSender } from '../links/guest-reminder'
 import { contactFor } from '../links/guests'
 import type { GroupState, Occurrence, Ride, Rider } from '../model'
 import { needsAdult } from '../rides/cover'
@@ -89,23 +90,25 @@ export function driverDuties(group: GroupState, occurrence: Occurrence, ride: Ri
     ...ride.crew
       .filter(({ userId }) => userId !== ride.cover?.userId)
       .map(
-        ({ userId, confirmedAt }): Duty => ({
-          key: `remind:${ride.id}:${userId}`,
+        (member): Duty => ({
+          key: `remind:${ride.id}:${member.userId}`,
           at: evening,
           until: evening + 3 * HOUR_MS,
           carryOut: (world) =>
-            notify(
-              world,
-              [userId],
-              aboutRide(
-                world,
-                occurrence,
-                'reminder',
-                `You ${words.drive} tomorrow`,
-                (name, locale) =>
-                  `Leave at ${clock(leavesAt, occurrence.zone, locale)} for ${name}.${confirmedAt ? '' : ' Please confirm.'}`,
-              ),
-            ),
+            member.guest
+              ? remindSender(world, group, occurrence, member)
+              : notify(
+                  world,
+                  [member.userId],
+                  aboutRide(
+                    world,
+                    occurrence,
+                    'reminder',
+                    `You ${words.drive} tomorrow`,
+                    (name, locale) =>
+                      `Leave at ${clock(leavesAt, occurrence.zone, locale)} for ${name}.${member.confirmedAt ? '' : ' Please confirm.'}`,
+                  ),
+                ),
         }),
       ),
     {

@@ -84,7 +84,7 @@ function UndoButton({ item }: { item: AgendaItem }): ReactElement | null {
   )
 }
 
-export function Drive({ item, standalone }: RidePage): ReactElement {
+export function Drive({ item, greeting }: RidePage): ReactElement {
   const { group, occurrence, ride, role } = item
   const ids = idsOf(occurrence, ride)
   const now = useNow(2000)
@@ -97,7 +97,7 @@ export function Drive({ item, standalone }: RidePage): ReactElement {
   const frame = {
     title: tripName(occurrence),
     subtitle: group.info.name,
-    back: standalone ? undefined : pathOf(item),
+    back: greeting ? undefined : pathOf(item),
   }
   useEffect(() => (sharing ? keepAwake() : undefined), [sharing])
 
@@ -134,6 +134,7 @@ export function Drive({ item, standalone }: RidePage): ReactElement {
 
   return (
     <Screen {...frame} footer={footer}>
+      {greeting}
       <OutboxNotes refusedOnly about={({ input }) => input.rideId === ride.id} />
       {!running && (
         <Card>
@@ -168,7 +169,7 @@ export function Drive({ item, standalone }: RidePage): ReactElement {
       {sharing && <SharingNotice item={item} position={position} now={now} />}
       {running && group.info.type === 'walk' && <Register item={item} sheet={sheet} />}
       <RideMap item={item} sheet={sheet} position={position} now={now} />
-      <StopOrder item={item} sheet={sheet} />
+      <StopOrder item={item} sheet={sheet} large={greeting !== undefined} />
       {(!running || group.info.type !== 'walk') && <Register item={item} sheet={sheet} />}
       <Detail>
         {`During the ${words.ride}, your location goes to ${audienceLine(item)}.`}

@@ -10,9 +10,11 @@ import { StopList, shownStops, stopTitle } from '../rides/stop-list'
 export function StopOrder({
   item,
   sheet,
+  large,
 }: {
   item: AgendaItem
   sheet: RideSheet | undefined
+  large?: boolean
 }): ReactElement {
   const { occurrence, ride } = item
   const ids = idsOf(occurrence, ride)
@@ -40,6 +42,7 @@ export function StopOrder({
       <StopList
         item={item}
         sheet={sheet}
+        large={large}
         controls={(stop) =>
           editing &&
           movable.includes(stop) && (

@@ -7,6 +7,7 @@ import { Row } from '@/ui/layout'
 import { Text } from '@/ui/text'
 import { useTheme } from '@/ui/theme'
 import { Touchable } from '@/ui/touchable'
+import { homeName } from './custody-words'
 
 export const NIGHTS_SHOWN = 14
 
@@ -25,6 +26,7 @@ export function Nights({ custody, familyId, first, onPress }: Props): ReactEleme
     <Row wrap gap={6} style={{ alignItems: 'stretch' }}>
       {daysFrom(first, NIGHTS_SHOWN).map((date) => {
         const home = homeOn(custody, date)
+        const name = homeName(home, familyId)
         const isOurs = home.familyId === familyId
         const isChanged = home !== usualHomeOn(custody, date)
         const ink = isOurs ? 'onSolid' : 'text'
@@ -42,7 +44,7 @@ export function Nights({ custody, familyId, first, onPress }: Props): ReactEleme
             </Text>
             <Row gap={4}>
               <Text variant="strong" ink={ink}>
-                {home.name}
+                {name}
               </Text>
               {isChanged && <Icon name="trade" ink={ink} size={16} />}
             </Row>
@@ -51,7 +53,7 @@ export function Nights({ custody, familyId, first, onPress }: Props): ReactEleme
         return onPress ? (
           <Touchable
             key={date}
-            aria-label={`${shortDay(date)}: ${home.name}${isChanged ? ', changed' : ''}`}
+            aria-label={`${shortDay(date)}: ${name}${isChanged ? ', changed' : ''}`}
             style={tile}
             onPress={() => onPress(date)}
           >

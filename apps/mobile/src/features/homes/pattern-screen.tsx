@@ -21,7 +21,7 @@ import { goBack, Screen } from '@/ui/screen'
 import { todayIn } from '../home/home-screen'
 import { Gone } from '../shell/gone'
 import { inFamily } from '../shell/subjects'
-import { PATTERN_NAMES, twoHomesPath } from './custody-words'
+import { homeName, PATTERN_NAMES, twoHomesPath } from './custody-words'
 import { Nights } from './nights'
 
 const KINDS = custodyPattern.shape.kind.options.map((value) => ({
@@ -63,10 +63,13 @@ function PatternForm({ family, custody }: { family: FamilyState; custody: Custod
           <OneOf
             label={
               form.values.kind === 'two_two_three'
-                ? 'The first two nights are with'
-                : 'The first week is with'
+                ? 'Who has the first two nights?'
+                : 'Who has the first week?'
             }
-            options={custody.homes.map(({ familyId, name }) => ({ value: familyId, label: name }))}
+            options={custody.homes.map((home) => ({
+              value: home.familyId,
+              label: homeName(home, family.id),
+            }))}
             {...form.bind('familyId')}
           />
           <MomentField mode="date" label="Starting on the night of" {...form.bind('startDate')} />

@@ -77,8 +77,8 @@ function Shared({ family, child, custody }: Props & { custody: Custody }): React
 
   async function moveNight(date: string): Promise<void> {
     const to = otherHomeIn(custody, homeOn(custody, date).familyId)
-    const title = `Night of ${shortDay(date)} with ${to.name}?`
-    const body = `That day's later rides and the next morning's use their door. The ${other.name} family is told.`
+    const title = `Night of ${shortDay(date)} with ${to === other ? `the ${other.name} family` : 'you'}?`
+    const body = `That day's later rides and the next morning's use ${to === other ? 'their' : 'your'} door. The ${other.name} family is told.`
     if (await confirm({ title, body, yes: 'Change this night' }))
       await act('setCustodyNight', { ...ids, date, withFamilyId: to.familyId })
   }
@@ -97,7 +97,7 @@ function Shared({ family, child, custody }: Props & { custody: Custody }): React
         <ListRow
           icon="repeat"
           title={PATTERN_NAMES[custody.pattern.kind]}
-          detail={`${patternLine(custody)}. Changeover at ${wallClock(custody.pattern.changeover)}.`}
+          detail={`${patternLine(custody, family.id)}. Changeover at ${wallClock(custody.pattern.changeover)}.`}
           onPress={
             edits
               ? () => router.push(`/families/${family.id}/nights?childId=${child.id}`)

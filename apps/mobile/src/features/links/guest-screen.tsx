@@ -16,7 +16,6 @@ import { act, can } from '@/data/commands'
 import { useClient } from '@/data/state'
 import { Button } from '@/ui/button'
 import { longDay } from '@/ui/format'
-import { Stack } from '@/ui/layout'
 import { Notice } from '@/ui/notice'
 import { Screen, ScreenBanner } from '@/ui/screen'
 import { Empty, Failed } from '@/ui/states'
@@ -44,23 +43,22 @@ function Greeting({ page, item }: { page: GuestPage; item: AgendaItem }): ReactE
         ? `${page.senderName} asks you to ${drive} on ${day}. If you can't, please tell them.`
         : `You have confirmed for ${day}. Open this link again then.`
   return (
-    <Stack style={{ marginTop: 8 }}>
-      <Notice tone="action" icon="person" title={`Hello, ${page.guestName}`} body={body}>
-        {asks && (
-          <Button
-            grow
-            icon="check"
-            label={`Yes, I'll ${drive}`}
-            onPress={() => act('confirmRide', ids)}
-          />
-        )}
-      </Notice>
-    </Stack>
+    <Notice tone="action" icon="person" title={`Hello, ${page.guestName}`} body={body}>
+      {asks && (
+        <Button
+          grow
+          icon="check"
+          label={`Yes, I'll ${drive}`}
+          onPress={() => act('confirmRide', ids)}
+        />
+      )}
+    </Notice>
   )
 }
 
 function Over({ page }: { page: GuestPage | undefined }): ReactElement {
-  if (page?.kind === 'driver')
+  const [item] = page ? agendaOf([page.group], page.guestId) : []
+  if (item?.role === 'driving' && item.ride.status !== 'scheduled')
     return (
       <Empty
         icon="done"
@@ -68,7 +66,6 @@ function Over({ page }: { page: GuestPage | undefined }): ReactElement {
         body="Your location is no longer shared. You can close this page."
       />
     )
-  const [item] = page ? agendaOf([page.group], page.guestId) : []
   const last = item && headlineOf(item, undefined, client.now())
   return (
     <Empty
@@ -100,19 +97,9 @@ function Visit({ guest }: { guest: GuestClient }): ReactElement {
   const RidePage = page?.kind === 'driver' ? Drive : Track
 
   return (
-    <ScreenBanner
-      value={
-        page &&
-        item && (
-          <>
-            <OfflineBanner />
-            <Greeting page={page} item={item} />
-          </>
-        )
-      }
-    >
-      {item && !isDone ? (
-        <RidePage item={item} standalone />
+    <ScreenBanner value={item && <OfflineBanner />}>
+      {page && item && !isDone ? (
+        <RidePage item={item} greeting={<Greeting page={page} item={item} />} />
       ) : (
         <Screen title="Carpool">
           {ended ? (

@@ -22,10 +22,12 @@ export function shownStops({ occurrence, ride }: AgendaItem): PlannedStop[] {
 export function StopList({
   item,
   sheet,
+  large,
   controls,
 }: {
   item: AgendaItem
   sheet: RideSheet | undefined
+  large?: boolean
   controls?(stop: PlannedStop): ReactNode
 }): ReactElement {
   const { occurrence, ride } = item
@@ -38,6 +40,7 @@ export function StopList({
       )}
       <RouteLine
         label="Stops"
+        large={large}
         stops={shownStops(item).map((stop) => {
           const reached = waitingAt(occurrence, stop).length === 0
           return {

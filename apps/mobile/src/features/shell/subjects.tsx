@@ -30,8 +30,8 @@ export interface InFamily {
 
 export interface RidePage {
   item: AgendaItem
-  /** Opened by a ride link, with no app to go back to. */
-  standalone?: boolean
+  /** Given for someone who came by a ride link, and has no app to go back to. */
+  greeting?: ReactElement
 }
 
 export function inGroup(Content: ComponentType<InGroup>): () => ReactElement {

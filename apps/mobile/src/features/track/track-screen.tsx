@@ -68,7 +68,7 @@ function timelineOf(item: AgendaItem): LineStop[] {
     })
 }
 
-export function Track({ item, standalone }: RidePage): ReactElement {
+export function Track({ item, greeting }: RidePage): ReactElement {
   const { group, viewer, occurrence, ride } = item
   const now = useNow(1000)
   const position = usePosition(item, now)
@@ -83,9 +83,10 @@ export function Track({ item, standalone }: RidePage): ReactElement {
     <Screen
       title={`Track ${words.ride}`}
       subtitle={tripName(occurrence)}
-      back={standalone ? undefined : pathOf(item)}
+      back={greeting ? undefined : pathOf(item)}
       actions={lead && <CallButton group={group} viewer={viewer} userId={lead.userId} />}
     >
+      {greeting}
       {ride.status === 'scheduled' ? (
         <Empty
           icon="live"

@@ -70,7 +70,8 @@ describe('a driver link', () => {
     await expect
       .poll(() => sam.client.store.getState().positions[ride.rideId]?.car?.lat)
       .toBe(HOUSEHOLDS[2].home.lat)
-    expect(sam.client.whyNot('closeRide', ride)).toMatchObject({ code: 'running' })
+    for (const client of [sam.client, june])
+      expect(client.whyNot('closeRide', ride)).toMatchObject({ code: 'running' })
     for (const mark of ['picked_up', 'dropped_off'] as const)
       await june.send('markRiders', { ...ride, childIds, mark })
     expect(await june.send('endRide', ride)).toMatchObject({ ok: true })
@@ -127,6 +128,25 @@ describe('a driver link', () => {
     expect(await server.services.live.positionFor(priya.id, ride)).toBeNull()
     await priya.do('closeRide', ride)
     expect((await car()).status).toBe('completed')
+  })
+
+  test('the evening before, its sender hears that the guest has not confirmed', async () => {
+    const { server, parents } = await mondayRide()
+    const priya = parents[1]
+    const tuesday = rideIds(occurrenceOn(priya.group, '2027-01-12'))
+    await priya.do('sendDriverLink', {
+      ...tuesday,
+      familyId: priya.family.id,
+      tokenHash: hashLinkToken('any'),
+      guestName: 'June',
+    })
+    await server.advanceTo(at('2027-01-11 18:00'))
+    expect(priya.inbox).toContainEqual(
+      expect.objectContaining({
+        title: 'June drives tomorrow',
+        body: expect.stringContaining('not confirmed'),
+      }),
+    )
   })
 
   test('it dies when someone else is made the driver', async () => {
