@@ -1,4 +1,5 @@
 import AxeBuilder from '@axe-core/playwright'
+import { hashLinkToken, linkUrl } from '@carpool/domain'
 import { HOUSEHOLDS } from '@carpool/domain/testing'
 import { expect, ridePath, schoolWeek, tap, test } from './fixtures'
 
@@ -32,6 +33,20 @@ for (const [look, options] of Object.entries(LOOKS)) {
       driver: { userId: priya.id, familyId: priya.family.id },
     })
     await priya.do('askForCover', on('12'))
+    const jo = await (await server.signUp('Jo Kim')).setUp({
+      ...HOUSEHOLDS[2],
+      name: 'Kim',
+      children: [],
+    })
+    const code = await sam.do('inviteHome', { familyId: sam.family.id, childId: childIds[0] })
+    await jo.do('acceptChild', { familyId: jo.family.id, code })
+    const token = '1'.repeat(32)
+    await tom.do('sendDriverLink', {
+      ...on('13'),
+      familyId: tom.family.id,
+      tokenHash: hashLinkToken(token),
+      guestName: 'Grandma June',
+    })
     await clock('11 07:25')
 
     const page = await phone(undefined, options)
@@ -95,6 +110,9 @@ for (const [look, options] of Object.entries(LOOKS)) {
       family,
       'family-edit': `${family}/edit`,
       child: `${family}/child?childId=${sam.childIds[0]}`,
+      'two-homes': `${family}/two-homes?childId=${childIds[0]}`,
+      nights: `${family}/nights?childId=${childIds[0]}`,
+      'driver-link': linkUrl('', token),
       ride: ridePath(on('11')),
       cover: ridePath(on('12')),
       'ride-edit': ridePath(on('12'), '/edit?scope=following'),
