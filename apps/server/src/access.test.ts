@@ -6,6 +6,7 @@ import {
   commandEndpoint,
   DEVICES,
   HISTORY,
+  IMPORTS,
   LINKS,
   PLACE_SEARCH,
   POSITIONS,
@@ -14,7 +15,7 @@ import {
   SYNC,
   viewEndpoint,
 } from '@carpool/contract'
-import { hashLinkToken } from '@carpool/domain'
+import { DEFAULT_FEED_SETTINGS, hashLinkToken } from '@carpool/domain'
 import {
   at,
   familyInput,
@@ -53,6 +54,12 @@ const GUARDIAN = ['guardian']
 const ORGANISER = ['organiser']
 const DRIVER = ['guardian']
 const OWN_CHILD_OR_ORGANISER = ['carer', 'guardian', 'organiser']
+
+const fixtures = (groupId, childId) => ({
+  groupId,
+  source: { name: 'games.csv', text: 'Date,Time,Event\n2027-02-06,10:00,Cup final' },
+  settings: { ...DEFAULT_FEED_SETTINGS, childIds: [childId] },
+})
 
 async function setUp() {
   const server = await TestServer.start()
@@ -112,6 +119,7 @@ async function setUp() {
     ...lees,
     driver: { userId: organiser.id, familyId: organiser.family.id },
   })
+  const imported = await organiser.client.call(IMPORTS.trips, fixtures(groupId, childIds[0]))
   const messageId = await guardian.do('sendMessage', { groupId, text: 'Hello' })
   await server.advanceTo(at('2027-01-11 07:30'))
   await guardian.do('startRide', running)
@@ -124,6 +132,7 @@ async function setUp() {
     familyId,
     seriesId,
     messageId,
+    feedId: imported.value.feedId,
     running,
     later,
     open,
@@ -222,6 +231,10 @@ const COMMANDS = {
   setStandingTurn: [FAMILY, (s) => ({ ...s, weekday: 2, taken: true })],
   addDaysOff: [ORGANISER, (s) => ({ ...s, ...days, label: 'Break' })],
   removeDaysOff: [ORGANISER, (s) => ({ ...s, skipRangeId: NO_ID })],
+  importDaysOff: [ORGANISER, (s) => ({ ...s, ranges: [{ ...days, label: 'Break' }] })],
+  editFeed: [ORGANISER, (s) => ({ ...s, leadMinutes: 5 })],
+  completeEvent: [ORGANISER, (s) => ({ ...s, entryId: NO_ID, time: '10:00' })],
+  removeFeed: [ORGANISER, (s) => ({ ...s, keepTrips: true })],
   cancelDay: [ORGANISER, (s) => ({ ...s, date: '2027-01-12' })],
   setDriver: [WELCOMED, (s) => ({ ...s.later, driver: null })],
   confirmRide: [DRIVER, (s) => s.later],
@@ -245,6 +258,7 @@ const COMMANDS = {
 const VIEWS = {
   groupInvite: [ORGANISER, (s) => s],
   previewCode: [ANYONE, (s) => s],
+  feedDetails: [ORGANISER, (s) => s],
   groupPhones: [WELCOMED, (s) => s],
   rideSheet: [MEMBERS, (s) => s.running],
 }
@@ -258,6 +272,9 @@ const ROWS = [
   [HISTORY.messages, MEMBERS, (s) => ({ ...s, before: 1 })],
   [HISTORY.drives, MEMBERS, (s) => ({ ...s, before: null })],
   [HISTORY.csv, MEMBERS, (s) => s],
+  [IMPORTS.preview, ORGANISER, (s) => fixtures(s.groupId, s.childId)],
+  [IMPORTS.trips, ORGANISER, (s) => fixtures(s.groupId, s.childId)],
+  [IMPORTS.check, ORGANISER, (s) => s],
   [SYNC, ANYONE, () => ({})],
   [PLACE_SEARCH, ANYONE, () => ({ text: 'Paris' })],
   [DEVICES.setPush, ANYONE, () => ({ address: null })],
@@ -353,6 +370,7 @@ describe('those who may not', () => {
     'Peanut allergy': FAMILY,
     'priya.rao@example.com': GUARDIAN,
     Hello: MEMBERS,
+    'Cup final': ORGANISER,
   }
   test.each(ROLES)('all that a %s can read shows only what is theirs to see', async (role) => {
     const reads = ROWS.filter(({ path }) => /views|history|sync|positions\/|auth\/me/.test(path))

@@ -13,6 +13,8 @@ export interface Endpoint<
   /** The JSON body. A GET has none, so that nothing personal lands in a URL. */
   input: Input
   output: Output
+  /** For the few calls that carry a file. */
+  maxBodyBytes?: number
 }
 
 export function endpoint<Input extends z.ZodType, Output extends z.ZodType>(

@@ -3,6 +3,7 @@ import { chatCommands } from './chat/operations'
 import type { Command, View } from './engine'
 import { groupCommands, groupViews } from './groups/operations'
 import { homeCommands } from './homes/operations'
+import { importCommands, importViews } from './imports/operations'
 import { linkCommands } from './links/operations'
 import { peopleCommands } from './people/operations'
 import { rideCommands, rideViews } from './rides/operations'
@@ -17,6 +18,7 @@ export const COMMANDS = {
   ...rideCommands,
   ...rotationCommands,
   ...chatCommands,
+  ...importCommands,
   ...homeCommands,
   ...linkCommands,
 }
@@ -25,6 +27,7 @@ export const COMMANDS = {
 export const VIEWS = {
   ...groupViews,
   ...rideViews,
+  ...importViews,
 }
 
 export type CommandName = keyof typeof COMMANDS

@@ -26,6 +26,17 @@ geo
   .option('--near <lat,lng>', 'prefer places near this point')
   .action(async (words, options) => (await import('./geo')).geoSearch(words, options))
 
+program
+  .command('calendar')
+  .description('schedules from elsewhere')
+  .command('read <file>')
+  .description('print the events that an import would see in an ICS or CSV file, as JSON')
+  .requiredOption('--from <date>', 'the first day, like 2027-03-01')
+  .requiredOption('--to <date>', 'the day after the last')
+  .requiredOption('--zone <zone>', 'the zone of times that name none, like Europe/London')
+  .option('--dates <order>', 'day-first or month-first, for a sheet that could be either')
+  .action(async (file, options) => (await import('./calendar')).calendarRead(file, options))
+
 // Whatever the server writes is for its own user alone.
 process.umask(0o077)
 

@@ -6,6 +6,7 @@ import { resetRoutes } from './auth/reset-routes'
 import { feedRoutes } from './calendar/feed-routes'
 import { historyRoutes } from './history/history-routes'
 import { statsJob } from './history/stats-job'
+import { importRoutes } from './imports/import-routes'
 import { linkRoutes } from './links/link-routes'
 import { liveRoutes } from './live/live-routes'
 import { operationRoutes } from './operations/operation-routes'
@@ -31,6 +32,7 @@ export const FEATURES: ((router: Router, services: Services) => void)[] = [
   alertRoutes,
   feedRoutes,
   historyRoutes,
+  importRoutes,
   statsJob,
   tendingJobs,
 ]

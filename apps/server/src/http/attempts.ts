@@ -16,6 +16,7 @@ const ALLOWANCES = {
   codeByAccount: 10,
   codeByAddress: 150,
   signUpByAddress: 300,
+  calendarByAccount: 100,
   resetByAccount: 3,
   resetByAddress: 100,
 }

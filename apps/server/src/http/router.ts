@@ -68,6 +68,7 @@ export class Router {
     this.app.route({
       method: endpoint.method,
       url: endpoint.path,
+      bodyLimit: endpoint.maxBodyBytes,
       schema: {
         summary: endpoint.summary,
         security: signedIn ? [{ token: [] }] : [],

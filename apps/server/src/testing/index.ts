@@ -1,4 +1,5 @@
 export * from './node-host'
 export * from './person'
+export * from './team-calendar'
 export * from './test-database-store'
 export * from './test-server'

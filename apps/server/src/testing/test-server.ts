@@ -81,7 +81,7 @@ export class TestServer {
 
   async runJobs(): Promise<void> {
     await this.services.travel.idle()
-    for (const job of ['tend', 'forget-positions']) await this.services.jobs.run(job)
+    for (const job of ['fetch-feeds', 'tend', 'forget-positions']) await this.services.jobs.run(job)
     await this.finishSending()
   }
 

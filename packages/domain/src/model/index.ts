@@ -1,5 +1,6 @@
 export * from './custody-row'
 export * from './family-rows'
+export * from './feed-rows'
 export type { Direction } from './fields'
 export * as field from './fields'
 export * from './group-rows'

@@ -15,4 +15,7 @@ export const LIMITS = {
   linksPerFamily: 200,
   changedNights: 400,
   routeStops: 30,
+  feedsPerGroup: 10,
+  tripsPerFeed: 2000,
+  calendarMegabytes: 5,
 } as const

@@ -1,6 +1,7 @@
 import type { z } from 'zod'
 import { custodyRow } from './custody-row'
 import { absenceRow, childRow, familyMemberRow, familyRow, inviteRow } from './family-rows'
+import { feedRow, feedSourceRow, venueRow } from './feed-rows'
 import {
   groupAdultRow,
   groupChildRow,
@@ -55,6 +56,9 @@ export const TABLES = {
   series: { row: seriesRow, in: { group: ['groupId'] } },
   occurrences: { row: occurrenceRow, in: { group: ['groupId'] }, archives: true },
   skipRanges: { row: skipRangeRow, in: { group: ['groupId'] } },
+  feeds: { row: feedRow, in: { group: ['groupId'] } },
+  feedSources: { row: feedSourceRow, in: { group: ['groupId'] }, secret: true },
+  venues: { row: venueRow, in: { group: ['groupId'] }, secret: true },
   messages: { row: messageRow, in: { group: ['groupId'] }, archives: true },
 } as const satisfies Record<string, TableSpec>
 

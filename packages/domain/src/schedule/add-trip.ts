@@ -8,7 +8,7 @@ import { addDays, type Day, dayAt, instantOf } from '../time'
 import { newOccurrence } from './new-occurrence'
 import { WINDOW_DAYS } from './recurrence'
 
-const HORIZON_DAYS = 366
+export const HORIZON_DAYS = 366
 
 export const END_BEFORE_START = invalid(
   'endDate',

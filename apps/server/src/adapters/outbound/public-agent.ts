@@ -20,6 +20,7 @@ const isPublic = (address: string): boolean => ipaddr.process(address).range() =
  */
 export function createPublicAgent(
   resolve: Resolver = (hostname) => systemLookup(hostname, { all: true }),
+  maxResponseSize = MAX_RESPONSE_BYTES,
 ): Dispatcher {
   const lookup: LookupFunction = (hostname, { all }, answer) => {
     resolve(hostname).then(
@@ -37,7 +38,7 @@ export function createPublicAgent(
   return new Agent({
     headersTimeout: TIMEOUT_MS,
     bodyTimeout: TIMEOUT_MS,
-    maxResponseSize: MAX_RESPONSE_BYTES,
+    maxResponseSize,
     connect(options, callback): void {
       if (isIP(options.hostname) && !isPublic(options.hostname))
         callback(new PrivateAddressError(), null)

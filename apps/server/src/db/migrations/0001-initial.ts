@@ -118,6 +118,19 @@ create table skip_ranges (
   id text not null primary key, group_id text not null ${owner('groups')}, label text not null,
   first_date text not null, last_date text not null);
 create index skip_ranges_by_group on skip_ranges (group_id);
+create table feeds (
+  id text not null primary key, group_id text not null ${owner('groups')}, name text not null,
+  is_link integer not null, read_at bigint not null, trouble text, waiting integer not null,
+  doubtful_ids text not null);
+create index feeds_by_group on feeds (group_id);
+create table feed_sources (
+  id text not null primary key, group_id text not null ${owner('groups')}, url text,
+  sheet text not null, settings text not null, entries text not null, fetch_at bigint);
+create index feed_sources_by_group on feed_sources (group_id);
+create index feed_sources_due on feed_sources (fetch_at) where fetch_at is not null;
+create table venues (
+  id text not null primary key, group_id text not null ${owner('groups')}, place text not null);
+create index venues_by_group on venues (group_id);
 create table messages (
   id text not null primary key, group_id text not null ${owner('groups')}, sender_id text not null,
   text text not null, sent_at bigint not null, archived integer not null);

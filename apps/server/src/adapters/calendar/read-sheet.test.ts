@@ -1,0 +1,92 @@
+import { expect, test } from 'vitest'
+import { openQuestion, readCalendar } from './read-calendar'
+
+const YEAR = { from: '2027-01-11', to: '2028-01-11', zone: 'America/New_York' }
+const read = (text: string, choices = {}) => readCalendar(text, YEAR, choices)
+const events = async (text: string, choices = {}) => (await read(text, choices)).events
+const GAME = { summary: 'Otters vs Herons', start: '2027-04-10T18:30:00Z', location: 'Mill Field' }
+const TEAMSNAP =
+  'Date,Start time,End time,Arrival Time,Short label,Event type,Division,Home Team,Away Team,Location'
+
+test("TeamSnap's layout gives arrival in minutes, and may leave a game undecided", async () => {
+  const text = `${TEAMSNAP}
+10/04/2027,2:30 PM,4:00 PM,45,,Game,U10,Otters,Herons,Mill Field
+17/04/2027,TBD,,,,Game,U10,Voles,Otters,TBD`
+  expect(await events(text)).toMatchObject([
+    { ...GAME, end: '2027-04-10T20:00:00Z', arriveAt: '2027-04-10T17:45:00Z' },
+    { summary: 'Voles vs Otters', allDay: true, start: '2027-04-17', location: 'TBD' },
+  ])
+})
+
+test("SportsEngine's layout is month-first, and its games are named for the opponent", async () => {
+  const text = `Start_Date,Start_Time,End_Date,End_Time,Title,Description,Location,Event_Type,Team2_Name
+4/10/2027,14:30,4/10/2027,16:00,,,Mill Field,Game,Herons`
+  expect(await events(text)).toMatchObject([{ ...GAME, summary: 'Game vs Herons' }])
+})
+
+test("Google's layout has all-day events, whose end date is included", async () => {
+  const text = `Subject,Start Date,Start Time,End Date,End Time,Description,Location,All Day Event,Private
+Otters vs Herons,04/10/2027,2:30 PM,04/10/2027,4:00 PM,"Arrive by 2, or 2:00 PM",Mill Field,False,True
+Spring break,04/19/2027,12:00 AM,04/23/2027,,,,True,False`
+  expect(await events(text)).toMatchObject([
+    GAME,
+    { allDay: true, start: '2027-04-19', end: '2027-04-24' },
+  ])
+})
+
+const league = (date: string, time: string) =>
+  `Date,Time,Home,Away,Field\n${date},${time},Otters,Herons,Mill Field\n`
+const CLEAN = league('10-Apr', '2:30')
+
+test.each([
+  CLEAN,
+  CLEAN.replaceAll(',', ';'),
+  CLEAN.replaceAll(',', '\t').replaceAll('\n', '\r\n'),
+  `\uFEFFSpring season, under 10s\n\n${CLEAN.replace('\n', '\n,,,,\n')}Bring water\n`,
+  CLEAN.replace('Date,Time,Home', ' DATE , time ,"Home team"'),
+  ...[
+    '2027-04-10',
+    '"Saturday, April 10th, 2027"',
+    '10 APR 27',
+    '10.4.2027',
+    'Sat 4/10/27',
+    '46487',
+  ].map((date) => league(date, '2:30')),
+  ...['14:30', '14:30:00', '2.30pm', '2:30 p.m.', '14h30', '1430', '2:30-4:00 PM'].map((time) =>
+    league('10-Apr', time),
+  ),
+  league('2027-04-10T14:30:00', ''),
+  league('2027-04-10T18:30:00Z', ''),
+])("a league's own sheet saved as %j gives the same game", async (text) => {
+  expect(await read(text)).toMatchObject({ events: [GAME], problems: [] })
+})
+
+test('a season with no years runs across New Year, and its past games stay past', async () => {
+  const text = 'Date,Time,Event\n12-Sep,9:00,A\n5-Dec,9:00,B\n6-Feb,9:00,C'
+  expect(await events(text)).toMatchObject([{ summary: 'C', start: '2027-02-06T14:00:00Z' }])
+})
+
+test('dates that read both ways are asked about', async () => {
+  const text = league('04/10/2027', '14:30')
+  expect(openQuestion(await read(text))).toMatch(/"04\/10\/2027" could be day-first or month-first/)
+  expect(await events(text)).toEqual([])
+  expect(await events(text, { dateOrder: 'month-first' })).toMatchObject([GAME])
+  expect(await events(text, { dateOrder: 'day-first' })).toMatchObject([
+    { start: '2027-10-04T18:30:00Z' },
+  ])
+})
+
+test('columns with unknown names can be pointed out', async () => {
+  const text = 'Fecha,Hora,Partido,Campo\n2027-04-10,14:30,Otters vs Herons,Mill Field'
+  expect(openQuestion(await read(text))).toMatch(/No column is named "Date"/)
+  const columns = { date: 0, time: 1, title: 2, location: 3 }
+  expect(await events(text, { columns })).toMatchObject([GAME])
+})
+
+test('a row that cannot be read is named by its number', async () => {
+  const text = `${CLEAN}31-Apr,2:30,A,B,C\n\n1-May,after lunch,A,B,C`
+  expect((await read(text)).problems).toEqual([
+    'Row 3 was left out: "31-Apr" is not a date.',
+    'Row 5 was left out: "after lunch" is not a time.',
+  ])
+})

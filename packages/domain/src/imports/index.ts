@@ -1,0 +1,5 @@
+export * from './closures'
+export * from './event-trips'
+export * from './feed-commands'
+export * from './import-trips'
+export * from './venues'
