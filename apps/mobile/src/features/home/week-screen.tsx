@@ -38,7 +38,6 @@ export function WeekScreen(): ReactElement {
       back="/"
       actions={
         <>
-          <IconButton label="Print this week" icon="printer" onPress={print} />
           <IconButton
             label="Previous week"
             icon="left"
@@ -82,6 +81,9 @@ export function WeekScreen(): ReactElement {
           )
         )
       })}
+      {items.length > 0 && (
+        <Button kind="quiet" icon="printer" label="Print this week" onPress={print} />
+      )}
     </Screen>
   )
 }
