@@ -1,8 +1,10 @@
 import { AUTH } from '@carpool/contract'
 import { occurrenceOn, rideIds, schoolRun } from '@carpool/domain/testing'
 import type { Person, TestServer } from '@carpool/server/testing'
-import { act, configure, fireEvent, screen } from '@testing-library/react-native'
-import { renderRouter } from 'expo-router/testing-library'
+import { configure, fireEvent, render, screen } from '@testing-library/react-native'
+import { ExpoRoot } from 'expo-router'
+import { getMockContext } from 'expo-router/testing-library'
+import { createElement } from 'react'
 import '@/background'
 import { client, startClient } from '@/data/client'
 import { queries } from '@/data/queries'
@@ -19,9 +21,9 @@ afterAll(async () => {
   queries.clear()
 })
 
-export function openApp(initialUrl = '/'): void {
-  renderRouter('./src/app', { initialUrl })
-  jest.useRealTimers()
+/** Not `renderRouter`, whose fake timers would swallow those of the real client. */
+export function openApp(location = '/'): void {
+  render(createElement(ExpoRoot, { context: getMockContext('./src/app'), location }))
 }
 
 export async function signInAs({ email }: Person): Promise<void> {
@@ -36,7 +38,7 @@ export async function tap(
   role: 'button' | 'switch' | 'tab' = 'button',
 ): Promise<void> {
   const [control] = await screen.findAllByRole(role, { name })
-  await act(async () => fireEvent.press(control))
+  fireEvent.press(control)
 }
 
 export const sees = (text: string | RegExp): Promise<unknown> => screen.findAllByText(text)

@@ -3,6 +3,7 @@ import { AppState } from 'react-native'
 const { server, ...networking } = globalThis.outside
 for (const [name, value] of Object.entries(networking))
   Object.defineProperty(globalThis, name, { value, configurable: true, writable: true })
+process.env.EXPO_ROUTER_IMPORT_MODE = 'sync'
 AppState.currentState = 'active'
 
 jest.mock('expo-constants', () => {

@@ -53,6 +53,8 @@ function coldStart() {
     fresh = { ...require('@/data/client'), task: tasks.defined.get(LOCATION_TASK) }
   })
   tasks.defined = warm
+  // Loading Expo again puts its native fetch in place of Node's.
+  Object.defineProperty(globalThis, 'fetch', { value: globalThis.outside.fetch })
   return fresh
 }
 

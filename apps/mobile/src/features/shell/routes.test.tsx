@@ -65,7 +65,7 @@ test('every route renders', async () => {
   openApp()
   await sees('Tomorrow')
   for (const [path, words] of Object.entries(routes)) {
-    await act(async () => router.replace(path))
+    act(() => router.replace(path))
     await sees(words)
   }
   // With no Google key, the native map would crash on Android.
@@ -83,7 +83,7 @@ test('turning alerts on registers the phone and schedules reminders to leave, an
   const serverTime = trigger.date - Date.now() + server.clock.now()
   expect(Math.round((at('2027-01-11 07:30') - serverTime) / 60_000)).toBe(10)
 
-  await act(async () => centre.tap({ notification: { request: { content } } }))
+  act(() => centre.tap({ notification: { request: { content } } }))
   await sees('Start ride')
   await week.sam.do('cancelOccurrence', week.on(12))
   await waitFor(() => expect(centre.posted).toHaveLength(2))
