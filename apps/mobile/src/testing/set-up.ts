@@ -15,4 +15,5 @@ jest.mock('expo-constants', () => {
     default: { ...actual.default, expoConfig: { scheme: 'carpool', extra } },
   }
 })
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker')
 jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').randomFillSync }))
