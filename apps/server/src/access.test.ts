@@ -271,6 +271,7 @@ const ROWS = [
   [POSITIONS.path, MEMBERS, (s) => s.running],
   [HISTORY.messages, MEMBERS, (s) => ({ ...s, before: 1 })],
   [HISTORY.drives, MEMBERS, (s) => ({ ...s, before: null })],
+  [HISTORY.familyData, GUARDIAN, (s) => s],
   [HISTORY.csv, MEMBERS, (s) => s],
   [IMPORTS.preview, ORGANISER, (s) => fixtures(s.groupId, s.childId)],
   [IMPORTS.trips, ORGANISER, (s) => fixtures(s.groupId, s.childId)],

@@ -41,6 +41,8 @@ const settings = z.object({
   PHOTON_URL: webUrl.optional(),
   EXPO_ACCESS_TOKEN: z.string().optional(),
   SENTRY_DSN: webUrl.optional(),
+  METRICS_PORT: port.optional(),
+  BACKUP_DAYS: z.coerce.number('must be a number of days').int().min(0).max(3650).default(14),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 })
 

@@ -4,6 +4,7 @@ import { openDatabase } from './db/database'
 import { migrate } from './db/migrate'
 import { WEB_FOLDER } from './dist-paths'
 import { FEATURES } from './features'
+import { keepBackup } from './features/backup/backup-job'
 import { createApp } from './http/create-app'
 import { Router } from './http/router'
 import { serveWebApp } from './http/web-app'
@@ -21,7 +22,7 @@ export async function startServer(
   overrides: Overrides = {},
 ): Promise<RunningServer> {
   const database = await openDatabase(config)
-  await migrate(database)
+  await migrate(database, () => keepBackup(config, 'before-migration', Date.now()))
   let url = localUrl(config)
   const services = await createServices(config, database, overrides, () => config.PUBLIC_URL ?? url)
 

@@ -20,6 +20,13 @@ export const HISTORY = {
     }),
     output: z.object({ entries: z.array(historyEntry), more: z.boolean() }),
   }),
+  familyData: endpoint({
+    method: 'POST',
+    path: '/api/history/family',
+    summary: "Everything stored about a family and the caller's own account",
+    input: z.object({ familyId: field.id }),
+    output: z.record(z.string(), z.unknown()),
+  }),
   csv: endpoint({
     method: 'POST',
     path: '/api/history/csv',

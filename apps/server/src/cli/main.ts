@@ -15,6 +15,20 @@ program
   .description("print a link that resets someone's password")
   .action(async (email) => (await import('./reset-link')).resetLink(email))
 
+program
+  .command('backup <file>')
+  .description('copy the database into one file, even while it is serving')
+  .action(async (file) => (await import('./backup')).backupCommand(file))
+
+program
+  .command('restore <file>')
+  .description('fill an empty database from a backup, and sign everyone out')
+  .option(
+    '--planned-move',
+    'keep sign-ins, links and codes: the backup was made after the old server stopped',
+  )
+  .action(async (file, options) => (await import('./backup')).restoreCommand(file, options))
+
 const geo = program.command('geo').description('addresses and roads')
 geo
   .command('import <file>')

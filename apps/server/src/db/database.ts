@@ -15,6 +15,9 @@ export interface Database {
 const kysely = (dialect: Dialect): Db =>
   new Kysely<Schema>({ dialect, plugins: [new CamelCasePlugin()] })
 
+export const sqliteFileIn = ({ DATA_DIR }: Pick<Config, 'DATA_DIR'>): string =>
+  join(DATA_DIR, 'carpool.db')
+
 export function openSqlite(file: string): Database {
   return { db: kysely(new SqliteFileDialect(openSqliteFile(file))) }
 }
@@ -34,5 +37,5 @@ export async function openDatabase(
 ): Promise<Database> {
   mkdirSync(config.DATA_DIR, { recursive: true, mode: 0o700 })
   if (config.DATABASE_URL) return openPostgres(config.DATABASE_URL)
-  return openSqlite(join(config.DATA_DIR, 'carpool.db'))
+  return openSqlite(sqliteFileIn(config))
 }

@@ -13,7 +13,11 @@ export async function appliedMigrations(db: Db): Promise<string[]> {
   return rows.map(({ name }) => String(name))
 }
 
-export async function migrate({ db, pool }: Database): Promise<void> {
+/** Brings the schema up to date. `beforeChange` runs first, if there is older data to migrate. */
+export async function migrate(
+  { db, pool }: Database,
+  beforeChange?: () => Promise<void>,
+): Promise<void> {
   const applied = await appliedMigrations(db)
   if (applied.some((name) => !(name in MIGRATIONS))) {
     throw new OperatorError(
@@ -21,6 +25,7 @@ export async function migrate({ db, pool }: Database): Promise<void> {
     )
   }
   if (applied.length === Object.keys(MIGRATIONS).length) return
+  if (applied.length > 0) await beforeChange?.()
 
   // Rebuilding a SQLite table with foreign keys on would delete the rows that refer to it.
   if (!pool) await sql`pragma foreign_keys = off`.execute(db)

@@ -6,6 +6,9 @@ import { ZodError } from 'zod'
 export const SIGNED_OUT: ErrorBody = { code: 'signed_out', message: 'Sign in again to carry on.' }
 export const NOT_FOUND: ErrorBody = { code: 'not_found', message: 'There is nothing here.' }
 
+/** A full or failing disk, in SQLite's and PostgreSQL's words. */
+const CANNOT_STORE = /^(SQLITE_FULL|SQLITE_IOERR|53100)/
+
 const STATUS = {
   invalid: 400,
   unknown: 401,
@@ -38,6 +41,12 @@ export function sendError(
     })
   }
   request.log.error({ err: error, route: request.routeOptions.url }, 'request failed')
+  if (CANNOT_STORE.test(error.code)) {
+    return fail(503, {
+      code: 'cannot_store',
+      message: "The server can't save changes just now. Try again later.",
+    })
+  }
   return fail(500, {
     code: 'server_error',
     message: 'Something went wrong on our side. Try again in a moment.',

@@ -1,6 +1,7 @@
 export * from './about-ride'
 export * from './alert-message'
 export * from './notify'
+export * from './restore-notice'
 export * from './ride-alerts'
 export * from './schedule-alerts'
 export * from './schedule-news'

@@ -1,4 +1,5 @@
 import {
+  type Group,
   type GroupAdult,
   type GroupChild,
   type GroupFamily,
@@ -62,6 +63,8 @@ export function travelModeOf(group: GroupState): TravelMode {
   return group.info.type === 'walk' ? 'foot' : 'car'
 }
 
-export function organiserIdsOf(group: GroupState): string[] {
-  return [group.info.organiserId, ...group.info.coOrganiserIds]
+export function organiserIdsIn({ organiserId, coOrganiserIds }: Group): string[] {
+  return [organiserId, ...coOrganiserIds]
 }
+
+export const organiserIdsOf = (group: GroupState): string[] => organiserIdsIn(group.info)

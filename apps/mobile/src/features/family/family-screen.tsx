@@ -1,7 +1,10 @@
+import { HISTORY } from '@carpool/contract'
 import { custodyOf, type FamilyMember, type FamilyRole, mayUnlink } from '@carpool/domain'
 import { router } from 'expo-router'
 import { type ReactElement, useState } from 'react'
-import { act, can } from '@/data/commands'
+import { client } from '@/data/client'
+import { act, can, shown } from '@/data/commands'
+import { saveFile } from '@/platform/sharing'
 import { Avatar } from '@/ui/avatar'
 import { Button } from '@/ui/button'
 import { choose, confirm, offer } from '@/ui/dialogs'
@@ -77,6 +80,12 @@ export const FamilyScreen = inFamily(function Family({ family, me }): ReactEleme
       },
     ])
     if (role) setCode((await act('inviteAdult', { ...ids, role }))?.id)
+  }
+
+  async function download(): Promise<void> {
+    const data = shown(await client.call(HISTORY.familyData, ids))
+    if (data)
+      await saveFile('carpool-family.json', JSON.stringify(data, null, 2), 'application/json')
   }
 
   async function deleteFamily(): Promise<void> {
@@ -162,6 +171,9 @@ export const FamilyScreen = inFamily(function Family({ family, me }): ReactEleme
           )}
         </List>
       </Section>
+      {edits && (
+        <Button kind="secondary" icon="download" label="Download our data" onPress={download} />
+      )}
       {can('deleteFamily', ids) && (
         <Button kind="danger" label="Delete family" onPress={deleteFamily} />
       )}

@@ -66,3 +66,13 @@ export async function allGroupIds(db: Db): Promise<string[]> {
   const rows = await untyped(db).selectFrom('groups').select('id').execute()
   return rows.map(({ id }) => String(id))
 }
+
+export async function messagesFrom(db: Db, senderId: string): Promise<Message[]> {
+  const rows = await untyped(db)
+    .selectFrom('messages')
+    .selectAll()
+    .where('senderId', '=', senderId)
+    .orderBy('sentAt')
+    .execute()
+  return rows.map((row) => decodeRow('messages', row))
+}

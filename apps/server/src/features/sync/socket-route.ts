@@ -29,7 +29,7 @@ async function connect(
   token: string,
   services: Services,
 ): Promise<Connection | undefined> {
-  const { sessions, hub, engine, db, epoch, clock } = services
+  const { sessions, hub, engine, db, instance, clock } = services
   const identity = await sessions.identify(token)
   if (!identity) return void socket.close(CLOSE.signedOut)
   if (socket.readyState !== socket.OPEN) return undefined
@@ -47,7 +47,7 @@ async function connect(
       socket.send(
         JSON.stringify({
           type: 'heartbeat',
-          epoch,
+          epoch: instance.epoch,
           now: clock.now(),
           versions,
         } satisfies ServerFrame),

@@ -4,8 +4,11 @@ import { readVersions } from '../../engine/scope-store'
 import type { Router } from '../../http/router'
 import type { Services } from '../../services'
 
-export function syncRoutes(router: Router, { engine, db, epoch, clock }: Services): void {
+export function syncRoutes(router: Router, { engine, db, instance, clock, jobs }: Services): void {
+  jobs.add('notice-restore', '*/5 * * * * *', () => instance.load(), { everyProcess: true })
+
   router.signedIn(SYNC, async (held, { actor, userId }) => {
+    const { epoch } = instance
     const has = (scope: string, version?: number): boolean =>
       held.epoch === epoch && version !== undefined && held.versions[scope] === version
 

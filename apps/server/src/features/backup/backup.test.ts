@@ -1,0 +1,127 @@
+import { mkdtempSync, readdirSync, rmSync, statSync, writeFileSync } from 'node:fs'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+import { DEVICES } from '@carpool/contract'
+import { DAY_MS, messagesOf } from '@carpool/domain'
+import { expect, onTestFinished, test } from 'vitest'
+import { readConfig } from '../../config'
+import { openDatabase } from '../../db/database'
+import { MIGRATIONS, migrate } from '../../db/migrate'
+import { startServer } from '../../server'
+import { dumpDatabase, succeeded } from '../../testing'
+import { eventually, mondayRide, serverForTest } from '../../testing/stories'
+import { backUp, restore } from './backup'
+import { keepBackup } from './backup-job'
+
+const ON_SQLITE = { settings: { DATABASE_URL: '' } }
+
+function scratch(name = '') {
+  const folder = mkdtempSync(join(tmpdir(), 'carpool-backup-'))
+  onTestFinished(() => rmSync(folder, { recursive: true }))
+  return join(folder, name)
+}
+
+async function backedUp(options) {
+  const story = await mondayRide(2, options)
+  await story.parents[0].do('sendMessage', { groupId: story.groupId, text: 'Before' })
+  await story.server.runJobs()
+  const file = scratch('backup.db')
+  await backUp(story.server.services.config, file)
+  return { ...story, file }
+}
+
+async function restoredServer(file, options) {
+  const server = await serverForTest()
+  await restore(server.services.config, file, options)
+  await server.services.jobs.run('notice-restore')
+  return server
+}
+
+test.each([
+  ['the same kind of database', undefined],
+  ['SQLite', ON_SQLITE],
+])('a planned move from %s brings every row, while both servers run', async (_, options) => {
+  const { server, file } = await backedUp(options)
+  expect(statSync(file).mode & 0o077).toBe(0)
+  const lasting = async ({ services }) => {
+    const {
+      meta: _meta,
+      scopes: _scopes,
+      attempts: _attempts,
+      leases: _leases,
+      ...rest
+    } = await dumpDatabase(services.db)
+    return rest
+  }
+  expect(await lasting(await restoredServer(file, { plannedMove: true }))).toEqual(
+    await lasting(server),
+  )
+})
+
+test('a phone that is ahead of a restored server goes back to what the server has', async () => {
+  const {
+    groupId,
+    parents: [sam, priya],
+    file,
+  } = await backedUp()
+  await sam.do('sendMessage', { groupId, text: 'Lost' })
+  const restored = await restoredServer(file, { plannedMove: true })
+  const other = await restored.phoneOf(priya.name).signIn()
+  await other.do('sendMessage', { groupId, text: 'After' })
+  sam.host.serverUrl = restored.url
+  await sam.reopen()
+  await eventually(() =>
+    expect(messagesOf(sam.group).map(({ text }) => text)).toEqual(['Before', 'After']),
+  )
+})
+
+test('any other restore ends sign-ins, codes and links, and asks organisers to check their members', async () => {
+  const {
+    server,
+    parents: [sam],
+  } = await mondayRide()
+  const code = await sam.inviteCode()
+  const feed = new URL(
+    succeeded(await sam.client.call(DEVICES.calendarFeed, { action: 'create' })).url,
+  )
+  const file = scratch('backup.db')
+  await backUp(server.services.config, file)
+  const restored = await restoredServer(file)
+  expect(await restored.services.sessions.identify(sam.token)).toBeUndefined()
+  expect((await fetch(restored.url + feed.pathname)).status).toBe(404)
+  const again = await restored.phoneOf(sam.name).signIn()
+  expect((await again.client.view('previewCode', { code })).failure.code).toBe('unknown_code')
+  expect(again.inbox.map(({ title }) => title)).toContain('Check who is in Hillside run')
+})
+
+test('restore refuses a database with data and a file that is no backup, and backup overwrites nothing', async () => {
+  const { server, file } = await backedUp()
+  const { config } = server.services
+  await expect(restore(config, file)).rejects.toThrow('holds data already')
+  await expect(backUp(config, file)).rejects.toThrow('exists already')
+  for (const text of ['', 'Not a database at all']) {
+    writeFileSync(file, text)
+    await expect(restore(config, file)).rejects.toThrow('not a Carpool Organizer backup')
+  }
+})
+
+test('on SQLite there is a backup for each day and before each migration, and old ones expire', async () => {
+  const config = readConfig({
+    DATA_DIR: scratch(),
+    PORT: '0',
+    LOG_LEVEL: 'error',
+    BACKUP_DAYS: '2',
+  })
+  const database = await openDatabase(config)
+  await migrate(database)
+  await database.db.destroy()
+  const backups = () => readdirSync(join(config.DATA_DIR, 'backups'))
+  for (const day of [0, 0, 1, 2])
+    await keepBackup(config, 'daily', Date.UTC(2020, 0, 1) + day * DAY_MS)
+  expect(backups()).toEqual(['2020-01-02-daily.db', '2020-01-03-daily.db'])
+
+  MIGRATIONS['0002-next'] = { up: async () => {} }
+  onTestFinished(() => void delete MIGRATIONS['0002-next'])
+  await (await startServer(config)).stop()
+  expect(backups()).toContainEqual(expect.stringMatching(/before-migration\.db$/))
+})

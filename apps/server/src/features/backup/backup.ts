@@ -1,0 +1,83 @@
+import { chmodSync, existsSync, mkdirSync, mkdtempSync, renameSync, rmSync } from 'node:fs'
+import { dirname, join } from 'node:path'
+import { type Config, OperatorError } from '../../config'
+import { type Database, openDatabase, openSqlite, sqliteFileIn } from '../../db/database'
+import { appliedMigrations, migrate } from '../../db/migrate'
+import { vacuumInto } from '../../db/vacuum-into'
+import { copyTables, holdsData } from './copy-store'
+import { endAllAccess, startNewEpoch } from './restore-store'
+
+// A backup is a SQLite file, whichever database it came from and whichever it goes into.
+
+async function using<Result>(
+  database: Database,
+  work: (database: Database) => Promise<Result>,
+): Promise<Result> {
+  return work(database).finally(() => database.db.destroy())
+}
+
+async function withScratchFile(
+  folder: string,
+  work: (file: string) => Promise<void>,
+): Promise<void> {
+  mkdirSync(folder, { recursive: true, mode: 0o700 })
+  const scratch = mkdtempSync(join(folder, '.partial-'))
+  await work(join(scratch, 'backup.db')).finally(() => rmSync(scratch, { recursive: true }))
+}
+
+async function copyFromPostgres(config: Config, file: string): Promise<void> {
+  await using(await openDatabase(config), async (source) => {
+    await migrate(source)
+    await using(openSqlite(file), async (target) => {
+      await migrate(target)
+      const atOneMoment = source.db.transaction().setIsolationLevel('repeatable read')
+      await atOneMoment.execute((from) =>
+        target.db.transaction().execute((to) => copyTables(from, to, true)),
+      )
+    })
+  })
+}
+
+/** The file appears only once it is whole. */
+export async function backUp(config: Config, file: string): Promise<void> {
+  if (existsSync(file)) throw new OperatorError(`${file} exists already. Choose another name.`)
+  if (!config.DATABASE_URL && !existsSync(sqliteFileIn(config))) {
+    throw new OperatorError(
+      `There is no database in ${config.DATA_DIR}. Set DATA_DIR as the server has it.`,
+    )
+  }
+  await withScratchFile(dirname(file), async (draft) => {
+    await (config.DATABASE_URL
+      ? copyFromPostgres(config, draft)
+      : vacuumInto(sqliteFileIn(config), draft))
+    chmodSync(draft, 0o600)
+    renameSync(draft, file)
+  })
+}
+
+export async function restore(
+  config: Config,
+  file: string,
+  { plannedMove = false } = {},
+): Promise<void> {
+  const unreadable = new OperatorError(`${file} is not a Carpool Organizer backup, or is damaged.`)
+  if (!existsSync(file)) throw new OperatorError(`There is no file called ${file}.`)
+  // An older backup is migrated as a copy, and so is never itself changed.
+  await withScratchFile(config.DATA_DIR, async (copy) => {
+    await vacuumInto(file, copy).catch(() => Promise.reject(unreadable))
+    await using(openSqlite(copy), async (source) => {
+      if ((await appliedMigrations(source.db)).length === 0) throw unreadable
+      await migrate(source)
+      await using(await openDatabase(config), async (target) => {
+        await migrate(target)
+        await target.db.transaction().execute(async (to) => {
+          if (await holdsData(to))
+            throw new OperatorError('The database holds data already. Restore into an empty one.')
+          await copyTables(source.db, to, false)
+          await startNewEpoch(to)
+          if (!plannedMove) await endAllAccess(to, Date.now())
+        })
+      })
+    })
+  })
+}

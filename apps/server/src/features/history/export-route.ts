@@ -1,0 +1,64 @@
+import { HISTORY } from '@carpool/contract'
+import {
+  groupIdsOf,
+  isRefusal,
+  mustBeGuardian,
+  onFamily,
+  type Row,
+  scopeKey,
+  withoutSecrets,
+} from '@carpool/domain'
+import type { Router } from '../../http/router'
+import type { Services } from '../../services'
+import { allCompletedTrips, messagesFrom } from './history-store'
+
+/** What is stored about a family and about the guardian who asks, and nothing about anyone else's. */
+export function exportRoute(router: Router, { db, engine }: Services): void {
+  router.signedIn(HISTORY.familyData, async ({ familyId }, { actor, userId }) => {
+    const held = await engine.read(actor, (world) => {
+      const subject = onFamily.resolve(world, { familyId })
+      if (isRefusal(subject)) return subject
+      const family = withoutSecrets(world.state(scopeKey('family', familyId)))
+      return (
+        mustBeGuardian(subject) ?? {
+          family,
+          account: subject.user,
+          groupIds: groupIdsOf(subject.family),
+        }
+      )
+    })
+    if (isRefusal(held)) return held
+
+    const isOurs = (it: { familyId: string }): boolean => it.familyId === familyId
+    const ourPartIn = ({
+      groupId,
+      title,
+      date,
+      time,
+      direction,
+      place,
+      riders,
+      rides,
+    }: Row<'occurrences'>): object[] => {
+      const ours = riders.filter(isOurs)
+      const drivers = rides.flatMap(({ crew }) => crew.filter(isOurs))
+      const events = rides.flatMap((ride) =>
+        ride.events.filter(({ childId }) => ours.some((it) => it.childId === childId)),
+      )
+      return ours.length + drivers.length > 0
+        ? [{ groupId, title, date, time, direction, place, riders: ours, drivers, events }]
+        : []
+    }
+    const rides: object[] = []
+    for (const groupId of held.groupIds) {
+      for await (const trips of allCompletedTrips(db, { groupId }))
+        rides.push(...trips.flatMap(ourPartIn))
+    }
+    return {
+      family: held.family,
+      account: held.account,
+      rides,
+      messages: await messagesFrom(db, userId),
+    }
+  })
+}
