@@ -19,4 +19,6 @@ trap 'postgres pg_ctl stop -m immediate; rm -rf "$folder"' EXIT
 postgres initdb -U postgres -A trust -E UTF8 --no-sync
 postgres pg_ctl start -w -l "$folder/log" -o "-p $port -k $folder -c listen_addresses=127.0.0.1 -c max_connections=300"
 
+# For trials that take the database away.
+export TEST_DATABASE_RESTART="cd $folder && ${as_owner[*]} $bin/pg_ctl -D data -l log -m fast -w restart"
 TEST_DATABASE_URL="postgres://postgres@127.0.0.1:$port/postgres" "$@"

@@ -1,5 +1,5 @@
 import { once } from 'node:events'
-import { createServer } from 'node:net'
+import { connect, createServer } from 'node:net'
 import { HISTORY } from '@carpool/contract'
 import { standingsOf } from '@carpool/domain'
 import { at } from '@carpool/domain/testing'
@@ -7,7 +7,7 @@ import { expect, test } from 'vitest'
 import { readConfig } from './config'
 import { JOB } from './engine/engine'
 import { succeeded } from './testing'
-import { rideUnderWay, serverForTest } from './testing/stories'
+import { eventually, rideUnderWay, serverForTest } from './testing/stories'
 
 async function afterOneRide() {
   const story = await rideUnderWay()
@@ -107,4 +107,17 @@ test('archived rides stay in the history, its CSV holds no formula, and the stat
   await server.services.jobs.run('rebuild-stats')
   await server.catchUp()
   expect([right[0].tally.drives, standingsOf(sam.group)]).toEqual([1, right])
+})
+
+test('a client that stalls mid-request cannot keep the server from stopping', async () => {
+  const server = await serverForTest()
+  const stalled = connect(new URL(server.url).port, '127.0.0.1')
+    .on('error', () => {})
+    .resume()
+  stalled.write(
+    'POST /auth/login HTTP/1.1\r\nhost: x\r\ncontent-type: application/json\r\ncontent-length: 99\r\n\r\n{',
+  )
+  await fetch(`${server.url}/healthz`)
+  await server.restart()
+  await eventually(() => expect(stalled.destroyed).toBe(true))
 })

@@ -7,6 +7,7 @@ import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } 
 import { jsonSchemaTransform } from 'fastify-type-provider-zod'
 import type { z } from 'zod'
 import type { Config } from '../config'
+import { boundClosing } from './bounded-close'
 import { sendError } from './errors'
 
 const MAX_BODY_BYTES = 128 * 1024
@@ -49,6 +50,7 @@ export async function createApp(config: Config, log: FastifyBaseLogger): Promise
   })
   app.setSerializerCompiler(() => (data) => JSON.stringify(data))
   app.setErrorHandler(sendError)
+  boundClosing(app)
   app.addHook('onResponse', async ({ log, method, routeOptions }, { statusCode, elapsedTime }) => {
     log.debug(
       { method, route: routeOptions.url, statusCode, ms: Math.round(elapsedTime) },
@@ -61,7 +63,11 @@ export async function createApp(config: Config, log: FastifyBaseLogger): Promise
   // Sign-in is a bearer token and never a cookie, so another origin gains nothing by asking.
   await app.register(cors, { origin: '*' })
   await app.register(compress, { encodings: ['gzip'], threshold: 8192, globalDecompression: false })
-  await app.register(websocket, { options: { maxPayload: MAX_FRAME_BYTES } })
+  await app.register(websocket, {
+    options: { maxPayload: MAX_FRAME_BYTES },
+    // A broken or oversized frame is the sender's fault, and not worth a line in the log.
+    errorHandler: (_error, socket) => socket.terminate(),
+  })
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',

@@ -17,7 +17,7 @@ export async function passwordMatches(
 }
 
 export async function refuseCommon(password: string, field: string): Promise<Refusal | undefined> {
-  const { dictionary } = await import('@zxcvbn-ts/language-common')
-  if (!dictionary['passwords-common'].includes(password.toLowerCase())) return undefined
+  const { COMMON_PASSWORDS } = await import('./common-passwords')
+  if (!COMMON_PASSWORDS.has(password.toLowerCase())) return undefined
   return invalid(field, 'That password is too easy to guess. Try a few unrelated words.')
 }

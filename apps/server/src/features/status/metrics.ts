@@ -7,34 +7,33 @@ import type { Services } from '../../services'
 export function metrics({ app }: Router, { config, hub, live }: Services): void {
   const port = config.METRICS_PORT
   if (port === undefined) return
-  const loading = import('prom-client').then(
-    ({ Registry, Gauge, Histogram, collectDefaultMetrics }) => {
-      const register = new Registry()
-      const registers = [register]
-      collectDefaultMetrics({ register })
-      const gauge = (name: string, help: string, read: () => number): unknown =>
-        new Gauge({
-          name,
-          help,
-          registers,
-          collect(): void {
-            this.set(read())
-          },
-        })
-      gauge('carpool_sockets', 'Open sockets', () => hub.all().length)
-      gauge('carpool_live_rides', 'Rides that are sharing a position', () => live.size)
-      const seconds = new Histogram({
-        name: 'carpool_request_seconds',
-        help: 'HTTP requests',
-        labelNames: ['route', 'status'],
+  const loading = import('prom-client').then(({ default: prometheus }) => {
+    const { Registry, Gauge, Histogram, collectDefaultMetrics } = prometheus
+    const register = new Registry()
+    const registers = [register]
+    collectDefaultMetrics({ register })
+    const gauge = (name: string, help: string, read: () => number): unknown =>
+      new Gauge({
+        name,
+        help,
         registers,
+        collect(): void {
+          this.set(read())
+        },
       })
-      const listener = createServer(async (_request, response) => {
-        response.setHeader('content-type', register.contentType).end(await register.metrics())
-      })
-      return { seconds, listener }
-    },
-  )
+    gauge('carpool_sockets', 'Open sockets', () => hub.all().length)
+    gauge('carpool_live_rides', 'Rides that are sharing a position', () => live.size)
+    const seconds = new Histogram({
+      name: 'carpool_request_seconds',
+      help: 'HTTP requests',
+      labelNames: ['route', 'status'],
+      registers,
+    })
+    const listener = createServer(async (_request, response) => {
+      response.setHeader('content-type', register.contentType).end(await register.metrics())
+    })
+    return { seconds, listener }
+  })
 
   app.addHook(
     'onReady',
