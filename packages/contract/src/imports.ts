@@ -70,7 +70,7 @@ export const IMPORTS = {
     path: '/api/imports/trips',
     summary: 'Make trips from a link or a file. Importing the same one again updates them',
     input: reading.extend({ settings: feedSettingsInput }),
-    output: z.object({ feedId: field.id }),
+    output: z.object({ feedId: field.id, waiting: z.number() }),
     maxBodyBytes,
   }),
   check: endpoint({

@@ -13,7 +13,7 @@ import { place } from '../places'
 import { eventDay } from './event-trips'
 import { followFeed, tripsOf } from './follow-feed'
 import { changeSettings, feedSettingsInput } from './import-trips'
-import { knownPlace, rememberVenue, venueName } from './venues'
+import { knownPlace, placeKey, rememberVenue, venueName } from './venues'
 
 export const NO_SUCH_FEED = missing('no_such_feed', 'That calendar is no longer imported.')
 const NO_SUCH_EVENT = missing('no_such_event', 'That event is no longer in the calendar.')
@@ -66,8 +66,14 @@ export const completeEvent = onFeed.command({
     if (!entry) return NO_SUCH_EVENT
     const name = venueName(entry.event)
     if (place && name) rememberVenue(world, group.id, name, place)
-    const byHand = { ...entry.byHand, ...(time && { time }), ...(place && !name && { place }) }
-    const entries = source.entries.map((it) => (it === entry ? { ...it, byHand } : it))
+    const entries = source.entries.map((each) => {
+      const isPlaced = place && !name && placeKey(each) === placeKey(entry)
+      const isTimed = time && each === entry
+      return {
+        ...each,
+        byHand: { ...each.byHand, ...(isTimed && { time }), ...(isPlaced && { place }) },
+      }
+    })
     world.edit('feedSources', source, { entries })
     return Object.values(group.feedSources)
       .map((each) => followFeed(world, group, each))
@@ -96,6 +102,7 @@ const eventSummary = z.object({
   date: field.day,
   venue: z.string().nullable(),
   place: place.nullable(),
+  placeKey: z.string(),
   needs: z.array(eventNeed),
 })
 export type EventSummary = z.infer<typeof eventSummary>
@@ -109,6 +116,7 @@ function summariesOf(group: GroupState, { entries }: FeedSource): EventSummary[]
       date: eventDay(event, group.info.zone),
       venue: venueName(event),
       place: byHand.place ?? knownPlace(group, event),
+      placeKey: placeKey({ id, event }),
       needs,
     }))
 }

@@ -16,9 +16,9 @@ export function changeable(
   made: MadeTrip | null,
 ): Occurrence | undefined {
   const occurrence = made && group.occurrences[made.occurrenceId]
-  return occurrence && !hasStarted(occurrence) && isOpen(occurrence, world.now)
-    ? occurrence
-    : undefined
+  if (!occurrence || hasStarted(occurrence)) return undefined
+  // A pin placed far away by mistake puts the departure in the past, and must still be movable.
+  return occurrence.at > world.now || isOpen(occurrence, world.now) ? occurrence : undefined
 }
 
 function add(
@@ -47,6 +47,7 @@ function revised(occurrence: Occurrence, before: Said | null, said: Said): Occur
   if (!dequal(before?.place, said.place) && !dequal(next.place, said.place)) {
     const rides = next.rides.map((ride) => ({
       ...ride,
+      plan: null,
       crew: ride.crew.map((member) => ({ ...member, confirmedAt: null })),
     }))
     next = { ...next, place: said.place, rides, raised: [] }

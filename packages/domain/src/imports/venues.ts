@@ -1,8 +1,8 @@
 import type { World } from '../engine'
-import { type FeedEvent, type GroupState, linkId } from '../model'
+import { type FeedEntry, type FeedEvent, type GroupState, linkId } from '../model'
 import type { Place } from '../places'
 
-const NO_PLACE = /^\W*$|\btb[acd]\b|^(to be |varie[sd]|various|away$|unknown)/i
+const NO_PLACE = /^[-–—?.\s]*$|\btb[acd]\b|^(to be |varie[sd]\b|various|away$|unknown)/i
 
 /** Text with its case, spacing and punctuation set aside. */
 export function looseText(text: string): string {
@@ -16,6 +16,13 @@ export function looseText(text: string): string {
 export function venueName({ location }: FeedEvent): string | null {
   if (location === null || NO_PLACE.test(location)) return null
   return location.replace(/\s*\n\s*/g, ', ').slice(0, 200)
+}
+
+/** Entries with one key are placed together: those at one venue, or of one title with none. */
+export function placeKey({ id, event }: Pick<FeedEntry, 'id' | 'event'>): string {
+  const name = venueName(event)
+  if (name) return `at ${looseText(name)}`
+  return event.location === null && !event.geo ? `named ${looseText(event.summary)}` : id
 }
 
 /** Where an event is: where an organiser once put that name, or at its own coordinates. */

@@ -21,6 +21,7 @@ import { Screen } from '@/ui/screen'
 import { Detail, Text } from '@/ui/text'
 import { CallButton } from '../groups/call-button'
 import { SeatDecisions } from '../homes/seat-decisions'
+import { TripInDoubt } from '../imports/feed-notices'
 import { LinksSection } from '../links/links-section'
 import { OutboxNotes } from '../shell/outbox-notes'
 import { onOccurrence } from '../shell/subjects'
@@ -75,6 +76,7 @@ export const RideScreen = onOccurrence(function Ride({ item }): ReactElement {
       footer={isOn && hasRiders && footer}
     >
       <OutboxNotes about={({ input }) => input.occurrenceId === occurrence.id} />
+      <TripInDoubt group={group} occurrence={occurrence} />
       <Card>
         <Detail>{`${relativeDay(occurrence.date, dayAt(now, occurrence.zone))} · ${when}`}</Detail>
         <Text variant="display" style={{ marginTop: -8 }}>

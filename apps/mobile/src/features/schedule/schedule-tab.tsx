@@ -19,6 +19,7 @@ import { List, Section } from '@/ui/list'
 import { COLUMN, Footer } from '@/ui/screen'
 import { Empty } from '@/ui/states'
 import { Detail } from '@/ui/text'
+import { FeedNotices } from '../imports/feed-notices'
 import { RideRow } from '../rides/ride-row'
 import { OutboxNotes } from '../shell/outbox-notes'
 import type { InGroup } from '../shell/subjects'
@@ -52,6 +53,12 @@ function organiserMenu({ group }: InGroup, today: string, now: number): Promise<
       detail: 'Holidays and closures',
       icon: 'dayOff',
       value: () => router.push(`${path}/days-off`),
+    },
+    {
+      label: 'Import a calendar',
+      detail: "A team's games, or a school's days off",
+      icon: 'calendar',
+      value: () => router.push(`${path}/calendars`),
     },
     group.info.type === 'walk' && {
       label: 'Walking route',
@@ -87,6 +94,7 @@ export function ScheduleTab({ group, viewer }: InGroup): ReactElement {
             <OutboxNotes
               about={({ name, input }) => name === 'addTrip' && input.groupId === group.id}
             />
+            {organises && <FeedNotices group={group} now={now} />}
             {all.length > 0 && (
               <Row wrap style={{ justifyContent: 'space-between' }}>
                 <Detail>{counted(ahead, 'upcoming ride')}</Detail>
@@ -103,7 +111,7 @@ export function ScheduleTab({ group, viewer }: InGroup): ReactElement {
             title="No trips yet"
             body={
               organises
-                ? 'Add the school run once, and it repeats by itself.'
+                ? "Add the school run once, and it repeats by itself. A team's calendar can be imported from the menu below."
                 : 'An organiser adds them.'
             }
           />

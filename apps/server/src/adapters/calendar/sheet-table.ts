@@ -60,7 +60,9 @@ function rowsOf(text: string, delimiter: string, count: number): string[][] | un
       record_delimiter: ['\r\n', '\n', '\r'],
       to: count,
     })
-    return rows.map((cells) => cells.map((cell) => cell.slice(0, CELL_LENGTH).trim()))
+    return rows.map((cells) =>
+      cells.map((cell) => cell.slice(0, CELL_LENGTH).normalize('NFKC').trim()),
+    )
   } catch {
     return undefined
   }

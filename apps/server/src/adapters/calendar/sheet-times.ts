@@ -4,7 +4,7 @@ import { isoOf } from './date-window'
 import { arrivalIn } from './event-text'
 
 const NOON = 12 * 60
-const UNDECIDED = /^(\W*|(time )?tb[acd]\W*|to be .*|all.?day|n\/a)$/i
+const UNDECIDED = /^([-–—?. ]*|(time )?tb[acd]\W*|to be .*|all.?day|n\/a)$/i
 const OFFSET = /^\d\d:\d\d(:\d\d(\.\d+)?)?Z$|^\d\d:\d\d:\d\d(\.\d+)?[+-]\d\d:\d\d$/
 
 export interface RowTimes {
@@ -23,7 +23,7 @@ function startMinutes({ minutes, isCertain }: Clock, is24Hour: boolean): number 
 }
 
 function arrivalOf({ arrival, words }: RowTimes, start: number, zone: string): number | undefined {
-  const lead = arrival.match(/^(\d{1,3})(?: ?min\w*)?$/i)?.[1]
+  const lead = arrival.match(/^(\d{1,3})(?:[.,]0)?(?: ?min\w*)?$/i)?.[1]
   if (lead) return start - Number(lead) * MINUTE_MS
   return arrivalIn(`Arrive ${arrival} ${words}`, start, zone)
 }

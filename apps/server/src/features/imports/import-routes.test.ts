@@ -163,6 +163,24 @@ test('an unknown place and an undecided time wait for a person, and the place is
   expect(feed().waiting).toBe(0)
 })
 
+test('a venue in any script is remembered, and so is the place of practices that name none', async () => {
+  const practice = { SUMMARY: 'Practice', DTSTART: '20270120T170000', RRULE: 'FREQ=WEEKLY;COUNT=3' }
+  const { sam, ids, trips, waiting } = await team({ ...UNPINNED, LOCATION: 'Стадион' }, practice)
+  const [game, first] = await waiting()
+  expect(game.venue).toBe('Стадион')
+  await sam.do('completeEvent', { ...ids, entryId: first.entryId, place: QUARRY })
+  expect(trips()).toHaveLength(6)
+})
+
+test('a pin put days away by mistake can be corrected', async () => {
+  const { sam, ids, game, waiting } = await team(UNPINNED)
+  const [{ entryId }] = await waiting()
+  await sam.do('completeEvent', { ...ids, entryId, place: { ...QUARRY, lng: 73.72 } })
+  await sam.do('completeEvent', { ...ids, entryId, place: QUARRY })
+  expect(game().place).toEqual(QUARRY)
+  expect(game().rides[0].plan.departAt).toBeGreaterThan(at('2027-01-16 08:00'))
+})
+
 test('a move to an unknown venue flags the trip, and tells the organiser and the driver once', async () => {
   const { sam, priya, ids, feed, game, waiting, publish, priyaDrives } = await team(GAME)
   await priyaDrives()

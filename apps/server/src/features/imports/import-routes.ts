@@ -13,6 +13,7 @@ import {
   type World,
 } from '@carpool/domain'
 import { readTitle } from '../../adapters/calendar/event-text'
+import { JOB } from '../../engine/engine'
 import type { Caller, Router } from '../../http/router'
 import type { Services } from '../../services'
 import { dueFeeds } from './due-feeds-store'
@@ -76,7 +77,10 @@ export function importRoutes(router: Router, services: Services): void {
         if (!isRefusal(done)) settle(world)
         return done
       })
-      return isRefusal(outcome) ? outcome : { feedId: outcome.id ?? '' }
+      if (isRefusal(outcome)) return outcome
+      const feedId = outcome.id ?? ''
+      const feed = await engine.read(JOB, (world) => world.findGroup(groupId)?.feeds[feedId])
+      return { feedId, waiting: feed?.waiting ?? 0 }
     }),
   )
 

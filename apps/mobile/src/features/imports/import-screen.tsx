@@ -1,0 +1,124 @@
+import { type CalendarSource, calendarLink, IMPORTS } from '@carpool/contract'
+import { LIMITS, type SheetChoices } from '@carpool/domain'
+import { router } from 'expo-router'
+import { type ReactElement, useState } from 'react'
+import { client } from '@/data/client'
+import { useNow } from '@/data/state'
+import { pickFile } from '@/platform/pick-file'
+import { Button } from '@/ui/button'
+import { OneOf } from '@/ui/choices'
+import { List, ListRow, Section } from '@/ui/list'
+import { Notice } from '@/ui/notice'
+import { Screen } from '@/ui/screen'
+import { TextField } from '@/ui/text-field'
+import { toast } from '@/ui/toast'
+import { inGroup } from '../shell/subjects'
+import { ClosuresStep } from './closures-step'
+import { feedPath, feedState } from './feed-words'
+import type { Reading } from './reading-notes'
+import { TripsStep } from './trips-step'
+
+const HINTS = {
+  trips:
+    'In TeamSnap, SportsEngine, GameChanger, Google, Outlook or Apple Calendar, look for "Subscribe" or "iCal". It is checked every hour, and no other family sees it.',
+  closures: 'Most schools offer one on their calendar page. You choose which events are closures.',
+}
+
+export const ImportScreen = inGroup(function Import({ group }): ReactElement {
+  const now = useNow(60_000)
+  const [kind, setKind] = useState<keyof typeof HINTS>('trips')
+  const [link, setLink] = useState('')
+  const [fault, setFault] = useState<{ link?: string; file?: string }>({})
+  const [reading, setReading] = useState<Reading>()
+  const feeds = Object.values(group.feeds)
+
+  /** Answers with why it could not be read, if it could not. */
+  async function read(
+    source: CalendarSource,
+    sheet: SheetChoices = {},
+  ): Promise<string | undefined> {
+    const result = await client.call(IMPORTS.preview, { groupId: group.id, source, sheet })
+    if (!result.ok) return result.failure.message
+    async function correct(choices: SheetChoices): Promise<void> {
+      const failure = await read(source, { ...sheet, ...choices })
+      if (failure) toast(failure, { failed: true })
+    }
+    setReading({ source, choices: sheet, preview: result.value, correct })
+    return undefined
+  }
+
+  async function readLink(): Promise<void> {
+    const { data: url, error } = calendarLink.safeParse(link)
+    setFault({ link: url ? await read({ url }) : error?.issues[0]?.message })
+  }
+
+  async function readFile(): Promise<string | undefined> {
+    const file = await pickFile()
+    if (!file) return undefined
+    if (file.size > LIMITS.calendarMegabytes * 1024 * 1024)
+      return `That file is larger than ${LIMITS.calendarMegabytes} MB.`
+    return read({ name: file.name, text: await file.text() })
+  }
+
+  if (reading) {
+    const Step = kind === 'trips' ? TripsStep : ClosuresStep
+    return <Step group={group} reading={reading} onBack={() => setReading(undefined)} />
+  }
+  return (
+    <Screen
+      title="Import a calendar"
+      subtitle={group.info.name}
+      back={`/groups/${group.id}`}
+      footer={<Button label="Preview" onPress={readLink} />}
+    >
+      <OneOf
+        label="What is in it?"
+        options={[
+          { value: 'trips', label: 'Games and events', icon: 'flag' },
+          { value: 'closures', label: 'School days off', icon: 'dayOff' },
+        ]}
+        value={kind}
+        onChange={setKind}
+      />
+      <TextField
+        label="Calendar link"
+        placeholder="webcal://…"
+        hint={HINTS[kind]}
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        value={link}
+        onChange={(text) => {
+          setLink(text)
+          setFault({})
+        }}
+        onSubmitEditing={readLink}
+        error={fault.link}
+      />
+      <Button
+        kind="secondary"
+        icon="note"
+        label="Choose an ICS or CSV file"
+        onPress={async () =>
+          setFault({ file: await readFile().catch(() => "That file couldn't be opened.") })
+        }
+      />
+      {fault.file ? <Notice tone="danger" title={fault.file} /> : null}
+      {feeds.length > 0 && (
+        <Section title="Already imported">
+          <List>
+            {feeds.map((feed) => (
+              <ListRow
+                key={feed.id}
+                icon={feed.isLink ? 'link' : 'note'}
+                title={feed.name}
+                detail={feedState(feed, now)}
+                onPress={() => router.push(feedPath(feed))}
+              />
+            ))}
+          </List>
+        </Section>
+      )}
+    </Screen>
+  )
+})
