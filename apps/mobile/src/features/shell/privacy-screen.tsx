@@ -16,7 +16,7 @@ const SECTIONS: Record<string, string[]> = {
   ],
   'What is kept': [
     'Your account, family, groups, messages and completed rides stay until they are deleted. The inbox keeps your last 100 alerts.',
-    'Deleting your account removes it and your messages at once. Groups keep the count of your drives under "Former family". Alerts that others have already had stay in their inboxes, and copies may remain in backups that whoever runs this server has made.',
+    'Deleting your account removes it and your messages at once. Groups keep the count of your drives under "Former family". Alerts that others have already had stay in their inboxes, and copies remain in backups until those expire, by default after 14 days. A guardian can download their family\'s data from Settings.',
   ],
   'Other companies': [
     'Whoever serves the map sees the area you look at: Apple or Google on a phone, and by default OpenFreeMap on the web.',

@@ -207,3 +207,18 @@ test('someone with nobody to hand over to takes their family and group with them
       .sort(),
   ).toEqual(['meta', 'receipts', 'scopes'])
 })
+
+test.each([
+  ['unused for 120 days', [119], 240],
+  ['400 days old, however much it is used', [100, 200, 300, 399], 401],
+])('a sign-in ends once it is %s', async (_, usedOn, endedBy) => {
+  const server = await serverForTest()
+  const { token } = await server.signUp('Sam Lee')
+  const start = server.clock.now()
+  async function worksOn(day) {
+    server.clock.set(start + day * 86_400_000)
+    return Boolean(await server.services.sessions.identify(token))
+  }
+  for (const day of usedOn) expect(await worksOn(day)).toBe(true)
+  expect(await worksOn(endedBy)).toBe(false)
+})

@@ -9,10 +9,10 @@ export async function addDevice(db: Db, device: Device): Promise<void> {
 export function findDevice(
   db: Db,
   tokenHash: string,
-): Promise<Pick<Device, 'id' | 'userId' | 'seenAt'> | undefined> {
+): Promise<Pick<Device, 'id' | 'userId' | 'seenAt' | 'createdAt'> | undefined> {
   return db
     .selectFrom('devices')
-    .select(['id', 'userId', 'seenAt'])
+    .select(['id', 'userId', 'seenAt', 'createdAt'])
     .where('tokenHash', '=', tokenHash)
     .executeTakeFirst()
 }

@@ -15,6 +15,7 @@ import { hashToken, newRecordId, newToken } from './tokens'
 
 /** Long enough to outlast the summer holidays. */
 const IDLE_LIMIT_MS = 120 * DAY_MS
+const LIFETIME_MS = 400 * DAY_MS
 const MAX_DEVICES_PER_USER = 50
 
 /** A sign-in is a device: it has one token, and at most one push address. */
@@ -48,7 +49,8 @@ export class Sessions {
   async identify(token: string): Promise<Identity | undefined> {
     const device = await findDevice(this.db, hashToken(token))
     const now = this.clock.now()
-    if (!device || now - device.seenAt > IDLE_LIMIT_MS) return undefined
+    if (!device || now - device.seenAt > IDLE_LIMIT_MS || now - device.createdAt > LIFETIME_MS)
+      return undefined
     // Reads must go on even when nothing can be written.
     if (now - device.seenAt > DAY_MS) await markSeen(this.db, device.id, now).catch(() => {})
     return { userId: device.userId, deviceId: device.id }
