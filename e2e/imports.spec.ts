@@ -1,42 +1,14 @@
 import { at, occurrenceOn, rideIds } from '@carpool/domain/testing'
-import { FEED_URL, icsOf, TeamSite } from '@carpool/server/testing'
+import { FEED_URL, icsOf } from '@carpool/server/testing'
 import type { Page } from '@playwright/test'
-import {
-  test as base,
-  choice,
-  expect,
-  fill,
-  ridePath,
-  schoolWeek,
-  sees,
-  seesNo,
-  tap,
-} from './fixtures'
+import { choice, expect, fill, ridePath, schoolWeek, sees, seesNo, tap } from './fixtures'
 
-const test = base.extend<{ site: TeamSite }>({
-  // biome-ignore lint/correctness/noEmptyPattern: Playwright reads a fixture's needs from this pattern
-  site: ({}, use) => use(new TeamSite()),
-  serverOptions: ({ site }, use) => use({ outbound: site.outbound }),
-})
-
-async function openImport(page: Page, groupId: string) {
-  await page.goto(`/groups/${groupId}`)
-  await tap(page, 'More schedule options')
-  await tap(page, /^Import a calendar/)
-}
+import { openImport, pin, test } from './team-site'
 
 async function upload(page: Page, name: string, contents: string) {
   const chooser = page.waitForEvent('filechooser')
   await tap(page, 'Choose an ICS or CSV file')
   await (await chooser).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(contents) })
-}
-
-async function pin(page: Page, venue: string, coordinates: string) {
-  await tap(page, new RegExp(`^${venue}:`))
-  await fill(page, 'Address, place or town', coordinates)
-  await tap(page, 'Use these coordinates')
-  await fill(page, 'Address or name', venue)
-  await tap(page, 'Use this place')
 }
 
 test('Journey: school holidays', async ({ server, phone }) => {

@@ -9,6 +9,7 @@ import { peopleCommands } from './people/operations'
 import { rideCommands, rideViews } from './rides/operations'
 import { rotationCommands } from './rotation/operations'
 import { scheduleCommands } from './schedule/operations'
+import { seatingCommands } from './seating/operations'
 
 /** Every write that a person can make. Endpoints, the client's types and the outbox follow from it. */
 export const COMMANDS = {
@@ -17,6 +18,7 @@ export const COMMANDS = {
   ...scheduleCommands,
   ...rideCommands,
   ...rotationCommands,
+  ...seatingCommands,
   ...chatCommands,
   ...importCommands,
   ...homeCommands,

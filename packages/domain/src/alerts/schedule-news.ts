@@ -6,6 +6,7 @@ import { contactFor } from '../links/guests'
 import type { AlertTopic, GroupState, Occurrence, Rider } from '../model'
 import { doorTimeOf } from '../rides/stops'
 import { ridingOn } from '../schedule/occurrences'
+import { isDriven, rideOf } from '../seating/seats'
 import { DAY_MS, MINUTE_MS } from '../time'
 import { clock, dayAndClock, isOrAre, listed, tripName, wordsFor } from './words'
 
@@ -36,7 +37,7 @@ const familiesOf = (group: GroupState, riders: Rider[]): string[] =>
   riders.flatMap((rider) => homesOf(group, rider))
 
 export function doorTimeFor(occurrence: Occurrence, rider: Rider): number | null {
-  const ride = occurrence.rides.find(({ id }) => id === rider.rideId)
+  const ride = rideOf(occurrence, rider)
   return (ride && doorTimeOf(ride, rider.childId)) ?? null
 }
 
@@ -178,6 +179,31 @@ function otherDoorNews(group: GroupState, before: Occurrence, after: Occurrence)
   ]
 }
 
+function carNews(group: GroupState, before: Occurrence, after: Occurrence): News[] {
+  return ridingOn(after).flatMap((rider): News[] => {
+    const was = before.riders.find(({ childId }) => childId === rider.childId)
+    const [from, to] = [was && rideOf(before, was), rideOf(after, rider)]
+    if (!from || !to || from.id === to.id || !(isDriven(from) || isDriven(to))) return []
+    const name = childName(group, rider.childId)
+    const [lead] = to.crew
+    return [
+      {
+        occurrence: after,
+        userIds: [
+          ...userIdsOf(group, homesOf(group, rider)),
+          ...[...from.crew, ...to.crew].map(contactFor),
+        ],
+        topic: 'driver',
+        title: lead
+          ? `${name} now rides with ${adultName(group, lead.userId)}`
+          : `${name} has no seat now`,
+        summary: `with a change of car`,
+        body: (ride) => `${ride}.`,
+      },
+    ]
+  })
+}
+
 function doorNews(group: GroupState, after: Occurrence): News[] {
   const shifted = ridingOn(after).filter((rider) => doorShifted(after, rider))
   const what = after.direction === 'to' ? 'pickup' : 'drop-off'
@@ -201,6 +227,7 @@ export function newsOf(
   const trip = tripNews(world, group, before, after)
   if (!before || !after || after.cancelledBy !== null) return trip ? [trip] : []
   const people = [
+    ...(after.at - world.now < ANNOUNCE_TURNS_WITHIN_MS ? carNews(group, before, after) : []),
     ...driverNews(world, group, before, after),
     ...riderNews(group, before, after),
     ...otherDoorNews(group, before, after),

@@ -8,8 +8,10 @@ export const rider = z.object({
   childId: id,
   /** The family that this trip counts for, and whose door it uses. */
   familyId: id,
-  /** Null while the child has no seat, or is not riding. */
+  /** Null while the child is not riding. */
   rideId: id.nullable(),
+  /** Null while their seat is a draft, which may change freely. */
+  seatedBy: z.enum(['plan', 'hand']).nullable(),
   state: riderState,
   /** Their family said that they are not riding. */
   withdrawn: z.boolean(),

@@ -28,7 +28,7 @@ function routeStopFor(group: GroupState, childId: string, door: Place): RouteSto
   )
 }
 
-function siteFor(
+export function siteFor(
   world: World,
   group: GroupState,
   occurrence: Occurrence,

@@ -8,7 +8,6 @@ import { adultsNeeded } from '../groups/walking-route'
 import type { Booking, CrewMember, GroupState, Occurrence, Ride, UserState } from '../model'
 import { overlap, spanOf } from '../rides/bookings'
 import { assignCrew } from '../rides/crew'
-import { editRide } from '../rides/ride-state'
 import { seriesOf } from '../schedule/occurrences'
 import { DAY_MS, HOUR_MS, weekdayOf } from '../time'
 import { isUnavailable } from './availability'
@@ -72,23 +71,31 @@ function turnOn(group: GroupState, occurrence: Occurrence): string | undefined {
   return seriesOf(group, occurrence)?.turns.find((turn) => turn.weekday === weekday)?.familyId
 }
 
+function settledOn(occurrence: Occurrence, ride: Ride, now: number): CrewMember[] {
+  return ride.crew.filter(
+    (member) => ride.status !== 'scheduled' || isSettled(occurrence, ride, member, now),
+  )
+}
+
+function placesOn(group: GroupState, occurrence: Occurrence, ride: Ride, taken: number): number {
+  return ride.status === 'scheduled' ? Math.max(0, adultsNeeded(group, occurrence) - taken) : 0
+}
+
 function tripOf(
   group: GroupState,
   occurrence: Occurrence,
   households: Household[],
   now: number,
 ): RotationTrip {
-  const [ride] = occurrence.rides as [Ride]
+  const { rides } = occurrence
   const indexesOf = (members: { familyId: string | undefined }[]): number[] =>
     households.flatMap(({ familyId }, index) =>
       members.some((it) => it.familyId === familyId) ? [index] : [],
     )
-  const settled =
-    ride.status === 'scheduled'
-      ? ride.crew.filter((it) => isSettled(occurrence, ride, it, now))
-      : ride.crew
-  const places =
-    ride.status === 'scheduled' ? Math.max(0, adultsNeeded(group, occurrence) - settled.length) : 0
+  const settled = rides.flatMap((ride) => settledOn(occurrence, ride, now))
+  const places = rides
+    .map((ride) => placesOn(group, occurrence, ride, settledOn(occurrence, ride, now).length))
+    .reduce((sum, count) => sum + count, 0)
 
   const isFree = households.map((household) => freeDriverOf(household, occurrence) !== undefined)
   const turn =
@@ -104,7 +111,7 @@ function tripOf(
     pinned,
     locked: false,
     direction: occurrence.direction,
-    drivers: indexesOf(ride.crew),
+    drivers: indexesOf(rides.flatMap(({ crew }) => crew)),
     shares: households.map(({ familyId }) => shares.get(familyId)?.valueOf() ?? 0),
     canDrive: households.map(
       (it, index) =>
@@ -131,11 +138,44 @@ function clashesAmong(occurrences: Occurrence[]): number[][] {
   return clashes
 }
 
+/** Shares the chosen households among a trip's rides. Whoever is on one already keeps it, and its lead. */
+function crewsFor(
+  group: GroupState,
+  occurrence: Occurrence,
+  chosen: Household[],
+  now: number,
+): { ride: Ride; crew: CrewMember[] }[] {
+  const cars = occurrence.rides.map((ride) => ({ ride, crew: settledOn(occurrence, ride, now) }))
+  const isOn = (ride: Ride, familyId: string): boolean =>
+    ride.crew.some((it) => it.familyId === familyId)
+  const isNew = ({ familyId }: Household): number =>
+    Number(!occurrence.rides.some((ride) => isOn(ride, familyId)))
+
+  for (const household of [...chosen].sort((a, b) => isNew(a) - isNew(b))) {
+    const { familyId } = household
+    const userId = freeDriverOf(household, occurrence)
+    const aboard = cars.flatMap(({ crew }) => crew)
+    if (!userId || aboard.some((it) => it.familyId === familyId || it.userId === userId)) continue
+    const open = cars.filter(({ ride, crew }) => placesOn(group, occurrence, ride, crew.length) > 0)
+    const car = open.find(({ ride }) => isOn(ride, familyId)) ?? open[0]
+    const assignedBy = turnOn(group, occurrence) === familyId ? 'turn' : 'rotation'
+    car?.crew.push({ userId, familyId, assignedBy, confirmedAt: null })
+  }
+  for (const { ride, crew } of cars) {
+    const leads = (member: CrewMember): number => Number(member.familyId === ride.crew[0]?.familyId)
+    crew.sort((a, b) => leads(b) - leads(a))
+  }
+  return cars
+}
+
 /** Fills the open places on rides with rotation or a standing turn, counting drives already assigned. */
 export function rotate(world: World, group: GroupState): void {
   if (
     !Object.values(group.occurrences).some(
-      (it) => it.rotation || turnOn(group, it) || it.rides[0]?.crew[0]?.assignedBy === 'turn',
+      (it) =>
+        it.rotation ||
+        turnOn(group, it) ||
+        it.rides.some(({ crew }) => crew[0]?.assignedBy === 'turn'),
     )
   )
     return
@@ -151,23 +191,12 @@ export function rotate(world: World, group: GroupState): void {
   )
 
   occurrences.forEach((occurrence, index) => {
-    const [ride] = occurrence.rides as [Ride]
-    if (ride.status !== 'scheduled' || !isPublished(group, occurrence, world.now)) return
-    const crew = ride.crew.filter((member) => isSettled(occurrence, ride, member, world.now))
-    for (const household of (plan[index] ?? []).map((family) => households[family] as Household)) {
-      const { familyId } = household
-      const userId = freeDriverOf(household, occurrence)
-      if (!userId || crew.some((it) => it.familyId === familyId || it.userId === userId)) continue
-      crew.push({
-        userId,
-        familyId,
-        assignedBy: turnOn(group, occurrence) === familyId ? 'turn' : 'rotation',
-        confirmedAt: null,
-      })
-    }
-    const leads = (member: CrewMember): number => Number(member.familyId === ride.crew[0]?.familyId)
-    crew.sort((a, b) => leads(b) - leads(a))
-    if (!dequal(crew, ride.crew))
-      editRide(world, occurrence, ride, (draft) => assignCrew(draft, crew))
+    if (!isPublished(group, occurrence, world.now)) return
+    const chosen = (plan[index] ?? []).map((family) => households[family] as Household)
+    const crews = crewsFor(group, occurrence, chosen, world.now)
+    if (crews.every(({ ride, crew }) => dequal(crew, ride.crew))) return
+    world.edit('occurrences', occurrence, (draft) => {
+      for (const [car, ride] of draft.rides.entries()) assignCrew(ride, crews[car]?.crew ?? [])
+    })
   })
 }

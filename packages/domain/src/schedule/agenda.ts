@@ -10,7 +10,7 @@ export interface AgendaItem {
   group: GroupState
   viewer: Viewer
   occurrence: Occurrence
-  /** The car that they drive, or else the one that their children are in. */
+  /** The car asked for, or else the one that they drive, their children are in, or could take. */
   ride: Ride
   role: 'driving' | 'riding' | 'none'
   /** Their own children on it, even those who are not riding this time. */
@@ -19,14 +19,22 @@ export interface AgendaItem {
   at: number
 }
 
-export function agendaItem(group: GroupState, viewer: Viewer, occurrence: Occurrence): AgendaItem {
+export function agendaItem(
+  group: GroupState,
+  viewer: Viewer,
+  occurrence: Occurrence,
+  rideId?: string,
+): AgendaItem {
   const ownRiders = occurrence.riders.filter((rider) => belongsTo(group, rider, viewer.familyIds))
   const riding = ownRiders.filter(({ withdrawn }) => !withdrawn)
-  const driven = occurrence.rides.find((it) => isCrew(it, viewer.userId))
+  const { rides } = occurrence
   const ride =
-    driven ??
-    occurrence.rides.find(({ id }) => id === riding[0]?.rideId) ??
-    (occurrence.rides[0] as Ride)
+    rides.find(({ id }) => id === rideId) ??
+    rides.find((it) => isCrew(it, viewer.userId)) ??
+    rides.find(({ id }) => id === riding[0]?.rideId) ??
+    rides.find(({ crew, cover }) => crew.length === 0 || cover) ??
+    (rides[0] as Ride)
+  const driven = isCrew(ride, viewer.userId)
   const doorAt =
     occurrence.direction === 'to' && riding[0] ? doorTimeOf(ride, riding[0].childId) : undefined
   return {

@@ -64,6 +64,7 @@ export function ridersFor(world: World, group: GroupState, occurrence: Occurrenc
       {
         approachedAt: null,
         toldDoorAt: null,
+        seatedBy: null,
         ...rider,
         childId,
         familyId,

@@ -14,9 +14,10 @@ import { syncFamilyMembers } from '../people/family-members'
 import { syncBookings } from '../rides/bookings'
 import { releaseDepartedCrew } from '../rides/crew'
 import { planRides } from '../rides/plan-rides'
-import { rotate } from '../rotation/rotate'
 import { topUp } from '../schedule/recurrence'
 import { syncRiders } from '../schedule/riders'
+import { seatChildren } from '../seating/seat-children'
+import { staffCars } from '../seating/staff-cars'
 import { rearmWatch } from '../watch/keep-watch'
 
 /**
@@ -31,7 +32,8 @@ const GROUP_STAGES: ((world: World, group: GroupState) => void)[] = [
   syncRiders,
   releaseDepartedCrew,
   forgetGuests,
-  rotate,
+  staffCars,
+  seatChildren,
   planRides,
   rearmWatch,
 ]

@@ -18,14 +18,17 @@ export function addParent(town: Town, household: Household): Parent {
 }
 
 /** A group that the first parent organises and the others have joined, all welcomed. */
-export function carpool(size = 2): {
+export function carpool(
+  size = 2,
+  households = HOUSEHOLDS.slice(0, size),
+): {
   town: Town
   groupId: string
   parents: Parent[]
   childIds: string[]
 } {
   const town = new Town(MONDAY_MORNING)
-  const parents = HOUSEHOLDS.slice(0, size).map((household) => addParent(town, household))
+  const parents = households.map((household) => addParent(town, household))
   const [organiser, ...others] = parents as [Parent, ...Parent[]]
   const groupId = town.do(organiser.userId, 'createGroup', groupInput(organiser.familyId))
   const invite = town.view(organiser.userId, 'groupInvite', { groupId })

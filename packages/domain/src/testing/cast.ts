@@ -49,6 +49,32 @@ export const HOUSEHOLDS: [Household, Household, Household, Household] = [
   },
 ]
 
+/** Twelve families with fourteen children, three to each side of the school. */
+export const TEAM: Household[] = [
+  'Sam Lee: Ann',
+  'Priya Rao: Ben',
+  'Tom Diaz: Cleo',
+  'Uma Okoro: Dev Eve',
+  'Vic Marsh: Finn',
+  'Wen Zhao: Gia',
+  'Ada Novak: Hal Ivy',
+  'Bo Ek: Jon',
+  'Cy Adler: Kit',
+  'Di Moss: Lia',
+  'Ed Kaya: Max',
+  'Flo Ruiz: Noa',
+].map((line, index) => {
+  const [parent = '', children = ''] = line.split(': ')
+  const angle = (Math.floor(index / 3) * Math.PI) / 2
+  const degrees = 0.03 - 0.005 * (index % 3)
+  const home = {
+    label: `${index + 1} Team Road`,
+    lat: SCHOOL.lat + degrees * Math.cos(angle),
+    lng: SCHOOL.lng + degrees * Math.sin(angle),
+  }
+  return { parent, name: parent.split(' ')[1] ?? '', home, children: children.split(' ') }
+})
+
 export function familyInput(household: Household): CommandInput<'createFamily'> {
   const { name, home, children } = household
   return { name, home, children: children.map((firstName) => ({ firstName })) }

@@ -10,6 +10,7 @@ import { contactFor } from '../links/guests'
 import type { GroupState, Occurrence, Ride, Rider } from '../model'
 import { needsAdult } from '../rides/cover'
 import { departureOf, isCrew, sharingEndsAt } from '../rides/ride-state'
+import { doorTimeOf } from '../rides/stops'
 import { ridersIn, ridingOn } from '../schedule/occurrences'
 import { runsOn } from '../schedule/recurrence'
 import { seriesRidersOn } from '../schedule/riders'
@@ -144,6 +145,28 @@ export function driverDuties(group: GroupState, occurrence: Occurrence, ride: Ri
         ),
     },
   ]
+}
+
+/** With an arrive-by time, the schedule alone does not tell a family when to be at the door. */
+export function doorDuties(group: GroupState, occurrence: Occurrence, ride: Ride): Duty[] {
+  const [lead] = ride.crew
+  if (!lead || occurrence.direction !== 'to' || occurrence.timeIs !== 'arrive') return []
+  const evening = eveningBefore(occurrence)
+  const riders = ridersIn(occurrence, ride).filter(({ familyId }) => familyId !== lead.familyId)
+  return [...new Map(riders.map((rider) => [rider.familyId, rider])).values()].map((rider) => ({
+    key: `door:${rider.familyId}`,
+    at: evening,
+    until: evening + 3 * HOUR_MS,
+    carryOut: (world) =>
+      notify(
+        world,
+        userIdsOf(group, [rider.familyId]),
+        aboutRide(world, occurrence, 'reminder', 'Pickup tomorrow', (name, locale) => {
+          const doorAt = doorTimeOf(ride, rider.childId) ?? departureOf(occurrence, ride)
+          return `Be ready at ${clock(doorAt, occurrence.zone, locale)} for ${name}, with ${adultName(group, lead.userId)}.`
+        }),
+      ),
+  }))
 }
 
 export function closingDuty(occurrence: Occurrence, ride: Ride): Duty {

@@ -7,6 +7,7 @@ import { DAY_MS } from '../time'
 import {
   closingDuty,
   type Duty,
+  doorDuties,
   driverDuties,
   OPEN_KEY_PREFIX,
   OVERDUE_AFTER_MS,
@@ -38,7 +39,7 @@ export function dutiesOf(group: GroupState, occurrence: Occurrence, now: number)
       ridersIn(occurrence, ride).length === 0
     )
       return []
-    return [...openRideDuties(group, occurrence, ride), ...driverDuties(group, occurrence, ride)]
+    return [openRideDuties, driverDuties, doorDuties].flatMap((of) => of(group, occurrence, ride))
   })
   return [...duties, ...(near ? rideHomeDuties(group, occurrence) : [])].filter(
     ({ key, until }) => now < until && !occurrence.raised.includes(key),

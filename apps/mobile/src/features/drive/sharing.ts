@@ -33,27 +33,46 @@ async function stored(): Promise<Sharing | null> {
   return JSON.parse((await storage.get(KEY)) ?? 'null')
 }
 
-export async function startSharing({ occurrence, ride }: AgendaItem): Promise<void> {
-  const endsAt = Date.now() + sharingEndsAt(occurrence, ride) - client.now()
-  await storage.set(
-    KEY,
-    JSON.stringify({ ride: idsOf(occurrence, ride), endsAt } satisfies Sharing),
-  )
-  reported = null
-  await location.startSharing()
-  useSharing.setState({ rideId: ride.id })
+let turns: Promise<unknown> = Promise.resolve()
+
+/** Starts and stops take turns. Otherwise a stop that was decided before a start could land after it. */
+function inTurn<Value>(step: () => Promise<Value>): Promise<Value> {
+  const done = turns.then(step, step)
+  turns = done
+  return done
 }
 
-export async function stopSharing(): Promise<void> {
+async function stop(): Promise<void> {
   useSharing.setState({ rideId: undefined })
   await storage.remove(KEY)
   await location.stopSharing()
 }
 
+export function startSharing({ occurrence, ride }: AgendaItem): Promise<void> {
+  const endsAt = Date.now() + sharingEndsAt(occurrence, ride) - client.now()
+  const sharing: Sharing = { ride: idsOf(occurrence, ride), endsAt }
+  return inTurn(async () => {
+    await storage.set(KEY, JSON.stringify(sharing))
+    reported = null
+    await location.startSharing()
+    useSharing.setState({ rideId: ride.id })
+  })
+}
+
+export const stopSharing = (): Promise<void> => inTurn(stop)
+
+/** What is being shared, if it is still wanted. If it is not, sharing stops. */
+async function stopUnless(wanted: (sharing: Sharing) => boolean): Promise<Sharing | undefined> {
+  const sharing = await stored()
+  if (sharing && wanted(sharing)) return sharing
+  await stop()
+  return undefined
+}
+
 /** What the location task does with each batch. A position is sent now or never: none is queued. */
 export async function reportFixes(fixes: Fix[]): Promise<void> {
-  const sharing = await stored()
-  if (!sharing || Date.now() >= sharing.endsAt) return stopSharing()
+  const sharing = await inTurn(() => stopUnless(({ endsAt }) => Date.now() < endsAt))
+  if (!sharing) return
   const [fix] = [...fixes].sort((a, b) => b.takenAt - a.takenAt)
   const recovered = fix && reported && isInaccurate(reported) && !isInaccurate(fix)
   if (!fix || !(recovered || isWorthReporting(fix, reported))) return
@@ -84,12 +103,11 @@ export function superviseSharing(onError: (error: unknown) => void): void {
     const running = state.phase === 'starting' ? undefined : runningRideIds(state).join()
     if (running === last) return
     last = running
-    stored()
-      .then(async (sharing) => {
-        if (!sharing || !last?.includes(sharing.ride.rideId)) return stopSharing()
-        if (isForeground()) await location.startSharing()
-        useSharing.setState({ rideId: sharing.ride.rideId })
-      })
-      .catch(onError)
+    inTurn(async () => {
+      const sharing = await stopUnless(({ ride }) => last?.includes(ride.rideId) === true)
+      if (!sharing) return
+      if (isForeground()) await location.startSharing()
+      useSharing.setState({ rideId: sharing.ride.rideId })
+    }).catch(onError)
   })
 }

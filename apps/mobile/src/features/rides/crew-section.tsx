@@ -21,6 +21,7 @@ import { List, ListRow, Section } from '@/ui/list'
 import { Notice } from '@/ui/notice'
 import { toast } from '@/ui/toast'
 import { CallButton } from '../groups/call-button'
+import { SeatsQuestion, SeatsRow, showsSeats } from '../seating/seat-count'
 import { askForCover, book, takeRide } from './ride-actions'
 
 function chooseDriver({ group, viewer, occurrence, ride }: AgendaItem): Promise<void> {
@@ -117,6 +118,7 @@ export function CrewSection({ item, now }: { item: AgendaItem; now: number }): R
         />
       )}
       <TradeOffer item={item} />
+      <SeatsQuestion item={item} />
       <List>
         {ride.crew.map(({ userId, familyId, confirmedAt }) => (
           <ListRow
@@ -133,6 +135,7 @@ export function CrewSection({ item, now }: { item: AgendaItem; now: number }): R
           />
         ))}
         {ride.crew.length === 0 && <ListRow icon="warning" tone="attention" title="Nobody yet" />}
+        {showsSeats(item) && <SeatsRow item={item} />}
         {can('takeRide', ids) && (
           <ListRow
             icon="check"

@@ -9,6 +9,7 @@ import { Row, Stack } from '@/ui/layout'
 import { ListRow } from '@/ui/list'
 import { Text } from '@/ui/text'
 import { doorLine } from '../homes/door-line'
+import { SeatedChip } from '../seating/seated-chip'
 import { quickActions } from './ride-actions'
 import { pathOf, plannedClock, rideStatus, roleLine } from './ride-words'
 
@@ -75,8 +76,9 @@ export function RideRow({
       trailing={<RideMenu item={item} now={now} />}
       onPress={() => router.push(pathOf(item))}
     >
-      <Row style={{ paddingTop: 2 }}>
+      <Row wrap style={{ paddingTop: 2 }}>
         <Chip {...rideStatus(item, now)} />
+        <SeatedChip item={item} now={now} />
       </Row>
     </ListRow>
   )

@@ -23,12 +23,13 @@ import { CallButton } from '../groups/call-button'
 import { SeatDecisions } from '../homes/seat-decisions'
 import { TripInDoubt } from '../imports/feed-notices'
 import { LinksSection } from '../links/links-section'
+import { CarsSection } from '../seating/cars-section'
 import { OutboxNotes } from '../shell/outbox-notes'
 import { onOccurrence } from '../shell/subjects'
 import { ChangeReceipts } from './change-receipts'
 import { CrewSection } from './crew-section'
 import { NoRideHome } from './no-ride-home'
-import { pathOf, rideStatus } from './ride-words'
+import { carPath, rideStatus } from './ride-words'
 import { RidersSection } from './riders-section'
 import { ScheduleActions } from './schedule-actions'
 import { StopList } from './stop-list'
@@ -55,7 +56,7 @@ export const RideScreen = onOccurrence(function Ride({ item }): ReactElement {
       <Button
         icon="navigate"
         label={`Open ${words.ride}`}
-        onPress={() => router.push(`${pathOf(item)}/drive`)}
+        onPress={() => router.push(carPath(item, '/drive'))}
       />
     ) : (
       mayFollow(group, viewer, occurrence, ride) && (
@@ -63,7 +64,7 @@ export const RideScreen = onOccurrence(function Ride({ item }): ReactElement {
           kind={ride.status === 'in_progress' ? 'primary' : 'secondary'}
           icon="live"
           label={`Track ${words.ride}`}
-          onPress={() => router.push(`${pathOf(item)}/track`)}
+          onPress={() => router.push(carPath(item, '/track'))}
         />
       )
     )
@@ -107,6 +108,7 @@ export const RideScreen = onOccurrence(function Ride({ item }): ReactElement {
       <ChangeReceipts item={item} now={now} />
       <SeatDecisions items={[item]} now={now} />
       {isOpen(occurrence, now) && <NoRideHome item={item} now={now} />}
+      {isOn && <CarsSection item={item} now={now} />}
       {isOn && <CrewSection item={item} now={now} />}
       <RidersSection item={item} sheet={sheet} now={now} />
       {isOn && hasRiders && ride.plan && (

@@ -17,6 +17,10 @@ import { clockAt } from '@/ui/format'
 export const pathOf = ({ occurrence }: Pick<AgendaItem, 'occurrence'>): string =>
   `/groups/${occurrence.groupId}/rides/${occurrence.id}`
 
+/** A page about one car of a trip that may have several. */
+export const carPath = (item: AgendaItem, page = ''): string =>
+  `${pathOf(item)}${page}${item.occurrence.rides.length > 1 ? `?ride=${item.ride.id}` : ''}`
+
 export const namesOf = ({ group }: Pick<AgendaItem, 'group'>, childIds: string[]): string =>
   listed(childIds.map((id) => childName(group, id)))
 

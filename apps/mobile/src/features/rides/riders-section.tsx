@@ -16,6 +16,7 @@ import { Chip } from '@/ui/chip'
 import { offer } from '@/ui/dialogs'
 import { List, ListRow, Section } from '@/ui/list'
 import { doorLine } from '../homes/door-line'
+import { moveActions } from '../seating/move-actions'
 import { type Action, absenceActions } from './ride-actions'
 import { riderStatus } from './ride-words'
 
@@ -42,11 +43,14 @@ export function RidersSection({
       !occurrence.riders.some(({ childId }) => childId === child.childId),
   )
 
+  const shown = occurrence.riders.filter(({ rideId }) => rideId === ride.id || rideId === null)
+
   function actionsFor(rider: Rider): Action[] {
     const own = ownRiders.includes(rider) ? absenceActions(item, rider, now) : []
     if (!editable || rider.state !== 'expected' || !mayArrange(viewer, rider)) return own
     return [
       ...own,
+      ...moveActions(item, rider),
       {
         label: 'Remove from this ride only',
         icon: 'close',
@@ -66,9 +70,9 @@ export function RidersSection({
     )
 
   return (
-    <Section title="Riders">
+    <Section title={occurrence.rides.length > 1 ? 'Riders in this car' : 'Riders'}>
       <List>
-        {occurrence.riders.map((rider) => {
+        {shown.map((rider) => {
           const name = childName(group, rider.childId)
           const actions = actionsFor(rider)
           return (

@@ -50,10 +50,10 @@ export function inGroup(Content: ComponentType<InGroup>): () => ReactElement {
 
 export function onOccurrence(Content: ComponentType<{ item: AgendaItem }>): () => ReactElement {
   return inGroup(function OccurrenceRoute({ group, viewer }) {
-    const { occurrenceId } = useLocalSearchParams()
+    const { occurrenceId, ride } = useLocalSearchParams<{ occurrenceId: string; ride?: string }>()
     const occurrence = Object.values(group.occurrences).find(({ id }) => id === occurrenceId)
     return occurrence ? (
-      <Content item={agendaItem(group, viewer, occurrence)} />
+      <Content item={agendaItem(group, viewer, occurrence, ride)} />
     ) : (
       <Gone message={NO_SUCH_RIDE.message} />
     )

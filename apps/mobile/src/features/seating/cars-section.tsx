@@ -1,0 +1,50 @@
+import { type AgendaItem, agendaItem, type Rider, ridersIn, unseatedOn } from '@carpool/domain'
+import { router } from 'expo-router'
+import type { ReactElement } from 'react'
+import { Chip } from '@/ui/chip'
+import { Row } from '@/ui/layout'
+import { List, ListRow, Section } from '@/ui/list'
+import { Notice } from '@/ui/notice'
+import { crewNames, namesOf, rideStatus } from '../rides/ride-words'
+import { CarsMap } from './cars-map'
+import { seatedLine } from './seated-chip'
+
+/** The cars of a trip that has several. The rest of the screen is about the one chosen here. */
+export function CarsSection({ item, now }: { item: AgendaItem; now: number }): ReactElement | null {
+  const { group, viewer, occurrence } = item
+  if (occurrence.rides.length < 2) return null
+  const cars = occurrence.rides.map(({ id }) => agendaItem(group, viewer, occurrence, id))
+  const unseated = unseatedOn(occurrence)
+  const names = (riders: Rider[]): string =>
+    namesOf(
+      item,
+      riders.map(({ childId }) => childId),
+    )
+
+  return (
+    <Section title={seatedLine(occurrence)}>
+      {unseated.length > 0 && (
+        <Notice
+          title={`No seat yet for ${names(unseated)}`}
+          body="Choose a car that has no driver to take it."
+        />
+      )}
+      <CarsMap cars={cars} now={now} />
+      <List>
+        {cars.map((car, index) => (
+          <ListRow
+            key={car.ride.id}
+            title={`Car ${index + 1}: ${crewNames(car) || 'nobody yet'}`}
+            detail={names(ridersIn(occurrence, car.ride))}
+            onPress={() => router.setParams({ ride: car.ride.id })}
+          >
+            <Row wrap style={{ paddingTop: 2 }}>
+              <Chip {...rideStatus(car, now)} />
+              {car.ride === item.ride && <Chip tone="action" icon="info" label="Shown below" />}
+            </Row>
+          </ListRow>
+        ))}
+      </List>
+    </Section>
+  )
+}
