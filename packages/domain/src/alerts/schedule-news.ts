@@ -3,9 +3,9 @@ import type { World } from '../engine'
 import { adultName, childName, currentFamilies, userIdsOf } from '../groups/members'
 import { homesOf } from '../homes/homes-of'
 import { contactFor } from '../links/guests'
-import type { AlertTopic, GroupState, Occurrence, Rider } from '../model'
+import type { AlertTopic, GroupState, Occurrence, Ride, Rider } from '../model'
 import { doorTimeOf } from '../rides/stops'
-import { ridingOn } from '../schedule/occurrences'
+import { ridersIn, ridingOn } from '../schedule/occurrences'
 import { isDriven, rideOf } from '../seating/seats'
 import { DAY_MS, MINUTE_MS } from '../time'
 import { clock, dayAndClock, isOrAre, listed, tripName, wordsFor } from './words'
@@ -27,8 +27,7 @@ export interface News {
   major?: true
 }
 
-const crewOf = (occurrence: Occurrence | null): string[] =>
-  occurrence?.rides.flatMap((ride) => ride.crew.map(({ userId }) => userId)) ?? []
+const crewOf = (ride: Ride | undefined): string[] => ride?.crew.map(({ userId }) => userId) ?? []
 
 const contactsOf = (occurrence: Occurrence | null): string[] =>
   occurrence?.rides.flatMap((ride) => ride.crew.map(contactFor)) ?? []
@@ -43,8 +42,7 @@ export function doorTimeFor(occurrence: Occurrence, rider: Rider): number | null
 
 export function doorShifted(occurrence: Occurrence, rider: Rider): boolean {
   const at = doorTimeFor(occurrence, rider)
-  const pending =
-    rider.state === 'expected' && occurrence.rides.every(({ status }) => status === 'scheduled')
+  const pending = rider.state === 'expected' && rideOf(occurrence, rider)?.status === 'scheduled'
   return (
     pending &&
     at !== null &&
@@ -102,21 +100,20 @@ function driverNews(
   group: GroupState,
   before: Occurrence,
   after: Occurrence,
+  car: Ride,
 ): News[] {
-  const [was, now] = [crewOf(before), crewOf(after)]
+  const [was, now] = [crewOf(before.rides.find(({ id }) => id === car.id)), crewOf(car)]
   const changed = [
     ...was.filter((id) => !now.includes(id)),
     ...now.filter((id) => !was.includes(id)),
   ]
   const soon = after.at - world.now < ANNOUNCE_TURNS_WITHIN_MS
-  const byHand = after.rides.some((ride) =>
-    ride.crew.some((it) => it.assignedBy === 'hand' && !was.includes(it.userId)),
-  )
+  const byHand = car.crew.some((it) => it.assignedBy === 'hand' && !was.includes(it.userId))
   if (changed.length === 0 || (was.length === 0 && !soon && !byHand)) return []
   const families = byHand
     ? currentFamilies(group).map(({ familyId }) => familyId)
     : soon
-      ? familiesOf(group, ridingOn(after))
+      ? familiesOf(group, ridersIn(after, car))
       : []
   const words = wordsFor(group)
   const names = listed(now.map((userId) => adultName(group, userId)))
@@ -131,6 +128,18 @@ function driverNews(
       major: true,
     },
   ]
+}
+
+function droppedCarNews(before: Occurrence, after: Occurrence): News[] {
+  const dropped = before.rides.filter((ride) => !after.rides.some(({ id }) => id === ride.id))
+  return dropped.filter(isDriven).map((car) => ({
+    occurrence: after,
+    userIds: car.crew.map(contactFor),
+    topic: 'driver',
+    title: 'Your car is no longer needed',
+    summary: 'that no longer need your car',
+    body: (ride) => `${ride} has enough seats without it.`,
+  }))
 }
 
 function riderNews(group: GroupState, before: Occurrence, after: Occurrence): News[] {
@@ -227,8 +236,9 @@ export function newsOf(
   const trip = tripNews(world, group, before, after)
   if (!before || !after || after.cancelledBy !== null) return trip ? [trip] : []
   const people = [
+    ...after.rides.flatMap((car) => driverNews(world, group, before, after, car)),
+    ...droppedCarNews(before, after),
     ...(after.at - world.now < ANNOUNCE_TURNS_WITHIN_MS ? carNews(group, before, after) : []),
-    ...driverNews(world, group, before, after),
     ...riderNews(group, before, after),
     ...otherDoorNews(group, before, after),
   ]

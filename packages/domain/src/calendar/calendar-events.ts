@@ -1,8 +1,8 @@
-import { listed, tripName, wordsFor } from '../alerts/words'
+import { clock, listed, tripName, wordsFor } from '../alerts/words'
 import { adultName, childName } from '../groups/members'
 import type { GroupState } from '../model'
 import { arrivalOf } from '../rides/ride-state'
-import { agendaOf } from '../schedule/agenda'
+import { type AgendaItem, agendaOf, withOtherCars } from '../schedule/agenda'
 import { MINUTE_MS } from '../time'
 
 const SHORTEST_EVENT_MS = 15 * MINUTE_MS
@@ -25,16 +25,26 @@ export function occurrenceIdIn(notes: string | null | undefined): string | undef
   return notes?.match(OCCURRENCE_MARK)?.[1]
 }
 
+const childrenIn = ({ group, ownRiders }: AgendaItem): string[] =>
+  ownRiders.filter((it) => !it.withdrawn).map(({ childId }) => childName(group, childId))
+
+const crewOf = ({ group, ride }: AgendaItem): string =>
+  listed(ride.crew.map(({ userId }) => adultName(group, userId))) || 'nobody yet'
+
 /** The events that an adult's calendar should hold: each ride that they drive or their child rides. */
 export function calendarEventsFor(groups: GroupState[], userId: string): CalendarEvent[] {
   return agendaOf(groups, userId, ({ cancelledBy }) => cancelledBy === null).flatMap((item) => {
-    const { group, occurrence, ride, role, ownRiders, at } = item
-    const children = ownRiders
-      .filter((it) => !it.withdrawn)
-      .map(({ childId }) => childName(group, childId))
+    const { group, occurrence, ride, role, at } = item
+    const children = childrenIn(item)
     if (role !== 'driving' && children.length === 0) return []
     const words = wordsFor(group)
-    const crew = listed(ride.crew.map((member) => adultName(group, member.userId)))
+    const elsewhere = withOtherCars(item)
+      .slice(1)
+      .filter((car) => childrenIn(car).length > 0)
+      .map(
+        (car) =>
+          ` ${listed(childrenIn(car))}: another car, with ${crewOf(car)}, at ${clock(car.at, occurrence.zone, 'en')}.`,
+      )
     const startsAt = at - (at % MINUTE_MS)
     const endsAt = Math.max(arrivalOf(occurrence, ride), startsAt + SHORTEST_EVENT_MS)
     return {
@@ -42,7 +52,7 @@ export function calendarEventsFor(groups: GroupState[], userId: string): Calenda
       groupId: group.id,
       title: `${role === 'driving' ? `You ${words.drive}` : listed(children)}: ${tripName(occurrence)}`,
       location: occurrence.place.label,
-      notes: `${group.info.name}. ${words.Driver}: ${crew || 'nobody yet'}.\nCarpool ride ${occurrence.id}`,
+      notes: `${group.info.name}. ${words.Driver}: ${crewOf(item)}.${elsewhere.join('')}\nCarpool ride ${occurrence.id}`,
       startsAt,
       endsAt: endsAt - (endsAt % MINUTE_MS),
       zone: occurrence.zone,

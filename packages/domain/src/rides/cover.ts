@@ -12,7 +12,7 @@ import { type CrewMember, field, type GroupState, type Occurrence, type Ride } f
 import { isUnavailable } from '../rotation/availability'
 import { OVER } from '../schedule/edit-occurrence'
 import { drivesElsewhere } from './bookings'
-import { assignCrew, mustBeScheduled, refuseClash } from './crew'
+import { assignCrew, mustBeScheduled, refuseClash, refuseSecondCar } from './crew'
 import { editRide, isAhead, isCrew } from './ride-state'
 
 const FAMILIES_ASKED_FIRST = 2
@@ -108,7 +108,8 @@ export const takeRide = onRide.command({
   offline: 'refuse',
   guard(subject) {
     const { group, viewer, occurrence, ride } = subject
-    const refusal = mustBeWelcomed(subject) ?? mustBeAhead(subject)
+    const refusal =
+      mustBeWelcomed(subject) ?? mustBeAhead(subject) ?? refuseSecondCar(subject, viewer.userId)
     if (refusal) return refusal
     if (isCrew(ride, viewer.userId)) return conflict('yours', 'This ride is yours already.')
     if (needsAdult(group, occurrence, ride)) return undefined

@@ -8,7 +8,7 @@ import { isPresent } from '../links/guests'
 import { type CrewMember, field, type GroupState, type Ride } from '../model'
 import { CANCELLED, STARTED } from '../schedule/edit-occurrence'
 import { drivesElsewhere } from './bookings'
-import { editRide, isAhead } from './ride-state'
+import { editRide, isAhead, isCrew } from './ride-state'
 
 export function mustBeScheduled({ occurrence, ride }: RideSubject): Refusal | undefined {
   if (occurrence.cancelledBy !== null) return CANCELLED
@@ -30,6 +30,16 @@ export function refuseClash(subject: RideSubject, userId: string): Refusal | und
   return conflict('driver_busy', `${who} driving another ride at that time.`)
 }
 
+/** Unlike a clash with another trip, this cannot be overruled: a car would go uncollected. */
+export function refuseSecondCar(
+  { occurrence, ride }: RideSubject,
+  userId: string,
+): Refusal | undefined {
+  return occurrence.rides.some((other) => other.id !== ride.id && isCrew(other, userId))
+    ? conflict('second_car', 'One adult cannot drive two cars of the same trip.')
+    : undefined
+}
+
 export const setDriver = onRide.command({
   summary: "Choose a ride's driver, or leave it open",
   input: {
@@ -48,7 +58,9 @@ export const setDriver = onRide.command({
       if (!isWelcomed(group, driver.familyId)) {
         return forbidden('driver_not_welcomed', `An organiser has to welcome ${adult.name} first.`)
       }
-      const clash = despiteClash ? undefined : refuseClash(subject, driver.userId)
+      const clash =
+        refuseSecondCar(subject, driver.userId) ??
+        (despiteClash ? undefined : refuseClash(subject, driver.userId))
       if (clash) return clash
     }
     const others = ride.crew.slice(1).filter(({ userId }) => userId !== driver?.userId)

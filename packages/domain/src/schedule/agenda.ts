@@ -13,11 +13,14 @@ export interface AgendaItem {
   /** The car asked for, or else the one that they drive, their children are in, or could take. */
   ride: Ride
   role: 'driving' | 'riding' | 'none'
-  /** Their own children on it, even those who are not riding this time. */
+  /** Their own children in that car, and those who are not riding this time. */
   ownRiders: Rider[]
   /** When they must act: set off, or have the children at the door. */
   at: number
 }
+
+const ownRidersOn = (group: GroupState, viewer: Viewer, occurrence: Occurrence): Rider[] =>
+  occurrence.riders.filter((rider) => belongsTo(group, rider, viewer.familyIds))
 
 export function agendaItem(
   group: GroupState,
@@ -25,15 +28,16 @@ export function agendaItem(
   occurrence: Occurrence,
   rideId?: string,
 ): AgendaItem {
-  const ownRiders = occurrence.riders.filter((rider) => belongsTo(group, rider, viewer.familyIds))
-  const riding = ownRiders.filter(({ withdrawn }) => !withdrawn)
+  const own = ownRidersOn(group, viewer, occurrence)
   const { rides } = occurrence
   const ride =
     rides.find(({ id }) => id === rideId) ??
     rides.find((it) => isCrew(it, viewer.userId)) ??
-    rides.find(({ id }) => id === riding[0]?.rideId) ??
+    rides.find(({ id }) => own.some((rider) => rider.rideId === id)) ??
     rides.find(({ crew, cover }) => crew.length === 0 || cover) ??
     (rides[0] as Ride)
+  const ownRiders = own.filter((rider) => rider.rideId === ride.id || rider.rideId === null)
+  const riding = ownRiders.filter(({ withdrawn }) => !withdrawn)
   const driven = isCrew(ride, viewer.userId)
   const doorAt =
     occurrence.direction === 'to' && riding[0] ? doorTimeOf(ride, riding[0].childId) : undefined
@@ -46,6 +50,17 @@ export function agendaItem(
     role: driven ? 'driving' : ownRiders.length > 0 ? 'riding' : 'none',
     at: driven ? departureOf(occurrence, ride) : (doorAt ?? occurrence.at),
   }
+}
+
+/** An item, and then each other car of its trip that carries one of their children or asks for cover. */
+export function withOtherCars(item: AgendaItem): AgendaItem[] {
+  const { group, viewer, occurrence, ride } = item
+  if (occurrence.rides.length === 1) return [item]
+  const own = ownRidersOn(group, viewer, occurrence)
+  const others = occurrence.rides.filter(
+    ({ id, cover }) => id !== ride.id && (cover || own.some(({ rideId }) => rideId === id)),
+  )
+  return [item, ...others.map(({ id }) => agendaItem(group, viewer, occurrence, id))]
 }
 
 /** Every occurrence across an adult's groups, in time order. */

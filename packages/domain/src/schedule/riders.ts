@@ -4,8 +4,9 @@ import { ownChild } from '../homes/custody'
 import { dayHomeOf } from '../homes/homes-of'
 import type { Absence, FamilyState, GroupState, Occurrence, Rider, Series } from '../model'
 import { isOpen } from '../rides/ride-state'
+import { seatsIn } from '../seating/seats'
 import { type Day, weekdayOf } from '../time'
-import { seriesOf } from './occurrences'
+import { ridersIn, seriesOf } from './occurrences'
 
 export function seriesRidersOn(series: Series, date: Day): string[] {
   const weekday = weekdayOf(date)
@@ -43,6 +44,17 @@ export function listedChildIds(group: GroupState, occurrence: Occurrence): strin
   )
 }
 
+/** Where a latecomer goes once every car has set off. */
+function runningCarWithRoom(group: GroupState, occurrence: Occurrence): string | null {
+  if (occurrence.rides.some(({ status }) => status === 'scheduled')) return null
+  const car = occurrence.rides.find(
+    (ride) =>
+      ride.status === 'in_progress' &&
+      ridersIn(occurrence, ride).length < seatsIn(group, occurrence, ride),
+  )
+  return car?.id ?? null
+}
+
 /** Who should be on an occurrence now. What has happened to a child already is never rewritten. */
 export function ridersFor(world: World, group: GroupState, occurrence: Occurrence): Rider[] {
   const before = new Map(occurrence.riders.map((rider) => [rider.childId, rider]))
@@ -70,7 +82,9 @@ export function ridersFor(world: World, group: GroupState, occurrence: Occurrenc
         familyId,
         state: 'expected',
         withdrawn,
-        rideId: withdrawn ? null : (onlyRide?.id ?? rider?.rideId ?? null),
+        rideId: withdrawn
+          ? null
+          : (onlyRide?.id ?? rider?.rideId ?? runningCarWithRoom(group, occurrence)),
       },
     ]
   })

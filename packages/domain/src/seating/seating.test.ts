@@ -1,5 +1,15 @@
 import { expect, test } from 'vitest'
-import { childName, occurrencesOf, ridersIn, seatsIn, standingsOf, unseatedOn } from '..'
+import {
+  agendaOf,
+  calendarEventsFor,
+  childName,
+  occurrencesOf,
+  ridersIn,
+  seatsIn,
+  standingsOf,
+  unseatedOn,
+  withOtherCars,
+} from '..'
 import { at, carpool, occurrenceOn, rideIds, schoolRun, TEAM } from '../testing'
 
 const DATE = '2027-01-16'
@@ -124,6 +134,48 @@ test('rotation seats a season whatever the cars, and an idle command changes non
   }
   town.do(sam, 'editProfile', { phone: '555 0101' })
   expect(occurrencesOf(group())).toEqual(season)
+})
+
+test('one adult cannot take two cars of a trip, even by overruling the clash', () => {
+  const { town, sam, parents, game, volunteer } = awayGame()
+  volunteer(0)
+  const second = { ...rideIds(game(), 1), despiteClash: true }
+  const driver = { userId: sam, familyId: parents[0].familyId }
+  expect(() => town.do(sam, 'takeRide', second)).toThrow(/second_car|two cars/)
+  expect(() => town.do(sam, 'setDriver', { ...second, driver })).toThrow(/second_car|two cars/)
+})
+
+test('a child who rejoins after every car has left goes in one with room', () => {
+  const { town, parents, game, ids, unseated, volunteer } = awayGame()
+  volunteer(0, 3, 6, 9)
+  const { userId, familyId, childIds } = parents[1]
+  const day = { firstDate: DATE, lastDate: DATE, occurrenceId: game().id }
+  const absenceId = town.do(userId, 'markNotRiding', { familyId, childId: childIds[0], ...day })
+  town.advanceTo(game().at)
+  for (const driver of [0, 3, 6, 9]) town.do(parents[driver].userId, 'startRide', ids(driver))
+  town.do(userId, 'undoNotRiding', { familyId, absenceId })
+  expect([game().rides.length, unseated()]).toEqual([4, []])
+})
+
+test("a car's families hear that it lost its driver, and the others do not", () => {
+  const { town, sam, ids, unseated, volunteer, titles } = awayGame()
+  volunteer(0, 3, 6, 9)
+  const before = titles(4).length
+  town.do(sam, 'setDriver', { ...ids(6), driver: null })
+  expect(unseated()).toEqual(['Hal', 'Ivy'])
+  expect(titles(6)).toContain('No driver now')
+  expect(titles(4)).toHaveLength(before)
+})
+
+test('a parent meets both cars of siblings who were parted, and any that asks for cover', () => {
+  const { town, sam, parents, group, ids, volunteer } = awayGame()
+  volunteer(0, 4, 6, 9)
+  const { userId, childIds } = parents[3]
+  town.do(sam, 'moveRider', { ...ids(0), childId: childIds[0] })
+  town.do(parents[9].userId, 'askForCover', ids(9))
+  const items = agendaOf([group()], userId).flatMap(withOtherCars)
+  expect(items.map(({ ownRiders }) => ownRiders.length)).toEqual([1, 1, 0])
+  expect(calendarEventsFor([group()], userId)[0].notes).toMatch(/another car, with Vic Marsh/)
 })
 
 test('a family too large for an ordinary car is still seated', () => {

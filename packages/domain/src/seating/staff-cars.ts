@@ -3,6 +3,7 @@ import type { GroupState, Occurrence, Ride } from '../model'
 import { isOpen } from '../rides/ride-state'
 import { isSettled, rotate } from '../rotation/rotate'
 import { newRide } from '../schedule/new-occurrence'
+import { ridersIn } from '../schedule/occurrences'
 import { type Car, pack, partiesOf } from './parties'
 import { isDriven, ORDINARY_SEATS, seatsIn } from './seats'
 
@@ -28,6 +29,8 @@ function holdsEveryone(occurrence: Occurrence, cars: Car[]): boolean {
 function isSpare(group: GroupState, occurrence: Occurrence, ride: Ride, now: number): boolean {
   if (occurrence.rides.length === 1 || ride.status !== 'scheduled') return false
   if (ride.crew.some((member) => isSettled(occurrence, ride, member, now))) return false
+  if (isDriven(ride) && ridersIn(occurrence, ride).some(({ seatedBy }) => seatedBy === 'hand'))
+    return false
   const rest = carsOf(group, occurrence).filter((car) => car.ride !== ride)
   // Rotation may yet swap a minivan for an ordinary car, so a driver is not let go on its strength.
   const most = isDriven(ride) ? ORDINARY_SEATS : Number.POSITIVE_INFINITY

@@ -60,13 +60,13 @@ export function keepWatch(world: World, group: GroupState): void {
 /** A ride that found a driver and then loses them is raised afresh. */
 export function rearmWatch(world: World, group: GroupState): void {
   for (const occurrence of Object.values(group.occurrences)) {
-    if (
-      occurrence.raised.length === 0 ||
-      occurrence.rides.some((ride) => needsAdult(group, occurrence, ride))
+    if (occurrence.raised.length === 0) continue
+    const stillOpen = occurrence.rides.filter((ride) => needsAdult(group, occurrence, ride))
+    const raised = occurrence.raised.filter(
+      (key) =>
+        !key.startsWith(OPEN_KEY_PREFIX) ||
+        stillOpen.some(({ id }) => key.startsWith(OPEN_KEY_PREFIX + id)),
     )
-      continue
-    world.edit('occurrences', occurrence, {
-      raised: occurrence.raised.filter((key) => !key.startsWith(OPEN_KEY_PREFIX)),
-    })
+    world.edit('occurrences', occurrence, { raised })
   }
 }

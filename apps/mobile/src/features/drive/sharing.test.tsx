@@ -1,4 +1,5 @@
 import { POSITIONS } from '@carpool/contract'
+import { agendaItem, viewerOf } from '@carpool/domain'
 import { at } from '@carpool/domain/testing'
 import { waitFor } from '@testing-library/react-native'
 import { AppState } from 'react-native'
@@ -8,6 +9,7 @@ import { openApp, schoolWeek, sees, server, signInAs, tap } from '@/testing/phon
 import { permission } from '@/testing/stand-ins/expo-location'
 import { keychain } from '@/testing/stand-ins/expo-secure-store'
 import { tasks } from '@/testing/stand-ins/expo-task-manager'
+import { reportFixes, startSharing, stopSharing } from './sharing'
 
 let week
 beforeAll(async () => {
@@ -81,6 +83,19 @@ test('in the background, a fix goes up every 15 s or 50 m, so a parked car still
   expect(await watched(11)).toBe(40.70002)
   await deliver(40.7006, 10)
   expect(await watched(11)).toBe(40.7006)
+})
+
+test('a stop that was decided just before a start does not land after it', async () => {
+  const group = week.sam.group
+  const item = agendaItem(
+    group,
+    viewerOf(group, week.sam.id),
+    group.occurrences[week.on(11).occurrenceId],
+  )
+  await stopSharing()
+  await Promise.all([reportFixes([]), startSharing(item)])
+  await reportFixes([])
+  expect(isRunning()).toBe(true)
 })
 
 test('a locked phone goes on uploading, and a keychain that will not open signs nobody out', async () => {

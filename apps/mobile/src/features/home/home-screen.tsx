@@ -7,6 +7,7 @@ import {
   isOpen,
   needsClosing,
   tripName,
+  withOtherCars,
 } from '@carpool/domain'
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
@@ -70,7 +71,7 @@ export function HomeScreen(): ReactElement {
     groups,
     useUser().id,
     (it) => it.date >= (todays.get(it.groupId) ?? '') || isOpen(it, now),
-  )
+  ).flatMap(withOtherCars)
   const concernsMe = (it: AgendaItem): boolean =>
     it.role !== 'none' || it.viewer.organises || isUncovered(it, now)
   const on = (days: Map<string, string>): AgendaItem[] =>

@@ -26,11 +26,11 @@ import { doorLine } from '../homes/door-line'
 import { takeRide } from '../rides/ride-actions'
 import { RideMenu } from '../rides/ride-row'
 import {
+  carPath,
   crewNames,
   isUncovered,
   namesOf,
   ownRiding,
-  pathOf,
   plannedClock,
 } from '../rides/ride-words'
 import { usePosition } from '../rides/use-position'
@@ -84,7 +84,7 @@ function useLead(item: AgendaItem, now: number): Lead {
     page = '',
     kind: 'primary' | 'secondary' = 'primary',
   ): ReactElement => (
-    <Button grow kind={kind} label={label} onPress={() => router.push(pathOf(item) + page)} />
+    <Button grow kind={kind} label={label} onPress={() => router.push(carPath(item, page))} />
   )
   const [lead] = ride.crew
 

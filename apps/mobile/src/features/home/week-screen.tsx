@@ -1,4 +1,4 @@
-import { addDays, agendaOf, daysFrom, WINDOW_DAYS } from '@carpool/domain'
+import { addDays, agendaOf, daysFrom, WINDOW_DAYS, withOtherCars } from '@carpool/domain'
 import { router } from 'expo-router'
 import { type ReactElement, useState } from 'react'
 import { useFamilies, useGroups, useNow, useUser } from '@/data/state'
@@ -23,9 +23,9 @@ export function WeekScreen(): ReactElement {
   const today = todayIn(groups, now)
   const first = addDays(today, 7 * weeksAhead)
   const days = daysFrom(first, 7)
-  const items = agendaOf(groups, useUser().id, ({ date }) => days.includes(date)).filter(
-    carriesChosen ?? (({ role }) => role !== 'none'),
-  )
+  const items = agendaOf(groups, useUser().id, ({ date }) => days.includes(date))
+    .flatMap(withOtherCars)
+    .filter(carriesChosen ?? (({ role }) => role !== 'none'))
   const print = (): Promise<void> =>
     printPage(printableWeek(days, items, today)).catch(() =>
       toast("Couldn't open the printer. Try again.", { failed: true }),

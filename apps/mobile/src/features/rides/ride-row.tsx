@@ -11,7 +11,7 @@ import { Text } from '@/ui/text'
 import { doorLine } from '../homes/door-line'
 import { SeatedChip } from '../seating/seated-chip'
 import { quickActions } from './ride-actions'
-import { pathOf, plannedClock, rideStatus, roleLine } from './ride-words'
+import { carPath, plannedClock, rideStatus, roleLine } from './ride-words'
 
 /** A time as in a timetable: the figures large, and any "AM" under them. */
 function Time({ at, zone }: { at: number; zone: string }): ReactElement {
@@ -74,7 +74,7 @@ export function RideRow({
         .filter(Boolean)
         .join(', ')}
       trailing={<RideMenu item={item} now={now} />}
-      onPress={() => router.push(pathOf(item))}
+      onPress={() => router.push(carPath(item))}
     >
       <Row wrap style={{ paddingTop: 2 }}>
         <Chip {...rideStatus(item, now)} />

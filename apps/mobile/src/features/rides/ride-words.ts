@@ -27,8 +27,8 @@ export const namesOf = ({ group }: Pick<AgendaItem, 'group'>, childIds: string[]
 export const crewNames = ({ group, ride }: AgendaItem): string =>
   listed(ride.crew.map(({ userId }) => adultName(group, userId)))
 
-export const ownRiding = ({ ownRiders, ride }: AgendaItem): string[] =>
-  ownRiders.filter((it) => it.rideId === ride.id).map((it) => it.childId)
+export const ownRiding = ({ ownRiders }: AgendaItem): string[] =>
+  ownRiders.filter((it) => !it.withdrawn).map((it) => it.childId)
 
 /** A time worked out from straight lines is only ever "about". */
 export function plannedClock({ occurrence, ride }: AgendaItem, at: number): string {

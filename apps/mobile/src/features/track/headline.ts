@@ -42,9 +42,7 @@ export function headlineOf(
   const driver = crewNames(item)
   const words = wordsFor(group)
   const having = (state: Rider['state']): string[] =>
-    ownRiders
-      .filter((it) => it.rideId === ride.id && it.state === state)
-      .map(({ childId }) => childId)
+    ownRiders.filter((it) => !it.withdrawn && it.state === state).map(({ childId }) => childId)
   const [expected, onBoard, arrived, absent] = [
     having('expected'),
     having('picked_up'),
