@@ -4,6 +4,7 @@ import { adultName, childName, userIdsOf } from '../groups/members'
 import { homesOf } from '../homes/homes-of'
 import type { GroupState, Occurrence, Ride, Rider } from '../model'
 import { isCrew } from '../rides/ride-state'
+import { doorOf } from '../rides/stops'
 import { ridersIn } from '../schedule/occurrences'
 import { type Alert, notify } from './notify'
 import { clock, isOrAre, listed, tripName, wordsFor } from './words'
@@ -36,6 +37,7 @@ function wording(
   const driver = adultName(group, ride.crew[0]?.userId ?? '')
   const words = wordsFor(group)
   const home = occurrence.direction === 'from'
+  const atDoor = doorOf(ride, riders[0]?.childId ?? '')?.place !== 'shared'
   const event = ride.events.find(
     ({ type, childId }) => type === moment && childId === riders[0]?.childId,
   )
@@ -51,7 +53,7 @@ function wording(
       return home
         ? {
             topic: 'approaching',
-            title: `${names} ${are} nearly home`,
+            title: `${names} ${are} nearly ${atDoor ? 'home' : 'at their stop'}`,
             body: `${driver} is a few minutes away.`,
           }
         : {
@@ -68,7 +70,7 @@ function wording(
     case 'dropped_off':
       return {
         topic: 'dropoff',
-        title: `${names} arrived${home ? ' home' : ''}`,
+        title: `${names} arrived${home ? (atDoor ? ' home' : ' at their stop') : ''}`,
         body: `${words.droppedOff} at ${time}, with ${driver}.`,
       }
     case 'absent':

@@ -3,10 +3,14 @@ import type { World } from '../engine'
 import type { GroupState, Occurrence } from '../model'
 import { isOpen } from '../rides/ride-state'
 import { byTime } from '../schedule/occurrences'
+import { dayAt } from '../time'
 import { aboutRide, isImminent } from './about-ride'
 import { notify } from './notify'
 import { doorShifted, doorTimeFor, type News, newsOf } from './schedule-news'
 import { counted, dayAndClock } from './words'
+
+const isUrgent = ({ occurrence, wasImminent }: News, now: number): boolean =>
+  wasImminent || isImminent(occurrence, now)
 
 /** Keeps, on the occurrence, what its families have now been told. */
 function noteTold(world: World, group: GroupState, occurrence: Occurrence, news: News[]): void {
@@ -18,10 +22,10 @@ function noteTold(world: World, group: GroupState, occurrence: Occurrence, news:
       : rider,
   )
   const seenByFamilyIds = (world.userId && viewerOf(group, world.userId)?.familyIds) || []
-  const notice =
-    major && isImminent(occurrence, world.now)
-      ? { at: world.now, seenByFamilyIds }
-      : occurrence.notice
+  const isClose =
+    news.some((it) => isUrgent(it, world.now)) ||
+    occurrence.date === dayAt(world.now, occurrence.zone)
+  const notice = major && isClose ? { at: world.now, seenByFamilyIds } : occurrence.notice
   world.edit('occurrences', occurrence, { riders, notice })
 }
 
@@ -30,6 +34,7 @@ function tell(world: World, group: GroupState, userId: string, all: News[]): voi
   const [first] = [...all].sort((a, b) => byTime(a.occurrence, b.occurrence)) as [News]
   const { occurrence, topic, title, summary } = first
   const count = new Set(all.map((it) => it.occurrence.id)).size
+  const urgent = all.some((it) => isUrgent(it, world.now))
   if (count === 1) {
     const rest = (ride: string, locale: string): string[] =>
       all
@@ -37,7 +42,8 @@ function tell(world: World, group: GroupState, userId: string, all: News[]): voi
         .map((it) => (it.topic === 'schedule' ? it.body(ride, locale) : `${it.title}.`))
     const body: News['body'] = (ride, locale) =>
       [first.body(ride, locale), ...rest(ride, locale)].join(' ')
-    notify(world, [userId], aboutRide(world, occurrence, topic, title, body))
+    const alert = aboutRide(world, occurrence, topic, title, body)
+    notify(world, [userId], (user) => ({ ...alert(user), urgent }))
     return
   }
   const alike = all.filter((it) => it.summary === summary).length === count
@@ -46,7 +52,7 @@ function tell(world: World, group: GroupState, userId: string, all: News[]): voi
     title: `${counted(count, 'ride')} ${alike ? summary : 'changed'}`,
     body: `In ${group.info.name}, starting ${dayAndClock(occurrence.at, occurrence.zone, locale)}.`,
     groupId: group.id,
-    urgent: isImminent(occurrence, world.now),
+    urgent,
   }))
 }
 

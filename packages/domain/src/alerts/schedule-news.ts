@@ -8,6 +8,7 @@ import { doorTimeOf } from '../rides/stops'
 import { ridersIn, ridingOn } from '../schedule/occurrences'
 import { isDriven, rideOf } from '../seating/seats'
 import { DAY_MS, MINUTE_MS } from '../time'
+import { isImminent } from './about-ride'
 import { clock, dayAndClock, isOrAre, listed, tripName, wordsFor } from './words'
 
 const DOOR_SHIFT_MS = 5 * MINUTE_MS
@@ -25,6 +26,8 @@ export interface News {
   body(ride: string, locale: string): string
   /** Whether everyone on the ride needs to have seen it. */
   major?: true
+  /** The ride was about to leave before it was moved. */
+  wasImminent?: boolean
 }
 
 const crewOf = (ride: Ride | undefined): string[] => ride?.crew.map(({ userId }) => userId) ?? []
@@ -85,10 +88,11 @@ function tripNews(
     }
   if (!wasOn) return news('back on', (ride) => `${ride} is going ahead after all.`)
   if (before.at !== after.at || before.timeIs !== after.timeIs) {
-    return news(
+    const moved = news(
       'moved',
       (ride, locale) => `Now ${ride}. It was ${dayAndClock(before.at, before.zone, locale)}.`,
     )
+    return { ...moved, wasImminent: isImminent(before, world.now) }
   }
   if (dequal(before.place, after.place) && dequal(before.meetingPoint, after.meetingPoint))
     return undefined
@@ -235,12 +239,13 @@ export function newsOf(
 ): News[] {
   const trip = tripNews(world, group, before, after)
   if (!before || !after || after.cancelledBy !== null) return trip ? [trip] : []
+  const isSoon = after.at - world.now < ANNOUNCE_TURNS_WITHIN_MS
   const people = [
     ...after.rides.flatMap((car) => driverNews(world, group, before, after, car)),
     ...droppedCarNews(before, after),
-    ...(after.at - world.now < ANNOUNCE_TURNS_WITHIN_MS ? carNews(group, before, after) : []),
+    ...(isSoon ? carNews(group, before, after) : []),
     ...riderNews(group, before, after),
     ...otherDoorNews(group, before, after),
   ]
-  return trip ? [trip, ...people] : [...people, ...doorNews(group, after)]
+  return trip ? [trip, ...people] : [...people, ...(isSoon ? doorNews(group, after) : [])]
 }

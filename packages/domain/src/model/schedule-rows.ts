@@ -29,6 +29,8 @@ export const seriesRow = tripDetails.extend({
   riders: z.array(z.object({ childId: id, weekdays: z.array(weekday).nullable() })),
   /** Standing turns: a family drives this trip on that weekday, and rotation works around it. */
   turns: z.array(z.object({ weekday, familyId: id })),
+  /** The first part of this trip, if an edit from some date onward split this part off. */
+  firstPartId: id.nullable(),
   createdAt: instant,
 })
 export type Series = z.infer<typeof seriesRow>

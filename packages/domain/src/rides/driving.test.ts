@@ -204,3 +204,22 @@ test('a walking bus keeps its timetable, and each of its adults is credited', ()
       .sort(),
   ).toEqual(crew.map(({ familyId }) => familyId).sort())
 })
+
+test('a child who has left the ride does not void a mark for the others', () => {
+  const { town, parents, childIds, ids, assign, clock, on } = schoolWeek(3)
+  const sam = parents[0].userId
+  assign('01-11', parents[0])
+  town.do(sam, 'setRider', { ...ids('01-11'), childId: childIds[2], riding: false })
+  clock('01-11 07:30')
+  town.do(sam, 'startRide', ids('01-11'))
+  town.do(sam, 'markRiders', { ...ids('01-11'), childIds, mark: 'picked_up' })
+  expect(on('01-11').riders.map(({ state }) => state)).toEqual(['picked_up', 'picked_up'])
+})
+
+test('a child left at a meeting point is not said to be home', () => {
+  const meetingPoint = { label: 'Library', lat: 40.72, lng: -73.71 }
+  const { parents, assign, drive, news } = schoolWeek(2, { meetingPoint, homeTime: '15:00' })
+  assign('01-11', parents[0], 'from')
+  drive('01-11', 'from')
+  expect(news(parents[1])).toContain('Ben arrived at their stop')
+})

@@ -118,8 +118,8 @@ export const markRiders = onRide.command({
     const riders = occurrence.riders.filter(
       (it) => childIds.includes(it.childId) && (it.rideId ?? ride.id) === ride.id,
     )
-    if (riders.length < new Set(childIds).size)
-      return invalid('childIds', 'That child is no longer on this ride.')
+    // One who was taken off the ride meanwhile does not void the mark for the others.
+    if (riders.length === 0) return invalid('childIds', 'That child is no longer on this ride.')
     const blocked = riders.find(({ state }) => state !== mark && state !== STATE_BEFORE[mark])
     if (blocked) {
       const name = childName(group, blocked.childId)
@@ -132,7 +132,8 @@ export const markRiders = onRide.command({
     }
     return void editRide(world, occurrence, ride, (draft, whole) => {
       for (const rider of whole.riders) {
-        if (!childIds.includes(rider.childId) || rider.state === mark) continue
+        if (!riders.some(({ childId }) => childId === rider.childId) || rider.state === mark)
+          continue
         Object.assign(rider, { state: mark, withdrawn: false, rideId: ride.id })
         record(subject, draft, mark, tapTime(subject, at), rider.childId)
       }

@@ -99,6 +99,7 @@ function add(world: World, groupId: string, trip: TripDetails, input: TripInput)
     startDate: input.date,
     riders: childIds.map((childId) => ({ childId, weekdays: null })),
     turns: [],
+    firstPartId: null,
     createdAt: world.now,
   })
   return id

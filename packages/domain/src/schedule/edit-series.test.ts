@@ -233,3 +233,30 @@ test('any run of edits, splits, cancellations and top-ups doubles no date and lo
     { seed: 7, numRuns: 40 },
   )
 })
+
+test('"this and following" reaches past an earlier split', () => {
+  const { town, parents, childIds, ids, group } = schoolWeek()
+  const sam = parents[0].userId
+  town.do(sam, 'editSeries', { ...ids('02-01'), time: '07:45' })
+  town.do(sam, 'editSeries', { ...ids('01-18'), removeChildIds: [childIds[1]], endDate: null })
+  expect(dated(group(), '02-02')).toMatchObject([
+    { time: '07:45', riders: [{ childId: childIds[0] }] },
+  ])
+  town.do(sam, 'endSeries', ids('01-19'))
+  expect(occurrencesOf(group()).at(-1).date).toBe('2027-01-18')
+})
+
+test("a series edit cannot move today's ride into the past", () => {
+  const { town, parents, ids, clock } = schoolWeek(2, { time: '16:00' })
+  clock('01-11 12:00')
+  const edit = { ...ids('01-11'), time: '07:00' }
+  expect(() => town.do(parents[0].userId, 'editSeries', edit)).toThrow(/has passed/)
+})
+
+test('a ride that is put off at night is announced at once', () => {
+  const { town, parents, ids, on, clock } = schoolWeek(2, { time: '06:45' })
+  clock('01-11 21:30')
+  town.do(parents[0].userId, 'editOccurrence', { ...ids('01-12'), time: '10:00' })
+  const moved = town.inbox(parents[1].userId).find(({ title }) => title.endsWith('moved'))
+  expect([moved.deliverAt, on('01-12').notice?.at]).toEqual([town.now, town.now])
+})

@@ -21,7 +21,7 @@ import { makeRegular, welcome } from '../groups/membership'
 import { childToArrange } from '../groups/roles'
 import { field, type GroupState, LIMITS, type Occurrence, type Series } from '../model'
 import { isOpen } from '../rides/ride-state'
-import { addDays, type Day, daysBetween, daysFrom } from '../time'
+import { addDays, type Day, daysBetween, daysFrom, instantOf } from '../time'
 import { END_BEFORE_START, welcomeRiders } from './add-trip'
 import {
   detailChanges,
@@ -39,11 +39,29 @@ import { listedChildIds, seriesRidersOn, syncRiders } from './riders'
 
 const NO_SUCH_SERIES = missing('no_such_series', 'That trip is no longer on the schedule.')
 
-/** This occurrence and those after it in its series, going by the dates that the series gave them. */
+const tripIdOf = (series: Series): string => series.firstPartId ?? series.id
+
+/** The parts that earlier edits split off the same trip, and that run after this one. */
+function laterParts(group: GroupState, series: Series): Series[] {
+  return Object.values(group.series)
+    .filter((it) => tripIdOf(it) === tripIdOf(series) && it.startDate > series.startDate)
+    .filter(({ startDate, endDate }) => endDate === null || endDate >= startDate)
+    .sort((a, b) => a.startDate.localeCompare(b.startDate))
+}
+
+/** This occurrence and those after it in its trip, going by the dates that their series gave them. */
 export function thisAndFollowing(group: GroupState, first: Occurrence): Occurrence[] {
+  const series = seriesOf(group, first)
+  const ids = [first.seriesId, ...(series ? laterParts(group, series) : []).map(({ id }) => id)]
   return occurrencesOf(group).filter(
-    (it) => it.seriesId === first.seriesId && it.originalDate >= first.originalDate,
+    (it) => ids.includes(it.seriesId) && it.originalDate >= first.originalDate,
   )
+}
+
+/** A part of a trip stops where the next begins. */
+function endingBefore(part: Series, next: Series | undefined): Series {
+  if (!next || (part.endDate !== null && part.endDate < next.startDate)) return part
+  return { ...part, endDate: addDays(next.startDate, -1) }
 }
 
 function mayEditSeries(subject: OccurrenceSubject): Refusal | undefined {
@@ -66,7 +84,13 @@ function splitAt(world: World, group: GroupState, series: Series, from: Day): Se
   )
   if (!hasEarlier && !runsBefore(series, from)) return series
   world.edit('series', series, { endDate: addDays(from, -1) })
-  return { ...series, id: world.newId(), startDate: from, createdAt: world.now }
+  return {
+    ...series,
+    id: world.newId(),
+    firstPartId: tripIdOf(series),
+    startDate: from,
+    createdAt: world.now,
+  }
 }
 
 function follow(world: World, occurrence: Occurrence, series: Series, childIds: string[]): void {
@@ -96,24 +120,31 @@ export const editSeries = onOccurrence.command({
   run({ world, group, occurrence }, { addChildIds, removeChildIds, ...changes }) {
     const old = seriesOf(group, occurrence) as Series
     if (changes.endDate && changes.endDate < occurrence.originalDate) return END_BEFORE_START
-    const added = [...new Set(addChildIds)].filter(
-      (id) => !old.riders.some(({ childId }) => childId === id),
-    )
-    const riders = [...old.riders, ...added.map((childId) => ({ childId, weekdays: null }))].filter(
-      ({ childId }) => !removeChildIds.includes(childId),
-    )
-    if (riders.length === 0 && removeChildIds.length > 0) return NO_RIDERS
+    const newTo = (part: Series): string[] =>
+      [...new Set(addChildIds)].filter((id) => !part.riders.some(({ childId }) => childId === id))
+    const ridersOf = (part: Series): Series['riders'] =>
+      [...part.riders, ...newTo(part).map((childId) => ({ childId, weekdays: null }))].filter(
+        ({ childId }) => !removeChildIds.includes(childId),
+      )
+    const added = newTo(old)
+    if (ridersOf(old).length === 0 && removeChildIds.length > 0) return NO_RIDERS
+    const at = instantOf(occurrence.date, changes.time ?? occurrence.time, occurrence.zone)
+    if (at !== occurrence.at && at < world.now && !hasStarted(occurrence))
+      return invalid('time', 'That time has passed today. Make the change from the next ride on.')
 
     const following = thisAndFollowing(group, occurrence).map(
       (it) => [it, listedChildIds(group, it)] as const,
     )
-    const series = {
-      ...withDetails(splitAt(world, group, old, occurrence.originalDate), changes),
-      riders,
-    }
-    world.put('series', series)
+    const later = laterParts(group, old)
+    const parts = [splitAt(world, group, old, occurrence.originalDate), ...later].map(
+      (part, index) =>
+        endingBefore({ ...withDetails(part, changes), riders: ridersOf(part) }, later[index]),
+    )
+    const series = parts[0] as Series
+    for (const part of parts) world.put('series', part)
     makeRegular(world, group, added)
-    for (const [each, childIds] of following) follow(world, each, series, childIds)
+    for (const [each, childIds] of following)
+      follow(world, each, parts.find(({ id }) => id === each.seriesId) ?? series, childIds)
     syncRiders(world, group)
     const tooMany = overLimit(
       Object.keys(group.series).length,
@@ -133,7 +164,8 @@ export const endSeries = onOccurrence.command({
     const series = seriesOf(group, occurrence) as Series
     for (const each of thisAndFollowing(group, occurrence))
       if (!hasStarted(each)) world.remove('occurrences', each)
-    world.edit('series', series, { endDate: addDays(occurrence.originalDate, -1) })
+    for (const part of [series, ...laterParts(group, series)])
+      world.edit('series', part, { endDate: addDays(occurrence.originalDate, -1) })
   },
 })
 

@@ -14,7 +14,7 @@ import { doorTimeOf } from '../rides/stops'
 import { ridersIn, ridingOn } from '../schedule/occurrences'
 import { runsOn } from '../schedule/recurrence'
 import { seriesRidersOn } from '../schedule/riders'
-import { addDays, HOUR_MS, instantOf, MINUTE_MS } from '../time'
+import { addDays, dayAt, HOUR_MS, instantOf, MINUTE_MS } from '../time'
 
 const EVENING = '18:00'
 export const NUDGE_AFTER_MS = 5 * MINUTE_MS
@@ -94,7 +94,8 @@ export function driverDuties(group: GroupState, occurrence: Occurrence, ride: Ri
         (member): Duty => ({
           key: `remind:${ride.id}:${member.userId}`,
           at: evening,
-          until: evening + 3 * HOUR_MS,
+          // A late turn from rotation may have been announced only as one of many changes.
+          until: member.assignedBy === 'rotation' ? leavesAt : evening + 3 * HOUR_MS,
           carryOut: (world) =>
             member.guest
               ? remindSender(world, group, occurrence, member)
@@ -105,7 +106,7 @@ export function driverDuties(group: GroupState, occurrence: Occurrence, ride: Ri
                     world,
                     occurrence,
                     'reminder',
-                    `You ${words.drive} tomorrow`,
+                    `You ${words.drive} ${dayAt(world.now, occurrence.zone) === occurrence.date ? 'today' : 'tomorrow'}`,
                     (name, locale) =>
                       `Leave at ${clock(leavesAt, occurrence.zone, locale)} for ${name}.${member.confirmedAt ? '' : ' Please confirm.'}`,
                   ),

@@ -9,6 +9,7 @@ import {
 } from '@carpool/domain'
 import { useQuery } from '@tanstack/react-query'
 import { type ReactElement, useEffect } from 'react'
+import { client } from '@/data/client'
 import { queries } from '@/data/queries'
 import { onForeground } from '@/platform/connectivity'
 import { location } from '@/platform/location'
@@ -19,6 +20,8 @@ import { Notice } from '@/ui/notice'
 import { toast } from '@/ui/toast'
 import { startSharing, useSharing } from './sharing'
 
+const EXPLAINED = 'location-explained'
+const { storage } = client.host
 const ACCESS = { queryKey: ['location-access'], queryFn: () => location.access() }
 
 export function audienceLine({ group, occurrence, ride }: AgendaItem): string {
@@ -31,13 +34,18 @@ export function audienceLine({ group, occurrence, ride }: AgendaItem): string {
 /** Explains before the system asks, then shares if it may. The ride goes on either way. */
 export async function shareLocation(item: AgendaItem): Promise<void> {
   let access = await location.access()
-  if (access === 'unasked') {
+  // Finding their home may have won a permission already, but not for use in the background.
+  const isNew =
+    location.worksInBackground && access === 'precise' && !(await storage.get(EXPLAINED))
+  if (access === 'unasked' || isNew) {
     const when = location.worksInBackground
       ? 'even when the app is closed or the phone is locked'
       : 'while this page is open'
     const body = `Until you end the ride, your location goes to ${audienceLine(item)}, ${when}. It is never stored.`
-    if (await confirm({ title: 'Share your location on this ride?', body, yes: 'Continue' }))
-      access = await location.askForRide()
+    if (!(await confirm({ title: 'Share your location on this ride?', body, yes: 'Continue' })))
+      return
+    await storage.set(EXPLAINED, 'true')
+    access = await location.askForRide()
   }
   queries.setQueryData(ACCESS.queryKey, access)
   if (access !== 'precise') return

@@ -109,7 +109,7 @@ export function headlineOf(
   const detail =
     eta === undefined
       ? undefined
-      : `${home && child ? 'Home' : 'Arriving'} at about ${clock(Math.max(eta, now))}.`
+      : `${home && child && doorOf(ride, child)?.place === 'door' ? 'Home' : 'Arriving'} at about ${clock(Math.max(eta, now))}.`
   if (riding)
     return {
       title: `${namesOf(item, onBoard)} ${isOrAre(onBoard)} ${words.onBoard}`,

@@ -140,7 +140,7 @@ create index messages_by_sender on messages (sender_id);
 create table series (
   id text not null primary key, group_id text not null ${owner('groups')}, ${TRIP_DETAILS},
   weekdays text not null, start_date text not null, end_date text, riders text not null,
-  turns text not null, created_at bigint not null);
+  turns text not null, first_part_id text, created_at bigint not null);
 create index series_by_group on series (group_id);
 create table occurrences (
   id text not null primary key, group_id text not null ${owner('groups')}, ${TRIP_DETAILS},
