@@ -1,4 +1,5 @@
-import { Platform, type TextStyle, useColorScheme } from 'react-native'
+import { useSyncExternalStore } from 'react'
+import { Appearance, Platform, type TextStyle } from 'react-native'
 
 const LIGHT = {
   ground: '#F6F5F1',
@@ -49,8 +50,14 @@ const DARK: Theme = {
 export type Tone = keyof Theme['wash']
 export type Ink = Tone | 'text' | 'onSolid'
 
+function onSchemeChange(listener: () => void): () => void {
+  const subscription = Appearance.addChangeListener(listener)
+  return () => subscription.remove()
+}
+
+/** On the web, `useColorScheme` misses a change that comes during a render, leaving mixed colours. */
 export function useIsDark(): boolean {
-  return useColorScheme() === 'dark'
+  return useSyncExternalStore(onSchemeChange, Appearance.getColorScheme) === 'dark'
 }
 
 export function useTheme(): Theme {
