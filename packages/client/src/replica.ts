@@ -53,7 +53,7 @@ export class Replica {
     let complete = true
     for (const { scope, version, changes } of updates) {
       const held = this.held.get(scope)
-      if (held?.version === version - 1)
+      if (changes && held?.version === version - 1)
         this.set(scope, { ...held, version, state: applyChanges(held.state, changes) })
       else if (!held || held.version < version) complete = false
     }

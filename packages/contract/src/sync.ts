@@ -13,14 +13,15 @@ export type Versions = Partial<Record<ScopeKey, number>>
 export interface ScopeUpdate {
   scope: ScopeKey
   version: number
-  changes: RowChange[]
+  /** Null if the reader may now see more or less of the scope, and must fetch it afresh. */
+  changes: RowChange[] | null
 }
 export const scopeUpdate = z.object({
   scope: z.string(),
   version: z.number().int(),
-  changes: z.array(
-    z.object({ table: z.enum(TABLE_NAMES), id: z.string(), row: anyRow.nullable() }),
-  ),
+  changes: z
+    .array(z.object({ table: z.enum(TABLE_NAMES), id: z.string(), row: anyRow.nullable() }))
+    .nullable(),
 }) as z.ZodType<ScopeUpdate>
 
 /** Every scope that the caller may hold. One that they have already comes without its state. */

@@ -8,6 +8,7 @@ import {
   changesByScope,
   type Done,
   isRefusal,
+  newcomersIn,
   type Refusal,
   readersOf,
   type World,
@@ -62,7 +63,17 @@ function advance(scopes: WorkingSet, world: World, changes: Change[]): Committed
     scopes.written.set(scope, { version, state })
     const readers = readersOf(scope, state)
     const formerReaders = readersOf(scope, before).filter((userId) => !readers.includes(userId))
-    return { scope, version, changes: rowChanges, readers, formerReaders }
+    const newcomers = newcomersIn(scope, state)
+    const formerNewcomers = newcomersIn(scope, before)
+    return {
+      scope,
+      version,
+      changes: rowChanges,
+      readers,
+      formerReaders,
+      newcomers,
+      formerNewcomers,
+    }
   })
 }
 

@@ -1,6 +1,6 @@
-import type { ScopeUpdate } from '@carpool/contract'
 import { applyChanges, type ScopeKey } from '@carpool/domain'
 import { LRUCache } from 'lru-cache'
+import type { CommittedUpdate } from '../realtime/bus'
 import type { Scope } from './scope-store'
 
 /** An occurrence takes about 2 KB, so this is roughly 120 MB. */
@@ -32,7 +32,7 @@ export class ScopeCache {
   }
 
   /** Follows another process's commit, which saves loading the scope again. */
-  follow({ scope: key, version, changes }: ScopeUpdate): void {
+  follow({ scope: key, version, changes }: CommittedUpdate): void {
     const scope = this.scopes.peek(key)
     if (scope?.version !== version - 1) return
     this.scopes.set(key, { version, state: applyChanges(scope.state, changes) })

@@ -1,11 +1,15 @@
 import { EventEmitter } from 'node:events'
 import type { ScopeUpdate } from '@carpool/contract'
-import type { RideIds, Track } from '@carpool/domain'
+import type { RideIds, RowChange, Track } from '@carpool/domain'
 
 export interface CommittedUpdate extends ScopeUpdate {
+  changes: RowChange[]
   /** Who may hold the scope after this update, and who just lost it. */
   readers: string[]
   formerReaders: string[]
+  /** The readers who are not welcomed, after this update and before it. */
+  newcomers: string[]
+  formerNewcomers: string[]
 }
 
 export interface BusEvents {

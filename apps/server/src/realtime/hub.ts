@@ -1,8 +1,6 @@
-import { CLOSE, type ScopeUpdate } from '@carpool/contract'
-import { specOf } from '@carpool/domain'
+import { CLOSE } from '@carpool/contract'
 import type { WebSocket } from 'ws'
 import type { Identity } from '../http/router'
-import type { CommittedUpdate } from './bus'
 
 const MAX_SOCKETS_PER_USER = 20
 const MAX_UNREAD_BYTES = 4 * 1024 * 1024
@@ -11,11 +9,6 @@ export interface Connection extends Identity {
   socket: WebSocket
   /** Checks the sign-in, and tells the device which versions it should have. */
   beat(): Promise<void>
-}
-
-/** An update as a device may see it. The version moves on even if only secrets changed. */
-export function shownUpdate({ scope, version, changes }: CommittedUpdate): ScopeUpdate {
-  return { scope, version, changes: changes.filter(({ table }) => !specOf(table).secret) }
 }
 
 /** This process's sockets, by user. Nobody subscribes to anything: each event names its readers. */

@@ -1,4 +1,5 @@
 export * from './guards'
 export * from './readers'
+export * from './shown'
 export * from './targets'
 export * from './viewer'

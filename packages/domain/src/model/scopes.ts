@@ -81,9 +81,3 @@ export function writeRow(copy: ScopeState, original: ScopeState, change: RowChan
   else delete rows[id]
   copy[table] = rows
 }
-
-export function withoutSecrets(state: ScopeState): ScopeState {
-  const shown = { ...state }
-  for (const table of TABLE_NAMES) if (specOf(table).secret && shown[table]) shown[table] = {}
-  return shown
-}

@@ -25,6 +25,8 @@ export interface TableSpec {
   root?: true
   /** Kept on the server. People see it only through a view. */
   secret?: true
+  /** Fields that hold addresses, and what a family gets in their place until it is welcomed. */
+  untilWelcomed?: Record<string, unknown>
   /** Old rows leave their scope, and are read from the database a page at a time. */
   archives?: true
 }
@@ -49,12 +51,17 @@ export const TABLES = {
     secret: true,
   },
 
-  groups: { row: groupRow, in: { group: ['id'] }, root: true },
+  groups: { row: groupRow, in: { group: ['id'] }, root: true, untilWelcomed: { route: [] } },
   groupFamilies: { row: groupFamilyRow, in: { group: ['groupId'], family: ['familyId'] } },
   groupAdults: { row: groupAdultRow, in: { group: ['groupId'] } },
   groupChildren: { row: groupChildRow, in: { group: ['groupId'] } },
-  series: { row: seriesRow, in: { group: ['groupId'] } },
-  occurrences: { row: occurrenceRow, in: { group: ['groupId'] }, archives: true },
+  series: { row: seriesRow, in: { group: ['groupId'] }, untilWelcomed: { meetingPoint: null } },
+  occurrences: {
+    row: occurrenceRow,
+    in: { group: ['groupId'] },
+    untilWelcomed: { meetingPoint: null },
+    archives: true,
+  },
   skipRanges: { row: skipRangeRow, in: { group: ['groupId'] } },
   feeds: { row: feedRow, in: { group: ['groupId'] } },
   feedSources: { row: feedSourceRow, in: { group: ['groupId'] }, secret: true },

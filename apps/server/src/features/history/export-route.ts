@@ -6,7 +6,7 @@ import {
   onFamily,
   type Row,
   scopeKey,
-  withoutSecrets,
+  shownState,
 } from '@carpool/domain'
 import type { Router } from '../../http/router'
 import type { Services } from '../../services'
@@ -18,7 +18,8 @@ export function exportRoute(router: Router, { db, engine }: Services): void {
     const held = await engine.read(actor, (world) => {
       const subject = onFamily.resolve(world, { familyId })
       if (isRefusal(subject)) return subject
-      const family = withoutSecrets(world.state(scopeKey('family', familyId)))
+      const key = scopeKey('family', familyId)
+      const family = shownState(key, world.state(key), userId)
       return (
         mustBeGuardian(subject) ?? {
           family,

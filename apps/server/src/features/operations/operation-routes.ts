@@ -12,7 +12,7 @@ import {
   viewNamed,
 } from '@carpool/domain'
 import type { Caller, Router } from '../../http/router'
-import { shownUpdate } from '../../realtime/hub'
+import { audienceOf, shownUpdate } from '../../realtime/shown-update'
 import type { Services } from '../../services'
 
 /** One endpoint for each of the domain's commands and views. */
@@ -39,8 +39,10 @@ export function operationRoutes(router: Router, { engine, attempts }: Services):
         }),
       )
       if (isRefusal(outcome)) return outcome
-      const visible = outcome.updates?.filter(({ readers }) => readers.includes(caller.userId))
-      return { id: outcome.id, updates: visible?.map(shownUpdate) ?? null }
+      const updates = outcome.updates
+        ?.filter(({ readers }) => readers.includes(caller.userId))
+        .map((update) => shownUpdate(update, audienceOf(update, caller.userId)))
+      return { id: outcome.id, updates: updates ?? null }
     })
   }
 

@@ -1,6 +1,6 @@
 import { CLOSE } from '@carpool/contract'
 import type { Router } from '../../http/router'
-import { shownUpdate } from '../../realtime/hub'
+import { type Audience, audienceOf, shownUpdate } from '../../realtime/shown-update'
 import type { Services } from '../../services'
 
 /** Passes what any process commits to the sockets of this one. */
@@ -8,9 +8,12 @@ export function fanOut(_router: Router, { bus, hub }: Services): void {
   bus.on('commit', async ({ commandId, updates }) => {
     const byReader = new Map<string, string[]>()
     for (const update of updates) {
-      const readers = update.readers.filter((userId) => hub.has(userId))
-      const json = readers.length > 0 ? JSON.stringify(shownUpdate(update)) : ''
-      for (const userId of readers) byReader.set(userId, [...(byReader.get(userId) ?? []), json])
+      const texts: Partial<Record<Audience, string>> = {}
+      for (const userId of update.readers.filter((it) => hub.has(it))) {
+        const audience = audienceOf(update, userId)
+        texts[audience] ??= JSON.stringify(shownUpdate(update, audience))
+        byReader.set(userId, [...(byReader.get(userId) ?? []), texts[audience]])
+      }
     }
     const head = `{"type":"changes","commandId":${JSON.stringify(commandId)},"updates":`
     for (const [userId, parts] of byReader) hub.broadcast([userId], `${head}[${parts.join(',')}]}`)

@@ -1,5 +1,5 @@
 import { type Snapshot, SYNC } from '@carpool/contract'
-import { parseScopeKey, scopesReadBy, withoutSecrets } from '@carpool/domain'
+import { parseScopeKey, scopesReadBy, shownState } from '@carpool/domain'
 import { readVersions } from '../../engine/scope-store'
 import type { Router } from '../../http/router'
 import type { Services } from '../../services'
@@ -25,7 +25,11 @@ export function syncRoutes(router: Router, { engine, db, instance, clock, jobs }
       )
       return keys.map((scope) =>
         wanted.includes(scope)
-          ? { scope, state: withoutSecrets(world.state(scope)), version: versionOf(scope) }
+          ? {
+              scope,
+              state: shownState(scope, world.state(scope), userId),
+              version: versionOf(scope),
+            }
           : { scope, version: stored.get(scope) ?? 0 },
       )
     })
