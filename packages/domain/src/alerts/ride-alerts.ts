@@ -9,11 +9,17 @@ import { ridersIn } from '../schedule/occurrences'
 import { type Alert, notify } from './notify'
 import { clock, isOrAre, listed, tripName, wordsFor } from './words'
 
-type Moment = 'started' | 'approaching' | 'picked_up' | 'dropped_off' | 'absent' | 'corrected'
+type Departure = 'started' | 'not_started'
+type Moment = Departure | 'approaching' | 'picked_up' | 'dropped_off' | 'absent' | 'corrected'
 
 const PROGRESS = { expected: 0, picked_up: 1, absent: 1, dropped_off: 2 }
 
-function momentOf(was: Rider | undefined, now: Rider, started: boolean): Moment | undefined {
+function departureIn(was: Ride | undefined, now: Ride): Departure | undefined {
+  if (was?.status === 'scheduled' && now.status === 'in_progress') return 'started'
+  return was?.status === 'in_progress' && now.status === 'scheduled' ? 'not_started' : undefined
+}
+
+function momentOf(was: Rider | undefined, now: Rider, departure?: Departure): Moment | undefined {
   const before = was?.state ?? 'expected'
   if (now.state !== before) {
     return now.state === 'expected' || PROGRESS[now.state] < PROGRESS[before]
@@ -21,7 +27,7 @@ function momentOf(was: Rider | undefined, now: Rider, started: boolean): Moment 
       : now.state
   }
   if (now.approachedAt !== null && !was?.approachedAt) return 'approaching'
-  return started ? 'started' : undefined
+  return departure
 }
 
 function wording(
@@ -48,6 +54,12 @@ function wording(
         topic: 'approaching',
         title: `${driver} has set off`,
         body: `${tripName(occurrence)} is under way.`,
+      }
+    case 'not_started':
+      return {
+        topic: 'approaching',
+        title: `Correction: ${driver} has not set off`,
+        body: `${tripName(occurrence)} was started by mistake, and is still to come.`,
       }
     case 'approaching':
       return home
@@ -96,14 +108,18 @@ export function alertRideProgress(world: World): void {
   for (const { before, after } of world.changed('occurrences')) {
     if (!before || !after) continue
     const group = world.group(after.groupId)
-    for (const ride of after.rides.filter(({ status }) => status === 'in_progress')) {
-      const started = before.rides.find(({ id }) => id === ride.id)?.status === 'scheduled'
+    for (const ride of after.rides) {
+      const departure = departureIn(
+        before.rides.find(({ id }) => id === ride.id),
+        ride,
+      )
+      if (ride.status !== 'in_progress' && !departure) continue
       const told = new Map<string, { moment: Moment; familyId: string; riders: Rider[] }>()
       for (const rider of ridersIn(after, ride)) {
         const moment = momentOf(
           before.riders.find((it) => it.childId === rider.childId),
           rider,
-          started,
+          departure,
         )
         for (const familyId of homesOf(group, rider)) {
           // "Nearly there" gives the car's position away.

@@ -5,8 +5,10 @@ import { isOpen } from '../rides/ride-state'
 import { byTime } from '../schedule/occurrences'
 import { dayAt } from '../time'
 import { aboutRide, isImminent } from './about-ride'
+import type { News } from './news'
 import { notify } from './notify'
-import { doorShifted, doorTimeFor, type News, newsOf } from './schedule-news'
+import { newsOf } from './schedule-news'
+import { withTimesTold } from './time-news'
 import { counted, dayAndClock } from './words'
 
 const isUrgent = ({ occurrence, wasImminent }: News, now: number): boolean =>
@@ -16,17 +18,12 @@ const isUrgent = ({ occurrence, wasImminent }: News, now: number): boolean =>
 function noteTold(world: World, group: GroupState, occurrence: Occurrence, news: News[]): void {
   const major = news.some((it) => it.major)
   const retimed = news.some((it) => it.major && it.topic === 'schedule')
-  const riders = occurrence.riders.map((rider) =>
-    rider.toldDoorAt === null || retimed || doorShifted(occurrence, rider)
-      ? { ...rider, toldDoorAt: doorTimeFor(occurrence, rider) }
-      : rider,
-  )
   const seenByFamilyIds = (world.userId && viewerOf(group, world.userId)?.familyIds) || []
   const isClose =
     news.some((it) => isUrgent(it, world.now)) ||
     occurrence.date === dayAt(world.now, occurrence.zone)
   const notice = major && isClose ? { at: world.now, seenByFamilyIds } : occurrence.notice
-  world.edit('occurrences', occurrence, { riders, notice })
+  world.edit('occurrences', occurrence, { ...withTimesTold(occurrence, retimed), notice })
 }
 
 /** However much one command changed in a group, each person gets one alert for it. */

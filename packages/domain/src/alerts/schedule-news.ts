@@ -1,34 +1,19 @@
 import { dequal } from 'dequal/lite'
 import type { World } from '../engine'
-import { adultName, childName, currentFamilies, userIdsOf } from '../groups/members'
+import { adultName, childIn, childName, currentFamilies, userIdsOf } from '../groups/members'
 import { homesOf } from '../homes/homes-of'
 import { contactFor } from '../links/guests'
-import type { AlertTopic, GroupState, Occurrence, Ride, Rider } from '../model'
-import { doorTimeOf } from '../rides/stops'
+import { type GroupState, type Occurrence, type Ride, type Rider, scopeKey } from '../model'
 import { ridersIn, ridingOn } from '../schedule/occurrences'
 import { isDriven, rideOf } from '../seating/seats'
-import { DAY_MS, MINUTE_MS } from '../time'
+import { DAY_MS } from '../time'
 import { isImminent } from './about-ride'
-import { clock, dayAndClock, isOrAre, listed, tripName, wordsFor } from './words'
+import type { News } from './news'
+import { timeNews } from './time-news'
+import { dayAndClock, isOrAre, listed, tripName, wordsFor } from './words'
 
-const DOOR_SHIFT_MS = 5 * MINUTE_MS
 /** Further ahead than this, rotation fills rides without a word: they show on the schedule. */
 const ANNOUNCE_TURNS_WITHIN_MS = 14 * DAY_MS
-
-/** One thing that changed about one occurrence, and who should hear of it. */
-export interface News {
-  occurrence: Occurrence
-  userIds: string[]
-  topic: AlertTopic
-  title: string
-  /** What several of these at once are called: "3 rides cancelled". */
-  summary: string
-  body(ride: string, locale: string): string
-  /** Whether everyone on the ride needs to have seen it. */
-  major?: true
-  /** The ride was about to leave before it was moved. */
-  wasImminent?: boolean
-}
 
 const crewOf = (ride: Ride | undefined): string[] => ride?.crew.map(({ userId }) => userId) ?? []
 
@@ -37,22 +22,6 @@ const contactsOf = (occurrence: Occurrence | null): string[] =>
 
 const familiesOf = (group: GroupState, riders: Rider[]): string[] =>
   riders.flatMap((rider) => homesOf(group, rider))
-
-export function doorTimeFor(occurrence: Occurrence, rider: Rider): number | null {
-  const ride = rideOf(occurrence, rider)
-  return (ride && doorTimeOf(ride, rider.childId)) ?? null
-}
-
-export function doorShifted(occurrence: Occurrence, rider: Rider): boolean {
-  const at = doorTimeFor(occurrence, rider)
-  const pending = rider.state === 'expected' && rideOf(occurrence, rider)?.status === 'scheduled'
-  return (
-    pending &&
-    at !== null &&
-    rider.toldDoorAt !== null &&
-    Math.abs(at - rider.toldDoorAt) >= DOOR_SHIFT_MS
-  )
-}
 
 function tripNews(
   world: World,
@@ -146,7 +115,7 @@ function droppedCarNews(before: Occurrence, after: Occurrence): News[] {
   }))
 }
 
-function riderNews(group: GroupState, before: Occurrence, after: Occurrence): News[] {
+function riderNews(world: World, group: GroupState, before: Occurrence, after: Occurrence): News[] {
   const only = (a: Occurrence, b: Occurrence): Rider[] =>
     ridingOn(a).filter(
       ({ childId, state }) =>
@@ -158,7 +127,11 @@ function riderNews(group: GroupState, before: Occurrence, after: Occurrence): Ne
   ] as const
   return changes.flatMap(([what, riders]): News[] => {
     if (riders.length === 0) return []
-    const names = listed(riders.map(({ childId }) => childName(group, childId)))
+    // A child who has just left the group is no longer on its roster.
+    const was = world.stateBefore(scopeKey('group', group.id)) as GroupState
+    const names = listed(
+      riders.map(({ childId }) => childName(childIn(group, childId) ? group : was, childId)),
+    )
     const empty = ridingOn(after).length === 0 ? ' Nobody is left to take.' : ''
     return [
       {
@@ -217,20 +190,6 @@ function carNews(group: GroupState, before: Occurrence, after: Occurrence): News
   })
 }
 
-function doorNews(group: GroupState, after: Occurrence): News[] {
-  const shifted = ridingOn(after).filter((rider) => doorShifted(after, rider))
-  const what = after.direction === 'to' ? 'pickup' : 'drop-off'
-  return [...new Map(shifted.map((rider) => [rider.familyId, rider])).values()].map((rider) => ({
-    occurrence: after,
-    userIds: userIdsOf(group, homesOf(group, rider)),
-    topic: 'schedule',
-    title: `New ${what} time`,
-    summary: `with a new ${what} time`,
-    body: (ride, locale) =>
-      `Your ${what} is now at ${clock(doorTimeFor(after, rider) ?? after.at, after.zone, locale)}, for ${ride}.`,
-  }))
-}
-
 export function newsOf(
   world: World,
   group: GroupState,
@@ -244,8 +203,8 @@ export function newsOf(
     ...after.rides.flatMap((car) => driverNews(world, group, before, after, car)),
     ...droppedCarNews(before, after),
     ...(isSoon ? carNews(group, before, after) : []),
-    ...riderNews(group, before, after),
+    ...riderNews(world, group, before, after),
     ...otherDoorNews(group, before, after),
   ]
-  return trip ? [trip, ...people] : [...people, ...(isSoon ? doorNews(group, after) : [])]
+  return trip ? [trip, ...people] : [...people, ...(isSoon ? timeNews(group, after) : [])]
 }

@@ -2,6 +2,7 @@ import fc from 'fast-check'
 import Fraction from 'fraction.js'
 import { describe, expect, test } from 'vitest'
 import { referenceJson } from '../../../../bench/reference'
+import { schoolWeek } from '../testing'
 import { addToTallies, deficitOf, EMPTY_TALLY, sharesOf, suggestedFamily } from '.'
 
 const sum = (values) => values.reduce((total, value) => total + value, 0)
@@ -84,4 +85,14 @@ describe.skipIf(!reference)('histories with known standings', () => {
       }).toEqual(expected)
     },
   )
+})
+
+test('a child cannot stay on a repeating trip and stop counting toward the driving', () => {
+  const { town, groupId, seriesId, parents } = schoolWeek(2)
+  const { userId, childIds } = parents[1]
+  const child = { groupId, childId: childIds[0] }
+  const stop = () => town.try(userId, 'editGroupChild', { ...child, regular: false })
+  expect(stop().code).toBe('rides_regularly')
+  town.do(userId, 'setSeriesRider', { ...child, seriesId, weekdays: [] })
+  expect(stop().code).toBeUndefined()
 })

@@ -10,8 +10,9 @@ import {
   type Viewer,
 } from '../access'
 import { notify } from '../alerts/notify'
-import { forbidden, invalid, isRefusal, missing, type Refusal } from '../engine'
-import { field, type GroupChild } from '../model'
+import { conflict, forbidden, invalid, isRefusal, missing, type Refusal } from '../engine'
+import { field, type GroupChild, type GroupState } from '../model'
+import { hasDatesLeft } from '../schedule/occurrences'
 import { possibleOrganisers } from './leaving'
 import { childIn, familyIn } from './members'
 import { NO_SUCH_FAMILY } from './membership'
@@ -85,6 +86,12 @@ export const excuseFamily = onGroup.command({
   },
 })
 
+function isOnRepeatingTrip(group: GroupState, childId: string, now: number): boolean {
+  return Object.values(group.series).some(
+    (series) => hasDatesLeft(series, now) && series.riders.some((it) => it.childId === childId),
+  )
+}
+
 export const editGroupChild = onGroup.command({
   summary: 'Say whether a child is a regular rider, or where they join a walking bus',
   input: {
@@ -98,6 +105,12 @@ export const editGroupChild = onGroup.command({
     const child = childToArrange(subject, childId)
     if (isRefusal(child)) return child
     const { world, group } = subject
+    if (changes.regular === false && isOnRepeatingTrip(group, childId, world.now)) {
+      return conflict(
+        'rides_regularly',
+        `${child.firstName} is on a repeating trip. Take them off it first, under Our trips and turns.`,
+      )
+    }
     if (changes.routeStopId && !group.info.route.some(({ id }) => id === changes.routeStopId)) {
       return invalid('routeStopId', 'That stop is no longer on the route.')
     }

@@ -25,6 +25,7 @@ import type { LinkSubject } from './live-link'
 export const GUEST_COMMANDS = [
   'confirmRide',
   'startRide',
+  'undoStart',
   'markRiders',
   'undoMark',
   'reorderStops',

@@ -76,6 +76,7 @@ export const sendDriverLink = asSender.command({
       familyId: link.familyId,
       assignedBy: 'hand',
       confirmedAt: null,
+      coverAskedAt: null,
       guest: { name: link.guestName, senderId: link.senderId, revoked: false },
     }
     const crew = [driver, ...ride.crew.slice(1)]

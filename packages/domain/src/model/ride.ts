@@ -28,6 +28,8 @@ export const crewMember = z.object({
   familyId: id,
   assignedBy: z.enum(['hand', 'rotation', 'turn']),
   confirmedAt: instant.nullable(),
+  /** They have asked for someone to take their place. It is theirs until then. */
+  coverAskedAt: instant.nullable(),
   /** They have no account, and drive by a link. `userId` is then the link's `guestId`. */
   guest: z.object({ name: z.string(), senderId: id, revoked: z.boolean() }).optional(),
 })
@@ -49,8 +51,8 @@ export type PlannedStop = z.infer<typeof plannedStop>
 export const plan = z.object({
   /** A keyed digest of the places and choices that the order was worked out from. */
   digest: z.string(),
-  /** `fallback` means that the router failed, and straight lines stand in for it. */
-  times: z.enum(['roads', 'estimate', 'fallback']),
+  /** All but `roads` are straight lines: there is no router, it has yet to answer, or it failed. */
+  times: z.enum(['roads', 'estimate', 'awaited', 'fallback']),
   order: z.enum(['shortest', 'approximate', 'by_hand']),
   departAt: instant,
   stops: z.array(plannedStop),
@@ -73,13 +75,13 @@ export const ride = z.object({
   seats: z.number().int().nullable(),
   /** The first is the driver, or the walk's lead. */
   crew: z.array(crewMember),
-  /** One of the crew has asked for someone to take their place. It is theirs until then. */
-  cover: z.object({ userId: id, askedAt: instant }).nullable(),
   /** Another driver offers their ride in exchange for this one. */
   trade: z.object({ userId: id, occurrenceId: id, rideId: id }).nullable(),
   /** Stop ids, when the driver has chosen the order. */
   handOrder: z.array(z.string()).nullable(),
   plan: plan.nullable(),
+  /** The time to leave that its crew last knew. */
+  toldDepartAt: instant.nullable(),
   startedAt: instant.nullable(),
   endedAt: instant.nullable(),
   events: z.array(rideEvent),

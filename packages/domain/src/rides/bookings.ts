@@ -36,6 +36,21 @@ function bookingsFor(occurrence: Occurrence | null): Booking[] {
     )
 }
 
+/** Each adult's bookings in other groups, with those that this command has just made or ended. */
+export function bookingsOutside(world: World, groupId: string): (user: UserState) => Booking[] {
+  const changes = world.changed('occurrences')
+  const outdated = new Set(changes.map(({ id }) => id))
+  const fresh = changes.flatMap(({ after }) =>
+    after?.groupId === groupId ? [] : bookingsFor(after),
+  )
+  return (user) => [
+    ...Object.values(user.bookings).filter(
+      (it) => it.groupId !== groupId && !outdated.has(it.occurrenceId),
+    ),
+    ...fresh.filter(({ userId }) => userId === user.id),
+  ]
+}
+
 /** Keeps each adult's bookings in step with the occurrences that changed. */
 export function syncBookings(world: World): void {
   for (const { before, after } of world.changed('occurrences')) {

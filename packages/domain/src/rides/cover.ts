@@ -13,7 +13,7 @@ import { isUnavailable } from '../rotation/availability'
 import { OVER } from '../schedule/edit-occurrence'
 import { drivesElsewhere } from './bookings'
 import { assignCrew, mustBeScheduled, refuseClash, refuseSecondCar } from './crew'
-import { editRide, isAhead, isCrew } from './ride-state'
+import { asksForCover, editRide, isAhead, isCrew, nextToCover } from './ride-state'
 
 const FAMILIES_ASKED_FIRST = 2
 
@@ -29,7 +29,18 @@ export const ownRideAhead = (subject: RideSubject): Refusal | undefined =>
 
 /** Whether someone could step in: it has too few adults, or one of them has asked for cover. */
 export function needsAdult(group: GroupState, occurrence: Occurrence, ride: Ride): boolean {
-  return ride.cover !== null || ride.crew.length < adultsNeeded(group, occurrence)
+  return nextToCover(ride) !== undefined || ride.crew.length < adultsNeeded(group, occurrence)
+}
+
+/** Whether a walk has enough adults without this one. */
+export function canDoWithout(
+  group: GroupState,
+  occurrence: Occurrence,
+  ride: Ride,
+  userId: string,
+): boolean {
+  const others = ride.crew.filter((it) => it.userId !== userId && it.coverAskedAt === null)
+  return others.length >= adultsNeeded(group, occurrence)
 }
 
 /** Asks the free adults of the families that owe most, and the driver's own. The watch asks the rest. */
@@ -40,10 +51,17 @@ export function requestCover(
   ride: Ride,
   userId: string,
 ): void {
-  if (ride.cover) return
-  editRide(world, occurrence, ride, (draft) => {
-    draft.cover = { userId, askedAt: world.now }
-    for (const member of draft.crew) if (member.userId === userId) member.confirmedAt = null
+  if (asksForCover(ride, userId)) return
+  if (canDoWithout(group, occurrence, ride, userId)) {
+    const others = ride.crew.filter((member) => member.userId !== userId)
+    editRide(world, occurrence, ride, (draft) => assignCrew(draft, others))
+    return
+  }
+  editRide(world, occurrence, ride, ({ crew }) => {
+    for (const member of crew.filter((it) => it.userId === userId)) {
+      member.coverAskedAt = world.now
+      member.confirmedAt = null
+    }
   })
   if (!world.isServer) return
 
@@ -77,12 +95,15 @@ export function requestCover(
 }
 
 export const askForCover = onRide.command({
-  summary: 'Say that you cannot drive. The ride stays yours until someone takes it',
+  summary:
+    'Say that you cannot drive. It stays yours until someone takes it, unless a walk has adults enough',
   input: {},
   offline: 'queue',
   guard: (subject) =>
     ownRideAhead(subject) ??
-    (subject.ride.cover ? conflict('asking', 'This ride is asking for cover already.') : undefined),
+    (asksForCover(subject.ride, subject.viewer.userId)
+      ? conflict('asking', 'You have asked for cover already.')
+      : undefined),
   run: ({ world, group, viewer, occurrence, ride }) =>
     requestCover(world, group, occurrence, ride, viewer.userId),
 })
@@ -93,44 +114,73 @@ export const confirmRide = onRide.command({
   offline: 'queue',
   guard: ownRideAhead,
   run({ world, viewer, occurrence, ride }) {
-    editRide(world, occurrence, ride, (draft) => {
-      if (draft.cover?.userId === viewer.userId) draft.cover = null
-      for (const member of draft.crew)
-        if (member.userId === viewer.userId) member.confirmedAt ??= world.now
+    editRide(world, occurrence, ride, ({ crew }) => {
+      for (const member of crew.filter(({ userId }) => userId === viewer.userId)) {
+        member.coverAskedAt = null
+        member.confirmedAt ??= world.now
+      }
     })
   },
 })
 
+const volunteering = { familyId: field.id.optional(), despiteClash: z.boolean().default(false) }
+
+function mayVolunteer(subject: RideSubject): Refusal | undefined {
+  const { viewer, ride } = subject
+  return (
+    mustBeWelcomed(subject) ??
+    mustBeAhead(subject) ??
+    refuseSecondCar(subject, viewer.userId) ??
+    (isCrew(ride, viewer.userId) ? conflict('yours', 'This ride is yours already.') : undefined)
+  )
+}
+
+/** Puts the caller in the place of whoever asked for cover first, or else beside the others. */
+function volunteer(
+  subject: RideSubject,
+  input: { familyId?: string; despiteClash: boolean },
+): Refusal | undefined {
+  const { world, viewer, occurrence, ride } = subject
+  const familyId = input.familyId ?? viewer.welcomedFamilyIds[0] ?? ''
+  if (!viewer.welcomedFamilyIds.includes(familyId))
+    return invalid('familyId', 'Choose one of your families in this group.')
+  const clash = input.despiteClash ? undefined : refuseClash(subject, viewer.userId)
+  if (clash) return clash
+  const me: CrewMember = {
+    userId: viewer.userId,
+    familyId,
+    assignedBy: 'hand',
+    confirmedAt: world.now,
+    coverAskedAt: null,
+  }
+  const covered = nextToCover(ride)
+  const crew = covered ? ride.crew.map((it) => (it === covered ? me : it)) : [...ride.crew, me]
+  return void editRide(world, occurrence, ride, (draft) => assignCrew(draft, crew))
+}
+
 export const takeRide = onRide.command({
   summary: 'Take a ride that has no driver or asks for cover. The first to ask gets it',
-  input: { familyId: field.id.optional(), despiteClash: z.boolean().default(false) },
+  input: volunteering,
   // An answer that came hours late would leave two people thinking that it is theirs.
   offline: 'refuse',
   guard(subject) {
-    const { group, viewer, occurrence, ride } = subject
-    const refusal =
-      mustBeWelcomed(subject) ?? mustBeAhead(subject) ?? refuseSecondCar(subject, viewer.userId)
-    if (refusal) return refusal
-    if (isCrew(ride, viewer.userId)) return conflict('yours', 'This ride is yours already.')
-    if (needsAdult(group, occurrence, ride)) return undefined
+    const { group, occurrence, ride } = subject
+    const refusal = mayVolunteer(subject)
+    if (refusal || needsAdult(group, occurrence, ride)) return refusal
     const names = listed(ride.crew.map(({ userId }) => adultName(group, userId)))
     return conflict('taken', `${names} got there first, and will ${wordsFor(group).drive}.`)
   },
-  run(subject, { familyId = subject.viewer.welcomedFamilyIds[0] ?? '', despiteClash }) {
-    const { world, viewer, occurrence, ride } = subject
-    if (!viewer.welcomedFamilyIds.includes(familyId))
-      return invalid('familyId', 'Choose one of your families in this group.')
-    const clash = despiteClash ? undefined : refuseClash(subject, viewer.userId)
-    if (clash) return clash
-    const me: CrewMember = {
-      userId: viewer.userId,
-      familyId,
-      assignedBy: 'hand',
-      confirmedAt: world.now,
-    }
-    const crew = ride.cover
-      ? ride.crew.map((it) => (it.userId === ride.cover?.userId ? me : it))
-      : [...ride.crew, me]
-    return void editRide(world, occurrence, ride, (draft) => assignCrew(draft, crew))
-  },
+  run: volunteer,
+})
+
+export const joinWalk = onRide.command({
+  summary: 'Go along on a walk as one more adult',
+  input: volunteering,
+  offline: 'refuse',
+  guard: (subject) =>
+    mayVolunteer(subject) ??
+    (subject.group.info.type === 'walk'
+      ? undefined
+      : conflict('one_driver', 'A car has one driver.')),
+  run: volunteer,
 })

@@ -17,8 +17,8 @@ export function mustBeScheduled({ occurrence, ride }: RideSubject): Refusal | un
 
 /** Gives a ride a new crew. What belonged to the old one goes with them. */
 export function assignCrew(ride: Draft<Ride>, crew: CrewMember[]): void {
-  if (ride.crew[0]?.userId !== crew[0]?.userId) ride.seats = ride.handOrder = ride.trade = null
-  if (!crew.some(({ userId }) => userId === ride.cover?.userId)) ride.cover = null
+  if (ride.crew[0]?.userId !== crew[0]?.userId)
+    ride.seats = ride.handOrder = ride.trade = ride.toldDepartAt = null
   ride.crew = crew
 }
 
@@ -66,17 +66,18 @@ export const setDriver = onRide.command({
     const others = ride.crew.slice(1).filter(({ userId }) => userId !== driver?.userId)
     const confirmedAt = driver?.userId === viewer.userId ? world.now : null
     const crew: CrewMember[] = driver
-      ? [{ ...driver, assignedBy: 'hand', confirmedAt }, ...others]
+      ? [{ ...driver, assignedBy: 'hand', confirmedAt, coverAskedAt: null }, ...others]
       : others
     return void editRide(world, occurrence, ride, (draft) => assignCrew(draft, crew))
   },
 })
 
-/** Reopens the rides to come whose driver is no longer in the group. */
-export function releaseDepartedCrew(world: World, group: GroupState): void {
+/** Frees, from the rides to come, whoever has left the group, and all but one adult of a car. */
+export function releaseCrew(world: World, group: GroupState): void {
+  const most = group.info.type === 'walk' ? undefined : 1
   for (const occurrence of Object.values(group.occurrences)) {
     for (const ride of occurrence.rides) {
-      const crew = ride.crew.filter((member) => isPresent(group, member))
+      const crew = ride.crew.filter((member) => isPresent(group, member)).slice(0, most)
       if (crew.length === ride.crew.length || !isAhead(occurrence, ride, world.now)) continue
       editRide(world, occurrence, ride, (draft) => assignCrew(draft, crew))
     }

@@ -63,12 +63,17 @@ function record(
   ride.events.push({ id: world.newId(), type, childId, at })
 }
 
+function withdrawRequests(ride: Draft<Ride>): void {
+  ride.trade = null
+  for (const member of ride.crew) member.coverAskedAt = null
+}
+
 function complete(subject: RideSubject, endedAt: number | null): void {
   const { world, group, occurrence, ride } = subject
   editRide(world, occurrence, ride, (draft, whole) => {
     draft.status = 'completed'
     draft.endedAt = endedAt
-    draft.cover = draft.trade = null
+    withdrawRequests(draft)
     if (endedAt !== null) record(subject, draft, 'ended', endedAt)
     whole.weights ??= weightsFor(group, occurrence)
   })
@@ -96,12 +101,34 @@ export const startRide = onRide.command({
     editRide(world, occurrence, ride, (draft) => {
       draft.status = 'in_progress'
       draft.startedAt = world.now
-      draft.cover = draft.trade = null
+      withdrawRequests(draft)
       // Whoever starts a walk leads it, and it is their phone that is followed.
       draft.crew.sort(
         (a, b) => Number(b.userId === viewer.userId) - Number(a.userId === viewer.userId),
       )
       record(subject, draft, 'started', world.now)
+    })
+  },
+})
+
+export const undoStart = onRide.command({
+  summary: 'Take back a start that was a mistake. Sharing stops, and guardians get the correction',
+  input: {},
+  offline: 'refuse',
+  guard(subject) {
+    const isMarked = ridersIn(subject.occurrence, subject.ride).some(
+      (it) => it.state !== 'expected',
+    )
+    return (
+      whileDriving(subject) ??
+      (isMarked ? conflict('already_marked', 'A child has been marked already.') : undefined)
+    )
+  },
+  run({ world, occurrence, ride }) {
+    editRide(world, occurrence, ride, (draft, whole) => {
+      Object.assign(draft, { status: 'scheduled', startedAt: null, events: [] })
+      for (const rider of whole.riders) if (rider.rideId === ride.id) rider.approachedAt = null
+      whole.raised = whole.raised.filter((key) => !key.endsWith(`:${ride.id}`))
     })
   },
 })

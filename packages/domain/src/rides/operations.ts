@@ -1,4 +1,4 @@
-import { askForCover, confirmRide, takeRide } from './cover'
+import { askForCover, confirmRide, joinWalk, takeRide } from './cover'
 import { setDriver } from './crew'
 import {
   closeRide,
@@ -8,6 +8,7 @@ import {
   reorderStops,
   startRide,
   undoMark,
+  undoStart,
 } from './driving'
 import { rideSheet } from './ride-sheet'
 import { answerTrade, offerTrade } from './trades'
@@ -17,9 +18,11 @@ export const rideCommands = {
   confirmRide,
   askForCover,
   takeRide,
+  joinWalk,
   offerTrade,
   answerTrade,
   startRide,
+  undoStart,
   markRiders,
   undoMark,
   endRide,

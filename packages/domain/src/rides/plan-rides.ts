@@ -84,7 +84,8 @@ export function planRides(world: World, group: GroupState): void {
     const question = questionFor(world, group, occurrence, ride)
     const digest = world.server.digest(JSON.stringify(question)).slice(0, 16)
     const { plan } = ride
-    const holds = plan?.digest === digest && (plan.times === 'roads' || !world.server.hasRoads)
+    const isFinal = world.server.hasRoads ? plan?.times === 'roads' : plan?.times !== 'awaited'
+    const holds = plan?.digest === digest && isFinal
     const legs = holds
       ? legsIn(plan, question)
       : (routes.get(digest) ??

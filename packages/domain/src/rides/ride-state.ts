@@ -1,6 +1,6 @@
 import type { Draft } from 'immer'
 import type { World } from '../engine'
-import type { Occurrence, Ride } from '../model'
+import type { CrewMember, Occurrence, Ride } from '../model'
 import { HOUR_MS, MINUTE_MS } from '../time'
 
 export const START_WINDOW_MS = 60 * MINUTE_MS
@@ -39,6 +39,17 @@ export function needsClosing(occurrence: Occurrence, ride: Ride, now: number): b
 
 export function isCrew(ride: Ride, userId: string): boolean {
   return ride.crew.some((member) => member.userId === userId)
+}
+
+export function asksForCover(ride: Ride, userId: string): boolean {
+  return ride.crew.some((member) => member.userId === userId && member.coverAskedAt !== null)
+}
+
+/** Of those who ask for cover, the one who asked first. */
+export function nextToCover(ride: Ride): CrewMember | undefined {
+  return ride.crew
+    .filter(({ coverAskedAt }) => coverAskedAt !== null)
+    .sort((a, b) => Number(a.coverAskedAt) - Number(b.coverAskedAt))[0]
 }
 
 /** Not started, and not too late to be. */

@@ -96,6 +96,7 @@ export const answerTrade = onRide.command({
         ...(from.ride.crew[0] as CrewMember),
         assignedBy: 'hand' as const,
         confirmedAt: world.now,
+        coverAskedAt: null,
       }
       const rest = to.ride.crew.slice(1).filter((member) => member.userId !== lead.userId)
       editRide(world, to.occurrence, to.ride, (draft) => assignCrew(draft, [lead, ...rest]))

@@ -2,14 +2,11 @@ import { z } from 'zod'
 import { type AccountSubject, anyMember, onAccount } from '../access'
 import { overLimit, type Refusal } from '../engine'
 import { field, LIMITS, type Unavailability } from '../model'
-import { requestCover } from '../rides/cover'
-import { isAhead } from '../rides/ride-state'
 import { LAST_BEFORE_FIRST } from '../schedule/days-off'
 import { addDays, dayAt } from '../time'
 import { rulesOut } from './availability'
-import { isSettled } from './rotate'
+import { ruleOut } from './ruled-out'
 
-/** Rotation moves the rides that it may. The others stay theirs, and ask for cover. */
 function addRule(
   { world, user }: AccountSubject,
   when: Partial<Unavailability>,
@@ -29,21 +26,10 @@ function addRule(
   }
   world.add('unavailability', rule)
 
-  for (const { groupId, occurrenceId, rideId } of Object.values(user.bookings)) {
+  for (const { groupId, occurrenceId } of Object.values(user.bookings)) {
     const group = world.group(groupId)
     const occurrence = group.occurrences[occurrenceId]
-    const ride = occurrence?.rides.find(({ id }) => id === rideId)
-    const member = ride?.crew.find(({ userId }) => userId === user.id)
-    if (
-      !occurrence ||
-      !ride ||
-      !member ||
-      !isAhead(occurrence, ride, world.now) ||
-      !rulesOut(rule, occurrence)
-    )
-      continue
-    if (isSettled(occurrence, ride, member, world.now))
-      requestCover(world, group, occurrence, ride, user.id)
+    if (occurrence && rulesOut(rule, occurrence)) ruleOut(world, group, occurrenceId, user.id)
   }
   return overLimit(
     Object.keys(user.unavailability).length,

@@ -29,6 +29,7 @@ export class Board {
   readonly assigned: Uint8Array
   readonly published: Uint8Array
   readonly fixed: Uint8Array
+  readonly barred: Uint8Array
   /** What each family owes after each trip. */
   readonly deficits: Float64Array
 
@@ -41,6 +42,7 @@ export class Board {
     this.assigned = new Uint8Array(size)
     this.published = new Uint8Array(size)
     this.fixed = new Uint8Array(size)
+    this.barred = new Uint8Array(size)
     this.deficits = new Float64Array(size)
 
     trips.forEach(({ drivers, locked, pinned = [], canDrive, cars }, trip) => {
@@ -69,6 +71,7 @@ export class Board {
   canTake(trip: number, family: number): boolean {
     return (
       this.trips[trip]?.canDrive[family] === true &&
+      !this.barred[this.cell(trip, family)] &&
       !this.drives(trip, family) &&
       !this.clashes(trip, family)
     )

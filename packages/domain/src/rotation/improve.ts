@@ -95,12 +95,12 @@ export function improve(board: Board): void {
       for (const cell of cells) assigned[cell] = 1 - (assigned[cell] as number)
     }
     toggle()
-    if (
-      cells.some((cell) => assigned[cell] && board.clashes(Math.floor(cell / width), cell % width))
-    ) {
-      toggle()
-      board.recount()
-      return
-    }
+    // The flow cannot see that two of a cycle's new drives are at one time.
+    const clash = cells.find(
+      (cell) => assigned[cell] && board.clashes(Math.floor(cell / width), cell % width),
+    )
+    if (clash === undefined) continue
+    toggle()
+    board.barred[clash] = 1
   }
 }

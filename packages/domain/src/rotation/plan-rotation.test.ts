@@ -81,6 +81,18 @@ test('planning twice changes nothing', () => {
   )
 })
 
+test('planning twice changes nothing where trips clash either', () => {
+  fc.assert(
+    fc.property(problem(4, 40), ({ families, trips }) => {
+      const inPairs = trips.map((trip, index) => ({ ...trip, clashes: [index ^ 1] }))
+      const plan = planRotation(families, inPairs)
+      const published = inPairs.map((trip, index) => ({ ...trip, drivers: plan[index] }))
+      expect(planRotation(families, published)).toEqual(plan)
+    }),
+    { seed: 5, numRuns: 100 },
+  )
+})
+
 test.each([
   ['stable', 0.999],
   ['part-time', 1.1],

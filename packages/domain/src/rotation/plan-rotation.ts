@@ -1,5 +1,8 @@
+import { dequal } from 'dequal/lite'
 import { Board, EPSILON, type RotationFamily, type RotationTrip } from './board'
 import { improve } from './improve'
+
+const MAX_PASSES = 5
 
 /** Gives each empty place, in time order, to the free family that will owe most by then. */
 function fillBlanks(board: Board): void {
@@ -66,8 +69,7 @@ function evenOutDirections(board: Board): void {
   }
 }
 
-/** Each trip's drivers. Trips are in time order, and a place that nobody can take stays empty. */
-export function planRotation(families: RotationFamily[], trips: RotationTrip[]): number[][] {
+function planOnce(families: RotationFamily[], trips: RotationTrip[]): number[][] {
   const board = new Board(families, trips)
   fillBlanks(board)
   improve(board)
@@ -76,4 +78,20 @@ export function planRotation(families: RotationFamily[], trips: RotationTrip[]):
     const planned = board.driversOf(trip)
     return [...new Set([...drivers.filter((family) => planned.includes(family)), ...planned])]
   })
+}
+
+/** Each trip's drivers. Trips are in time order, and a place that nobody can take stays empty. */
+export function planRotation(families: RotationFamily[], trips: RotationTrip[]): number[][] {
+  // Where trips clash, a family that one pass takes off a trip is free for the other in the next.
+  const passes = trips.some(({ clashes }) => clashes?.length) ? MAX_PASSES : 1
+  let plan = trips.map(({ drivers }) => drivers)
+  for (let pass = 0; pass < passes; pass++) {
+    const before = plan
+    plan = planOnce(
+      families,
+      trips.map((trip, index) => ({ ...trip, drivers: before[index] ?? [] })),
+    )
+    if (dequal(plan, before)) break
+  }
+  return plan
 }

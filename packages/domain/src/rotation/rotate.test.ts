@@ -46,7 +46,7 @@ test('nobody is picked when they cannot drive: near rides ask for cover, and far
   expect(left.map(({ id }) => id)).toEqual(
     before.filter(({ date }) => date < '2027-01-18').map(({ id }) => id),
   )
-  expect(left.every(({ rides }) => rides[0].cover?.userId === priya.userId)).toBe(true)
+  expect(left.every(({ rides }) => rides[0].crew[0].coverAskedAt === town.now)).toBe(true)
 })
 
 test('a confirmed or hand-made ride is never moved, and with nobody free a ride stays open', () => {

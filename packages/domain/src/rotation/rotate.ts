@@ -6,7 +6,7 @@ import { weightsFor } from '../fairness/weights'
 import { adultsOf, welcomedFamilyIds } from '../groups/members'
 import { adultsNeeded } from '../groups/walking-route'
 import type { Booking, CrewMember, GroupState, Occurrence, Ride, UserState } from '../model'
-import { overlap, spanOf } from '../rides/bookings'
+import { bookingsOutside, overlap, spanOf } from '../rides/bookings'
 import { assignCrew } from '../rides/crew'
 import { seriesOf } from '../schedule/occurrences'
 import { DAY_MS, HOUR_MS, weekdayOf } from '../time'
@@ -23,23 +23,19 @@ interface Household extends Standing {
 }
 
 /** Whether rotation must leave this person on this ride. */
-export function isSettled(
-  occurrence: Occurrence,
-  ride: Ride,
-  member: CrewMember,
-  now: number,
-): boolean {
+export function isSettled(occurrence: Occurrence, member: CrewMember, now: number): boolean {
   return (
     occurrence.at < now + CALM_MS ||
     (!occurrence.rotation && member.assignedBy !== 'turn') ||
     member.assignedBy === 'hand' ||
     member.confirmedAt !== null ||
-    ride.cover?.userId === member.userId
+    member.coverAskedAt !== null
   )
 }
 
 function householdsOf(world: World, group: GroupState): Household[] {
   const present = welcomedFamilyIds(group)
+  const elsewhere = bookingsOutside(world, group.id)
   return standingsOf(group)
     .filter(({ familyId }) => present.includes(familyId))
     .map((standing) => {
@@ -50,10 +46,7 @@ function householdsOf(world: World, group: GroupState): Household[] {
         .filter((adult) => rank(adult) >= 0)
         .sort((a, b) => rank(a) - rank(b) || a.userId.localeCompare(b.userId))
         .map(({ userId }) => world.user(userId))
-        .map((user) => ({
-          user,
-          elsewhere: Object.values(user.bookings).filter((it) => it.groupId !== group.id),
-        }))
+        .map((user) => ({ user, elsewhere: elsewhere(user) }))
       return { ...standing, drivers }
     })
 }
@@ -73,7 +66,7 @@ function turnOn(group: GroupState, occurrence: Occurrence): string | undefined {
 
 function settledOn(occurrence: Occurrence, ride: Ride, now: number): CrewMember[] {
   return ride.crew.filter(
-    (member) => ride.status !== 'scheduled' || isSettled(occurrence, ride, member, now),
+    (member) => ride.status !== 'scheduled' || isSettled(occurrence, member, now),
   )
 }
 
@@ -159,7 +152,7 @@ function crewsFor(
     const open = cars.filter(({ ride, crew }) => placesOn(group, occurrence, ride, crew.length) > 0)
     const car = open.find(({ ride }) => isOn(ride, familyId)) ?? open[0]
     const assignedBy = turnOn(group, occurrence) === familyId ? 'turn' : 'rotation'
-    car?.crew.push({ userId, familyId, assignedBy, confirmedAt: null })
+    car?.crew.push({ userId, familyId, assignedBy, confirmedAt: null, coverAskedAt: null })
   }
   for (const { ride, crew } of cars) {
     const leads = (member: CrewMember): number => Number(member.familyId === ride.crew[0]?.familyId)

@@ -1,7 +1,7 @@
 import { type Viewer, viewerOf } from '../access'
 import { belongsTo } from '../homes/homes-of'
 import type { GroupState, Occurrence, Ride, Rider } from '../model'
-import { departureOf, isCrew } from '../rides/ride-state'
+import { departureOf, isCrew, nextToCover } from '../rides/ride-state'
 import { doorTimeOf } from '../rides/stops'
 import { byTime } from './occurrences'
 
@@ -34,7 +34,7 @@ export function agendaItem(
     rides.find(({ id }) => id === rideId) ??
     rides.find((it) => isCrew(it, viewer.userId)) ??
     rides.find(({ id }) => own.some((rider) => rider.rideId === id)) ??
-    rides.find(({ crew, cover }) => crew.length === 0 || cover) ??
+    rides.find((ride) => ride.crew.length === 0 || nextToCover(ride)) ??
     (rides[0] as Ride)
   const ownRiders = own.filter((rider) => rider.rideId === ride.id || rider.rideId === null)
   const riding = ownRiders.filter(({ withdrawn }) => !withdrawn)
@@ -58,7 +58,8 @@ export function withOtherCars(item: AgendaItem): AgendaItem[] {
   if (occurrence.rides.length === 1) return [item]
   const own = ownRidersOn(group, viewer, occurrence)
   const others = occurrence.rides.filter(
-    ({ id, cover }) => id !== ride.id && (cover || own.some(({ rideId }) => rideId === id)),
+    (car) =>
+      car.id !== ride.id && (nextToCover(car) || own.some(({ rideId }) => rideId === car.id)),
   )
   return [item, ...others.map(({ id }) => agendaItem(group, viewer, occurrence, id))]
 }

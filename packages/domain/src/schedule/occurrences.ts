@@ -1,4 +1,5 @@
 import type { GroupState, Occurrence, Ride, Rider, Series } from '../model'
+import { dayAt } from '../time'
 
 export type OccurrenceStatus = 'scheduled' | 'cancelled' | 'in_progress' | 'completed'
 
@@ -31,4 +32,8 @@ export function ridingOn(occurrence: Occurrence): Rider[] {
 
 export function ridersIn(occurrence: Occurrence, ride: Ride): Rider[] {
   return occurrence.riders.filter((rider) => rider.rideId === ride.id)
+}
+
+export function hasDatesLeft({ startDate, endDate, zone }: Series, now: number): boolean {
+  return endDate === null || (endDate >= dayAt(now, zone) && endDate >= startDate)
 }

@@ -28,7 +28,7 @@ function holdsEveryone(occurrence: Occurrence, cars: Car[]): boolean {
 
 function isSpare(group: GroupState, occurrence: Occurrence, ride: Ride, now: number): boolean {
   if (occurrence.rides.length === 1 || ride.status !== 'scheduled') return false
-  if (ride.crew.some((member) => isSettled(occurrence, ride, member, now))) return false
+  if (ride.crew.some((member) => isSettled(occurrence, member, now))) return false
   if (isDriven(ride) && ridersIn(occurrence, ride).some(({ seatedBy }) => seatedBy === 'hand'))
     return false
   const rest = carsOf(group, occurrence).filter((car) => car.ride !== ride)

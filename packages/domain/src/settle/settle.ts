@@ -12,8 +12,9 @@ import { revokeOrphanedLinks } from '../links/link-commands'
 import { type GroupState, parseScopeKey } from '../model'
 import { syncFamilyMembers } from '../people/family-members'
 import { syncBookings } from '../rides/bookings'
-import { releaseDepartedCrew } from '../rides/crew'
+import { releaseCrew } from '../rides/crew'
 import { planRides } from '../rides/plan-rides'
+import { coverMovedRides } from '../rotation/ruled-out'
 import { topUp } from '../schedule/recurrence'
 import { syncRiders } from '../schedule/riders'
 import { seatChildren } from '../seating/seat-children'
@@ -30,8 +31,9 @@ const GROUP_STAGES: ((world: World, group: GroupState) => void)[] = [
   topUp,
   syncDayHomes,
   syncRiders,
-  releaseDepartedCrew,
+  releaseCrew,
   forgetGuests,
+  coverMovedRides,
   staffCars,
   seatChildren,
   planRides,

@@ -1,4 +1,3 @@
-import { viewerOf } from '../access'
 import { aboutRide } from '../alerts/about-ride'
 import { notify } from '../alerts/notify'
 import { clock, listed, wordsFor } from '../alerts/words'
@@ -6,10 +5,9 @@ import type { World } from '../engine'
 import { adultName, childName, userIdsOf, welcomedFamilyIds } from '../groups/members'
 import { homesOf } from '../homes/homes-of'
 import { remindSender } from '../links/guest-reminder'
-import { contactFor } from '../links/guests'
 import type { GroupState, Occurrence, Ride, Rider } from '../model'
 import { needsAdult } from '../rides/cover'
-import { departureOf, isCrew, sharingEndsAt } from '../rides/ride-state'
+import { departureOf, isCrew, nextToCover } from '../rides/ride-state'
 import { doorTimeOf } from '../rides/stops'
 import { ridersIn, ridingOn } from '../schedule/occurrences'
 import { runsOn } from '../schedule/recurrence'
@@ -38,11 +36,11 @@ const eveningBefore = ({ date, zone }: Occurrence): number =>
 export function openRideDuties(group: GroupState, occurrence: Occurrence, ride: Ride): Duty[] {
   if (!needsAdult(group, occurrence, ride)) return []
   const leavesAt = departureOf(occurrence, ride)
-  const { cover } = ride
+  const cover = nextToCover(ride)
+  const askedAt = cover?.coverAskedAt ?? 0
   // Those who were asked first get a head start, which shrinks as the ride gets near.
   const everyoneAt = cover
-    ? cover.askedAt +
-      Math.round(Math.min(LONGEST_HEAD_START_MS, Math.max(0, leavesAt - cover.askedAt) / 12))
+    ? askedAt + Math.round(Math.min(LONGEST_HEAD_START_MS, Math.max(0, leavesAt - askedAt) / 12))
     : 0
   const stages: [string, number][] = [
     ['2d', leavesAt - 48 * HOUR_MS],
@@ -89,7 +87,7 @@ export function driverDuties(group: GroupState, occurrence: Occurrence, ride: Ri
   const familyIds = ridersIn(occurrence, ride).flatMap((rider) => homesOf(group, rider))
   return [
     ...ride.crew
-      .filter(({ userId }) => userId !== ride.cover?.userId)
+      .filter(({ coverAskedAt }) => coverAskedAt === null)
       .map(
         (member): Duty => ({
           key: `remind:${ride.id}:${member.userId}`,
@@ -168,26 +166,6 @@ export function doorDuties(group: GroupState, occurrence: Occurrence, ride: Ride
         }),
       ),
   }))
-}
-
-export function closingDuty(occurrence: Occurrence, ride: Ride): Duty {
-  const crewIds = ride.crew.map(contactFor)
-  return {
-    key: `close:${ride.id}`,
-    at: sharingEndsAt(occurrence, ride),
-    until: Number.POSITIVE_INFINITY,
-    carryOut(world): void {
-      const present = crewIds.filter((id) => viewerOf(world.group(occurrence.groupId), id))
-      const alert = aboutRide(
-        world,
-        occurrence,
-        'reminder',
-        'Is your ride over?',
-        (name) => `${name} was left running. Its location is no longer shared. Please close it.`,
-      )
-      notify(world, present, (user) => ({ ...alert(user), urgent: false }))
-    },
-  }
 }
 
 /** The children who ride there on this date, usually ride home too, and have no ride home. */

@@ -129,3 +129,51 @@ test('a change on the day keeps track of the families that have seen it', () => 
     [sam.familyId, priya.familyId],
   ])
 })
+
+test('a start that was a mistake is taken back, and the watch goes on', () => {
+  const week = schoolWeek(2, THURSDAY)
+  const { town, parents, ids, assign, clock, news } = week
+  const [sam, priya] = parents
+  assign('01-14', sam)
+  clock('01-14 06:45')
+  news(priya)
+  town.do(sam.userId, 'startRide', ids('01-14'))
+  town.do(sam.userId, 'undoStart', ids('01-14'))
+  expect(heardUntil(week, [priya], '01-14 08:00')).toEqual([
+    [
+      '14 06:45 Sam Lee has set off',
+      '14 06:45 Correction: Sam Lee has not set off',
+      '14 07:40 The ride has not started',
+    ],
+  ])
+  town.do(sam.userId, 'startRide', ids('01-14'))
+  town.do(sam.userId, 'markRiders', { ...ids('01-14'), childIds: sam.childIds, mark: 'picked_up' })
+  expect(town.try(sam.userId, 'undoStart', ids('01-14')).code).toBe('already_marked')
+})
+
+test('a ride whose driver is removed on the way is raised at once, and left to the organiser to close', () => {
+  const week = schoolWeek(3, THURSDAY)
+  const { town, groupId, parents, ids, assign, clock, news } = week
+  const [sam, priya, tom] = parents
+  assign('01-14', priya)
+  clock('01-14 07:30')
+  town.do(priya.userId, 'startRide', ids('01-14'))
+  town.do(sam.userId, 'removeFamily', { groupId, familyId: priya.familyId })
+  parents.forEach(news)
+  expect(heardUntil(week, [sam, tom], '01-14 12:00')).toEqual([
+    ['14 07:30 This ride can no longer be followed', '14 10:30 Is your ride over?'],
+    ['14 07:30 This ride can no longer be followed'],
+  ])
+})
+
+test('a turn that rotation gives out after the evening reminder is still reminded', () => {
+  const week = schoolWeek(2, { ...THURSDAY, rotation: true })
+  const { town, parents, on, ids, clock, news } = week
+  const first = parents.find(({ userId }) => userId === on('01-14').rides[0].crew[0].userId)
+  const second = parents.find((parent) => parent !== first)
+  clock('01-13 22:00')
+  town.do(first.userId, 'addAway', { firstDate: '2027-01-14', lastDate: '2027-01-14' })
+  town.do(first.userId, 'setDriver', { ...ids('01-14'), driver: null })
+  news(second)
+  expect(heardUntil(week, [second], '01-13 23:00')).toEqual([['13 22:00 You drive tomorrow']])
+})

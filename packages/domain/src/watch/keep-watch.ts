@@ -1,11 +1,10 @@
 import type { World } from '../engine'
 import type { GroupState, Occurrence, Ride } from '../model'
 import { needsAdult } from '../rides/cover'
-import { departureOf, isAhead } from '../rides/ride-state'
+import { departureOf, isAhead, nextToCover } from '../rides/ride-state'
 import { ridersIn } from '../schedule/occurrences'
 import { DAY_MS } from '../time'
 import {
-  closingDuty,
   type Duty,
   doorDuties,
   driverDuties,
@@ -14,6 +13,7 @@ import {
   openRideDuties,
   rideHomeDuties,
 } from './duties'
+import { runningDuties } from './running-duties'
 
 /** The earliest duty is 48 hours ahead, and a group is tended at least daily. */
 const WATCHED_MS = 4 * DAY_MS
@@ -32,9 +32,9 @@ export function dutiesOf(group: GroupState, occurrence: Occurrence, now: number)
   if (occurrence.cancelledBy !== null) return []
   const near = occurrence.at < now + WATCHED_MS && occurrence.at > now - DAY_MS
   const duties = occurrence.rides.flatMap((ride) => {
-    if (ride.status === 'in_progress') return [closingDuty(occurrence, ride)]
+    if (ride.status === 'in_progress') return runningDuties(group, occurrence, ride)
     if (
-      !(near || ride.cover) ||
+      !(near || nextToCover(ride)) ||
       !isAhead(occurrence, ride, now) ||
       ridersIn(occurrence, ride).length === 0
     )

@@ -171,6 +171,14 @@ export function Drive({ item, greeting }: RidePage): ReactElement {
       <RideMap item={item} sheet={sheet} position={position} now={now} />
       <StopOrder item={item} sheet={sheet} large={greeting !== undefined} />
       {(!running || group.info.type !== 'walk') && <Register item={item} sheet={sheet} />}
+      {can('undoStart', ids) && (
+        <Button
+          kind="quiet"
+          icon="undo"
+          label="I started by mistake"
+          onPress={() => act('undoStart', ids)}
+        />
+      )}
       <Detail>
         {`During the ${words.ride}, your location goes to ${audienceLine(item)}.`}
         {!location.worksInBackground &&

@@ -3,6 +3,7 @@ import {
   dayAt,
   familyIn,
   type GroupChild,
+  hasDatesLeft,
   type Series,
   tripName,
   wordsFor,
@@ -89,16 +90,15 @@ function StandingTurns({
 
 export const OurRidesScreen = inGroup(function OurRides({ group, viewer }): ReactElement {
   const { joined } = useLocalSearchParams()
-  const today = dayAt(useNow(), group.info.zone)
+  const now = useNow()
+  const today = dayAt(now, group.info.zone)
   const path = `/groups/${group.id}`
   const children = Object.values(group.groupChildren).filter((child) =>
     belongsTo(group, child, viewer.familyIds),
   )
   const [familyId] = viewer.welcomedFamilyIds
   const trips = Object.values(group.series)
-    .filter(
-      ({ startDate, endDate }) => endDate === null || (endDate >= today && endDate >= startDate),
-    )
+    .filter((series) => hasDatesLeft(series, now))
     .sort((a, b) => a.startDate.localeCompare(b.startDate) || a.time.localeCompare(b.time))
   const { type, route } = group.info
 

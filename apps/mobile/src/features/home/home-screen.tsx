@@ -6,6 +6,7 @@ import {
   type GroupState,
   isOpen,
   needsClosing,
+  nextToCover,
   tripName,
   withOtherCars,
 } from '@carpool/domain'
@@ -84,7 +85,7 @@ export function HomeScreen(): ReactElement {
     (it) =>
       !soon.includes(it) &&
       it !== lead &&
-      ((it.ride.cover && isUncovered(it, now)) ||
+      ((nextToCover(it.ride) && isUncovered(it, now)) ||
         (it.role === 'driving' && needsClosing(it.occurrence, it.ride, now))),
   )
 

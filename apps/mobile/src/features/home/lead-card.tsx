@@ -1,6 +1,7 @@
 import {
   type AgendaItem,
   adultName,
+  asksForCover,
   dayAt,
   HOUR_MS,
   idsOf,
@@ -8,6 +9,7 @@ import {
   isOverdue,
   isSharing,
   needsClosing,
+  nextToCover,
   ridersIn,
   tripName,
   wordsFor,
@@ -111,11 +113,12 @@ function useLead(item: AgendaItem, now: number): Lead {
     }
   }
   if (isUncovered(item, now)) {
-    const isMine = ride.cover?.userId === viewer.userId
+    const isMine = asksForCover(ride, viewer.userId)
+    const covered = nextToCover(ride)
     const title = isMine
       ? 'Asking for cover'
-      : ride.cover
-        ? `${adultName(group, ride.cover.userId)} can't ${words.drive}`
+      : covered
+        ? `${adultName(group, covered.userId)} can't ${words.drive}`
         : lead
           ? 'Another adult is needed'
           : `No ${words.driver} yet`

@@ -101,16 +101,19 @@ export function CrewSection({ item, now }: { item: AgendaItem; now: number }): R
 
   return (
     <Section title={needed > 1 ? `Adults: ${ride.crew.length} of ${needed}` : words.Driver}>
-      {ride.cover && (
-        <Notice
-          title={
-            ride.cover.userId === viewer.userId
-              ? 'You have asked for cover'
-              : `${adultName(group, ride.cover.userId)} can't ${words.drive}`
-          }
-          body={`Until someone takes it, this ${words.ride} is still ${ride.cover.userId === viewer.userId ? 'yours' : 'theirs'}.`}
-        />
-      )}
+      {ride.crew
+        .filter(({ coverAskedAt }) => coverAskedAt !== null)
+        .map((member) => (
+          <Notice
+            key={member.userId}
+            title={
+              member === me
+                ? 'You have asked for cover'
+                : `${adultName(group, member.userId)} can't ${words.drive}`
+            }
+            body={`Until someone takes it, this ${words.ride} is still ${member === me ? 'yours' : 'theirs'}.`}
+          />
+        ))}
       {ride.crew.length > 0 && ride.crew.length < needed && ride.status === 'scheduled' && (
         <Notice
           title={`Short of ${counted(needed - ride.crew.length, 'adult')}`}
@@ -144,13 +147,18 @@ export function CrewSection({ item, now }: { item: AgendaItem; now: number }): R
             onPress={() => takeRide(item)}
           />
         )}
+        {!can('takeRide', ids) && can('joinWalk', ids) && (
+          <ListRow
+            icon="check"
+            title="I'll come along too"
+            onPress={() => takeRide(item, 'joinWalk')}
+          />
+        )}
         {ahead && !me?.confirmedAt && (
           <ListRow
             icon="check"
             tone="action"
-            title={
-              ride.cover?.userId === viewer.userId ? `I can ${words.drive} after all` : 'Confirm'
-            }
+            title={me?.coverAskedAt ? `I can ${words.drive} after all` : 'Confirm'}
             onPress={() => act('confirmRide', ids)}
           />
         )}

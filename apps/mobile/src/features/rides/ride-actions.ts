@@ -2,7 +2,9 @@ import { selectFamilies } from '@carpool/client'
 import {
   type AgendaItem,
   absencesFrom,
+  asksForCover,
   type CommandInput,
+  canDoWithout,
   childName,
   familyIn,
   idsOf,
@@ -19,7 +21,7 @@ import { toast } from '@/ui/toast'
 export type Action = Choice<() => unknown>
 
 /** Sends a command that books someone, and asks before booking them twice at once. */
-export async function book<Name extends 'setDriver' | 'takeRide'>(
+export async function book<Name extends 'setDriver' | 'takeRide' | 'joinWalk'>(
   name: Name,
   input: CommandInput<Name>,
 ): Promise<void> {
@@ -35,7 +37,10 @@ export async function book<Name extends 'setDriver' | 'takeRide'>(
     await act(name, { ...input, despiteClash: true })
 }
 
-export async function takeRide({ group, viewer, occurrence, ride }: AgendaItem): Promise<void> {
+export async function takeRide(
+  { group, viewer, occurrence, ride }: AgendaItem,
+  how: 'takeRide' | 'joinWalk' = 'takeRide',
+): Promise<void> {
   const families = viewer.welcomedFamilyIds.map((value) => ({
     value,
     label: `${familyIn(group, value)?.name} family`,
@@ -44,13 +49,16 @@ export async function takeRide({ group, viewer, occurrence, ride }: AgendaItem):
     families.length > 1
       ? await choose('Which family does it count for?', families)
       : families[0]?.value
-  if (familyId) await book('takeRide', { ...idsOf(occurrence, ride), familyId })
+  if (familyId) await book(how, { ...idsOf(occurrence, ride), familyId })
 }
 
-export async function askForCover({ occurrence, ride }: AgendaItem): Promise<void> {
+export async function askForCover({ group, viewer, occurrence, ride }: AgendaItem): Promise<void> {
   const ids = idsOf(occurrence, ride)
   const sent = await act('askForCover', ids)
-  if (sent && !sent.queued)
+  if (!sent || sent.queued) return
+  if (canDoWithout(group, occurrence, ride, viewer.userId))
+    toast('You are off this walk. It has enough adults.')
+  else
     toast('Asking the others. It stays yours until someone takes it.', {
       action: { label: 'Undo', run: () => act('confirmRide', ids) },
     })
@@ -130,7 +138,7 @@ export function quickActions(item: AgendaItem, now: number): Action[] {
       icon: 'warning',
       value: () => askForCover(item),
     })
-  if (ride.cover?.userId === viewer.userId && can('confirmRide', ids))
+  if (asksForCover(ride, viewer.userId) && can('confirmRide', ids))
     actions.unshift({
       label: `I can ${drive} after all`,
       icon: 'undo',

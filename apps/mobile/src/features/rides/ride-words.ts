@@ -7,6 +7,7 @@ import {
   listed,
   needsAdult,
   needsClosing,
+  nextToCover,
   type Rider,
   ridersIn,
   wordsFor,
@@ -59,7 +60,7 @@ export function rideStatus(item: AgendaItem, now: number): Status {
   if (!isAhead(occurrence, ride, now))
     return { label: 'Never started', icon: 'clock', tone: 'secondary' }
   if (isUncovered(item, now)) {
-    const label = ride.cover
+    const label = nextToCover(ride)
       ? 'Needs cover'
       : ride.crew.length > 0
         ? 'Needs another adult'

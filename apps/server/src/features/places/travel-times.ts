@@ -50,7 +50,7 @@ export class TravelTimesCache {
       this.asking.set(question, asking)
       asking.groupIds.add(groupId)
     }
-    return straight(failedAt === undefined ? 'estimate' : 'fallback')
+    return straight(failedAt === undefined ? 'awaited' : 'fallback')
   }
 
   async idle(): Promise<void> {
