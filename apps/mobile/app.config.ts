@@ -35,6 +35,7 @@ const config: ExpoConfig = {
     allowBackup: false,
     googleServicesFile: GOOGLE_SERVICES_FILE,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: BLUE },
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: [
       'READ_EXTERNAL_STORAGE',
       'WRITE_EXTERNAL_STORAGE',

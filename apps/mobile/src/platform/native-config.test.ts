@@ -25,6 +25,7 @@ test('the built app has the permissions and background modes that a ride needs, 
       'ACCESS_FINE_LOCATION',
       'FOREGROUND_SERVICE_LOCATION',
       'WRITE_CALENDAR',
+      'SCHEDULE_EXACT_ALARM',
     ]),
   )
   expect(asked.join()).not.toMatch(/STORAGE|SYSTEM_ALERT_WINDOW/)

@@ -17,6 +17,8 @@ export interface DeviceNotifications {
   show(alert: LocalAlert): Promise<void>
   /** Makes these the only ones waiting. They fire with no network. A browser cannot do this. */
   schedule(alerts: (LocalAlert & { at: number })[]): Promise<void>
+  /** Opens the setting without which some phones put off a scheduled alert. */
+  allowExactTimes?: () => Promise<void>
   /** Takes back all that is waiting or showing, as someone signs out. */
   clear(): Promise<void>
   onTap(listener: (url: string) => void): () => void

@@ -1,19 +1,22 @@
 import type { PushAddress } from '@carpool/contract'
 import * as Notifications from 'expo-notifications'
 import * as TaskManager from 'expo-task-manager'
-import { Platform } from 'react-native'
+import { Linking, Platform } from 'react-native'
 import type { AlertAccess, DeviceNotifications, LocalAlert } from './notification-types'
 
 export const PUSH_TASK = 'carpool-push'
 
-// An open app shows alerts itself, so only reminders from the phone get a banner over it.
+const ANDROID_14 = 34
+
+// An open app shows alerts itself, so only reminders from the phone get a banner over it. What is
+// urgent still sounds, since nobody may be looking at the screen.
 Notifications.setNotificationHandler({
   handleNotification: async ({ request }) => {
-    const isLocal = request.content.data?.local === true
+    const { local, urgent } = request.content.data ?? {}
     return {
-      shouldShowBanner: isLocal,
+      shouldShowBanner: local === true,
       shouldShowList: true,
-      shouldPlaySound: isLocal,
+      shouldPlaySound: local === true || urgent === true,
       shouldSetBadge: false,
     }
   },
@@ -71,6 +74,11 @@ export const notifications: DeviceNotifications = {
       })
     }
   },
+
+  allowExactTimes:
+    Platform.OS === 'android' && Platform.Version >= ANDROID_14
+      ? () => Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM')
+      : undefined,
 
   async clear(): Promise<void> {
     await Notifications.cancelAllScheduledNotificationsAsync()

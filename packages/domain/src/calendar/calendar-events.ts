@@ -18,11 +18,12 @@ export interface CalendarEvent {
   zone: string
 }
 
-const OCCURRENCE_MARK = /Carpool ride ([0-9a-f]{20})/
+const MARK = /Carpool ride ([0-9a-f]{20}) for (\w+)/
 
-/** Finds our events again by their notes, even after a reinstall. */
-export function occurrenceIdIn(notes: string | null | undefined): string | undefined {
-  return notes?.match(OCCURRENCE_MARK)?.[1]
+/** Finds one adult's events again by their notes: after a reinstall, and in a calendar that two share. */
+export function occurrenceIdIn(notes: string, userId: string): string | undefined {
+  const [, occurrenceId, owner] = notes.match(MARK) ?? []
+  return owner === userId ? occurrenceId : undefined
 }
 
 const childrenIn = ({ group, ownRiders }: AgendaItem): string[] =>
@@ -52,7 +53,7 @@ export function calendarEventsFor(groups: GroupState[], userId: string): Calenda
       groupId: group.id,
       title: `${role === 'driving' ? `You ${words.drive}` : listed(children)}: ${tripName(occurrence)}`,
       location: occurrence.place.label,
-      notes: `${group.info.name}. ${words.Driver}: ${crewOf(item)}.${elsewhere.join('')}\nCarpool ride ${occurrence.id}`,
+      notes: `${group.info.name}. ${words.Driver}: ${crewOf(item)}.${elsewhere.join('')}\nCarpool ride ${occurrence.id} for ${userId}`,
       startsAt,
       endsAt: endsAt - (endsAt % MINUTE_MS),
       zone: occurrence.zone,

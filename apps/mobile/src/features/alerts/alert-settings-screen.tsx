@@ -3,8 +3,9 @@ import type { ReactElement } from 'react'
 import { act } from '@/data/commands'
 import { useServerInfo } from '@/data/queries'
 import { useUser } from '@/data/state'
+import { notifications } from '@/platform/notifications'
 import { Button } from '@/ui/button'
-import { List, Section } from '@/ui/list'
+import { List, ListRow, Section } from '@/ui/list'
 import { Notice } from '@/ui/notice'
 import { Screen } from '@/ui/screen'
 import { ToggleRow } from '@/ui/toggle-row'
@@ -62,6 +63,14 @@ export function AlertSettingsScreen(): ReactElement {
         </List>
       </Section>
       <List>
+        {notifications.allowExactTimes && (
+          <ListRow
+            icon="clock"
+            title="Reminders on the minute"
+            detail="Android may put off the reminder to leave, unless you allow alarms for this app."
+            onPress={notifications.allowExactTimes}
+          />
+        )}
         {canMail && (
           <ToggleRow
             label="By e-mail too"

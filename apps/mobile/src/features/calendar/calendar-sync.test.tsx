@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native'
+import { act, screen, waitFor } from '@testing-library/react-native'
 import { client } from '@/data/client'
 import { PUSH_TASK } from '@/platform/notifications'
 import { storage } from '@/platform/storage'
@@ -59,7 +59,7 @@ test('Acceptance 11: cancelling an occurrence removes its event from the device 
 test('two syncs at once, and then a reinstall, leave one event for each occurrence', async () => {
   family.events = [DENTIST]
   await Promise.all([syncCalendar(), syncCalendar()])
-  await storage.remove('calendar-id')
+  await storage.remove('calendar')
   useCalendarChoice.setState({ calendarId: undefined })
   await chooseCalendar(family.id)
   expect(new Set(family.events.map(({ notes }) => notes)).size).toBe(40)
@@ -86,7 +86,23 @@ test('a push brings the calendar up to date with no screen open', async () => {
   expect(eventsFor(week.on(13))).toEqual([])
 })
 
-test('signing out takes the rides out, and nothing else', async () => {
+test('a write that fails is shown, and made good by the next sync', async () => {
+  family.events = [DENTIST]
+  family.refusesWrites = true
+  await syncCalendar()
+  openApp('/')
+  await sees('Your calendar is out of date')
+  family.refusesWrites = false
+  await act(syncCalendar)
+  expect(screen.queryByText('Your calendar is out of date')).toBeNull()
+  expect(eventsFor(week.on(14))).toHaveLength(1)
+})
+
+test("signing out takes the rides out, and leaves the other parent's in a calendar that they share", async () => {
+  const [ours] = eventsFor(week.on(14))
+  const theirs = { ...ours, notes: ours.notes.replace(week.priya.id, week.sam.id) }
+  family.events.push(theirs)
+  await syncCalendar()
   await client.signOut()
-  await waitFor(() => expect(family.events).toEqual([DENTIST]))
+  await waitFor(() => expect(family.events).toEqual([DENTIST, theirs]))
 })

@@ -1,67 +1,78 @@
 import { selectGroups, selectUser } from '@carpool/client'
-import { calendarEventsFor } from '@carpool/domain'
+import { type CalendarEvent, calendarEventsFor } from '@carpool/domain'
 import { useEffect } from 'react'
 import { create } from 'zustand'
 import { client } from '@/data/client'
 import { useGroups, useUser } from '@/data/state'
 import { calendars } from '@/platform/calendar'
 import { onForeground } from '@/platform/connectivity'
+import { reportError } from '@/platform/monitoring'
 import { storage } from '@/platform/storage'
 import { reconcile } from './reconcile'
 
-const KEY = 'calendar-id'
+const KEY = 'calendar'
 
 export const NO_ACCESS =
   'It needs full access to your calendar, so that it can also remove rides that change. Allow that in Settings, then turn it on again.'
 const NOT_WRITABLE = "That calendar wouldn't take the rides. Choose another."
+const BEHIND =
+  "It wouldn't take the latest changes. The app will try again, or you can choose another."
 
-/** The choice belongs to this device. `trouble` says why syncing turned itself off. */
-export const useCalendarChoice = create<{ calendarId?: string; trouble?: string }>(() => ({}))
+/** It belongs to this device, and lasts, since a sync often runs with nobody looking. */
+interface Choice {
+  calendarId?: string
+  /** Whose rides the calendar holds. Signing out has to find them after the account has gone. */
+  userId?: string
+  trouble?: string
+}
+
+export const useCalendarChoice = create<Choice>(() => ({}))
 
 let queue = Promise.resolve()
 
 /** One at a time, or two syncs would each add the same ride. */
-function inTurn(work: () => Promise<void>): Promise<void> {
-  queue = queue.then(work).catch(() => turnOff(NOT_WRITABLE))
+function inTurn(work: (choice: Choice) => Promise<Choice>): Promise<void> {
+  queue = queue
+    .then(async () => {
+      const choice = await work(JSON.parse((await storage.get(KEY)) ?? '{}'))
+      useCalendarChoice.setState(choice, true)
+      await storage.set(KEY, JSON.stringify(choice))
+    })
+    .catch(reportError)
   return queue
 }
 
-async function turnOff(trouble?: string): Promise<void> {
-  useCalendarChoice.setState({ calendarId: undefined, trouble })
-  await storage.remove(KEY)
+/** Answers with the choice as it stands afterwards: off, if the calendar cannot be had. */
+async function fill({ calendarId, userId }: Choice, events: CalendarEvent[]): Promise<Choice> {
+  if (!calendars || !calendarId || !userId) return {}
+  if (!(await calendars.hasAccess(false))) return { trouble: NO_ACCESS }
+  const calendar = (await calendars.writable()).find(({ id }) => id === calendarId)
+  if (!calendar) return { trouble: NOT_WRITABLE }
+  await reconcile(calendar, userId, events, client.now())
+  return { calendarId, userId }
 }
 
-async function fill(calendarId: string, withRides: boolean): Promise<void> {
-  const state = client.store.getState()
-  const user = selectUser(state)
-  if (!calendars || (withRides && !user)) return
-  if (!(await calendars.hasAccess(false))) return turnOff(NO_ACCESS)
-  const calendar = (await calendars.writable()).find(({ id }) => id === calendarId)
-  if (!calendar) return turnOff(NOT_WRITABLE)
-  await reconcile(
-    calendar,
-    user && withRides ? calendarEventsFor(selectGroups(state), user.id) : [],
-    client.now(),
-  )
-}
+const signedInId = (): string | undefined => selectUser(client.store.getState())?.id
+
+const eventsOf = (userId: string): CalendarEvent[] =>
+  calendarEventsFor(selectGroups(client.store.getState()), userId)
 
 export function syncCalendar(): Promise<void> {
-  return inTurn(async () => {
-    const calendarId = (await storage.get(KEY)) ?? undefined
-    useCalendarChoice.setState({ calendarId })
-    if (calendarId) await fill(calendarId, true)
+  return inTurn(async (choice) => {
+    const userId = signedInId()
+    if (!userId || choice.userId !== userId) return choice
+    return fill(choice, eventsOf(userId)).catch(() => ({ ...choice, trouble: BEHIND }))
   })
 }
 
 /** Moves the rides to another calendar or, with none, takes them out. */
 export function chooseCalendar(calendarId: string | undefined): Promise<void> {
-  void inTurn(async () => {
-    const previous = useCalendarChoice.getState().calendarId
-    if (previous && previous !== calendarId) await fill(previous, false).catch(() => {})
-    await turnOff()
-    if (calendarId) await storage.set(KEY, calendarId)
+  return inTurn(async (previous) => {
+    if (previous.calendarId !== calendarId) await fill(previous, []).catch(reportError)
+    const userId = signedInId()
+    if (!calendarId || !userId) return {}
+    return fill({ calendarId, userId }, eventsOf(userId)).catch(() => ({ trouble: NOT_WRITABLE }))
   })
-  return syncCalendar()
 }
 
 export function useCalendarSync(): void {

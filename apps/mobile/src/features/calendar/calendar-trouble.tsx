@@ -5,10 +5,14 @@ import { Notice } from '@/ui/notice'
 import { useCalendarChoice } from './calendar-sync'
 
 export function CalendarTrouble({ inSettings }: { inSettings?: boolean }): ReactElement | null {
-  const { trouble } = useCalendarChoice()
+  const { calendarId, trouble } = useCalendarChoice()
   if (!trouble) return null
   return (
-    <Notice icon="dayOff" title="Calendar sync is off" body={trouble}>
+    <Notice
+      icon="dayOff"
+      title={calendarId ? 'Your calendar is out of date' : 'Calendar sync is off'}
+      body={trouble}
+    >
       {!inSettings && (
         <Button
           kind="quiet"

@@ -10,11 +10,12 @@ const isSame = (stored: StoredEvent, wanted: CalendarEvent): boolean =>
   )
 
 /**
- * Makes a calendar hold exactly these rides. No event ids are stored: ours are known by their notes,
+ * Makes a calendar hold exactly these rides for one adult. No event ids are stored: ours are known by their notes,
  * so a reinstall, or an account that renumbers its events, doubles nothing.
  */
 export async function reconcile(
   calendar: WritableCalendar,
+  userId: string,
   events: CalendarEvent[],
   now: number,
 ): Promise<void> {
@@ -25,7 +26,7 @@ export async function reconcile(
       .map((event) => [event.occurrenceId, event]),
   )
   for (const stored of await calendar.events(from, to)) {
-    const occurrenceId = occurrenceIdIn(stored.notes)
+    const occurrenceId = occurrenceIdIn(stored.notes, userId)
     if (occurrenceId === undefined || stored.startsAt < from) continue
     const wanted = missing.get(occurrenceId)
     missing.delete(occurrenceId)

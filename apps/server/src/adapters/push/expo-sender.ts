@@ -18,7 +18,7 @@ function toExpo(message: OutgoingAlert): ExpoPushMessage {
     to,
     title,
     body,
-    data,
+    data: { ...data, urgent },
     sound: 'default',
     ttl: lifetimeSeconds(message),
     priority: urgent ? 'high' : 'default',
