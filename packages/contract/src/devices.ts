@@ -39,7 +39,7 @@ export const DEVICES = {
   }),
 }
 
-export const serverInfo = z.object({
+const serverInfo = z.object({
   /** The address to put in invite links, if the operator has set one. */
   publicUrl: z.string().nullable(),
   canMail: z.boolean(),

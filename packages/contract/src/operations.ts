@@ -5,12 +5,11 @@ import { scopeUpdate } from './sync'
 
 export const commandId = z.string().regex(/^[\w-]{8,64}$/, 'A command needs a random id.')
 
-export const commandReply = z.object({
+const commandReply = z.object({
   id: z.string().optional(),
   /** Null if the command had been carried out before, so that only a snapshot shows its effect. */
   updates: z.array(scopeUpdate).nullable(),
 })
-export type CommandReply = z.infer<typeof commandReply>
 
 const kebabCase = (name: string): string => name.replace(/[A-Z]/g, (it) => `-${it.toLowerCase()}`)
 

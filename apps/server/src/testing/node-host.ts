@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 import type { Host, Socket, Storage } from '@carpool/client'
 import WebSocket from 'ws'
 
-export function memoryStorage(): Storage {
+function memoryStorage(): Storage {
   const values = new Map<string, string>()
   return {
     get: async (key) => values.get(key) ?? null,

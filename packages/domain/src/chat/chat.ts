@@ -8,7 +8,7 @@ import { field, type GroupState, linkId, type Message, type UserState } from '..
 /** This many stay in the group's scope. Older ones are read in pages of the same size. */
 export const CHAT_PAGE_SIZE = 50
 
-export const messageText = field.paragraph(1000).min(1, 'Write a message first.')
+const messageText = field.paragraph(1000).min(1, 'Write a message first.')
 
 export function messagesOf(group: GroupState): Message[] {
   return Object.values(group.messages).sort((a, b) => a.sentAt - b.sentAt)

@@ -15,10 +15,7 @@ export interface Standing extends Pick<GroupFamily, 'familyId' | 'name' | 'excus
 }
 
 /** One drive for each family in the crew of each ride that counts. A walk's adults share its children. */
-export function drivesOn(
-  occurrence: Occurrence,
-  counts: (ride: Ride) => boolean,
-): LedgerEntry['drives'] {
+function drivesOn(occurrence: Occurrence, counts: (ride: Ride) => boolean): LedgerEntry['drives'] {
   return occurrence.rides.filter(counts).flatMap((ride) => {
     const ridersCarried = ridersIn(occurrence, ride).filter(
       ({ state }) => state !== 'absent',

@@ -7,7 +7,7 @@ import { adultsOf, familyIn, organiserIdsOf, userIdsOf, welcomedFamilyIds } from
 import { NO_SUCH_FAMILY } from './membership'
 import { syncRoster } from './roster'
 
-export const FORMER_FAMILY = 'Former family'
+const FORMER_FAMILY = 'Former family'
 
 /** Those who could organise the group: the guardians of its welcomed families. */
 export function possibleOrganisers(group: GroupState): GroupAdult[] {

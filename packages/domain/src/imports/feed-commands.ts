@@ -33,7 +33,7 @@ export const onFeed = new Target(
 )
 
 /** Only the server holds it, so a device cannot predict what follows. */
-export function sourceOf({ group, feed }: FeedSubject): FeedSource {
+function sourceOf({ group, feed }: FeedSubject): FeedSource {
   const source = group.feedSources[feed.id]
   if (!source) throw new NotAtHand([])
   return source

@@ -15,7 +15,7 @@ import { tripInput, welcomeRiders } from '../schedule/add-trip'
 import { HOUR_MS } from '../time'
 import { followFeed, tripsOf } from './follow-feed'
 
-export const FETCH_EVERY_MS = HOUR_MS
+const FETCH_EVERY_MS = HOUR_MS
 
 const NOTHING_AHEAD = conflict('empty_calendar', 'The calendar has no events in the coming year.')
 

@@ -14,7 +14,7 @@ export const custodyPattern = z.object({
 export type CustodyPattern = z.infer<typeof custodyPattern>
 
 /** One home's side of a custody: its own record of the child, and its name for the other to see. */
-export const custodyHome = z.object({ familyId: id, childId: id, name: z.string() })
+const custodyHome = z.object({ familyId: id, childId: id, name: z.string() })
 export type CustodyHome = z.infer<typeof custodyHome>
 
 /** Says that two families' records are one child. Both hold it, and it is all that they share. */

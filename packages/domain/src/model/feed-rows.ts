@@ -77,7 +77,7 @@ const madeTrip = z.object({
 })
 export type MadeTrip = z.infer<typeof madeTrip>
 
-export const feedEntry = z.object({
+const feedEntry = z.object({
   id,
   event: feedEvent,
   /** What an organiser supplied because the event lacked it. */

@@ -5,7 +5,7 @@ import { day, id, instant } from './fields'
 
 export const groupType = z.enum(['drive', 'walk'])
 
-export const routeStop = z.object({ id, place, minute: z.number().int() })
+const routeStop = z.object({ id, place, minute: z.number().int() })
 export type RouteStop = z.infer<typeof routeStop>
 
 export const groupRow = z.object({

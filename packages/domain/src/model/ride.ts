@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import { id, instant } from './fields'
 
-export const riderState = z.enum(['expected', 'picked_up', 'dropped_off', 'absent'])
+const riderState = z.enum(['expected', 'picked_up', 'dropped_off', 'absent'])
 export type RiderState = z.infer<typeof riderState>
 
 export const rider = z.object({
@@ -22,7 +22,7 @@ export const rider = z.object({
 })
 export type Rider = z.infer<typeof rider>
 
-export const crewMember = z.object({
+const crewMember = z.object({
   userId: id,
   /** The family that the drive counts for. */
   familyId: id,
@@ -35,7 +35,7 @@ export const crewMember = z.object({
 })
 export type CrewMember = z.infer<typeof crewMember>
 
-export const plannedStop = z.object({
+const plannedStop = z.object({
   id: z.string(),
   kind: z.enum(['pickup', 'dropoff']),
   /** A family's own door, a stop that several share, or where the trip goes. */
@@ -59,7 +59,7 @@ export const plan = z.object({
 })
 export type Plan = z.infer<typeof plan>
 
-export const rideEvent = z.object({
+const rideEvent = z.object({
   id,
   type: z.enum(['started', 'approaching', 'picked_up', 'dropped_off', 'absent', 'ended']),
   childId: id.nullable(),

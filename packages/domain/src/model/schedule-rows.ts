@@ -5,7 +5,7 @@ import { day, direction, id, instant, time, weekday } from './fields'
 import { ride, rider } from './ride'
 
 /** What a series gives each of its occurrences. A one-off has its own. */
-export const tripDetails = z.object({
+const tripDetails = z.object({
   title: z.string(),
   direction,
   time,

@@ -75,4 +75,3 @@ export const readMarkRow = z.object({
   groupId: id,
   readThrough: instant,
 })
-export type ReadMark = z.infer<typeof readMarkRow>

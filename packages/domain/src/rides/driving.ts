@@ -25,7 +25,7 @@ const mark = z.enum(['picked_up', 'dropped_off', 'absent'])
 export type Mark = z.infer<typeof mark>
 
 /** The state that each mark follows, and that undoing it returns to. */
-export const STATE_BEFORE: Record<Mark, RiderState> = {
+const STATE_BEFORE: Record<Mark, RiderState> = {
   picked_up: 'expected',
   absent: 'expected',
   dropped_off: 'picked_up',

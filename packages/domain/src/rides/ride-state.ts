@@ -4,7 +4,7 @@ import type { CrewMember, Occurrence, Ride } from '../model'
 import { HOUR_MS, MINUTE_MS } from '../time'
 
 export const START_WINDOW_MS = 60 * MINUTE_MS
-export const SHARING_LIMIT_MS = 3 * HOUR_MS
+const SHARING_LIMIT_MS = 3 * HOUR_MS
 
 export interface RideIds {
   groupId: string

@@ -14,7 +14,7 @@ export const CANCELLED = conflict('cancelled', 'This ride has been cancelled.')
 export const STARTED = conflict('started', 'This ride has already started.')
 export const OVER = conflict('over', 'This ride is over.')
 
-export function mustBeUpcoming({ world, occurrence }: OccurrenceSubject): Refusal | undefined {
+function mustBeUpcoming({ world, occurrence }: OccurrenceSubject): Refusal | undefined {
   if (occurrence.cancelledBy !== null) return CANCELLED
   if (hasStarted(occurrence)) return STARTED
   return isOpen(occurrence, world.now) ? undefined : OVER

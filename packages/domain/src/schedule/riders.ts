@@ -15,7 +15,7 @@ export function seriesRidersOn(series: Series, date: Day): string[] {
     .map((rider) => rider.childId)
 }
 
-export function absenceCovers(absence: Absence, occurrence: Occurrence): boolean {
+function absenceCovers(absence: Absence, occurrence: Occurrence): boolean {
   if (absence.occurrenceId !== null) return absence.occurrenceId === occurrence.id
   return (
     occurrence.date >= absence.firstDate &&

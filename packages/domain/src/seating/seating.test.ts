@@ -202,3 +202,25 @@ test('the evening before an arrive-by trip, a riding family is told its time at 
     expect.stringMatching(/^Be ready at 7:[012]\d\sAM for .*, with Sam Lee\.$/),
   ])
 })
+
+test('each car that loses its driver is raised, though another was raised before', () => {
+  const { town, sam, ids, volunteer, titles } = awayGame()
+  volunteer(0, 3, 6)
+  town.advanceTo(at('2027-01-15 18:01'))
+  const raised = () => titles(11).filter((title) => title === 'No driver yet').length
+  const before = raised()
+  town.do(sam, 'setDriver', { ...ids(3), driver: null })
+  town.advanceTo(town.now)
+  expect(raised()).toBe(before + 1)
+})
+
+test('a family still hears of a new time at its door after another car has set off', () => {
+  const { town, sam, parents, group, ids, volunteer, titles } = awayGame({ timeIs: 'arrive' })
+  volunteer(0, 3, 6, 9)
+  town.advanceTo(at('2027-01-16 06:50'))
+  town.do(sam, 'startRide', ids(0))
+  town.do(sam, 'editGroup', { groupId: group().id, marginMinutes: 20 })
+  expect(titles(1)).not.toContain('New pickup time')
+  expect(titles(10)).toContain('New pickup time')
+  expect(town.inbox(parents[9].userId).at(-1).title).toBe('New time to leave')
+})

@@ -5,7 +5,7 @@ import { addDays, DAY_MS, dayAt } from '../time'
 import { dutiesOf, keepWatch } from '../watch/keep-watch'
 import { settleGroups } from './settle'
 
-export const RECENT_DAYS = 14
+const RECENT_DAYS = 14
 
 function isOld(occurrence: Occurrence, cutoff: string): boolean {
   return (

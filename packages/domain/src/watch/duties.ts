@@ -15,7 +15,7 @@ import { seriesRidersOn } from '../schedule/riders'
 import { addDays, dayAt, HOUR_MS, instantOf, MINUTE_MS } from '../time'
 
 const EVENING = '18:00'
-export const NUDGE_AFTER_MS = 5 * MINUTE_MS
+const NUDGE_AFTER_MS = 5 * MINUTE_MS
 export const OVERDUE_AFTER_MS = 10 * MINUTE_MS
 const LONGEST_HEAD_START_MS = 2 * HOUR_MS
 
