@@ -1,4 +1,4 @@
-import { dayAt, isZone } from '@carpool/domain'
+import { dayAt, instantOf, isZone } from '@carpool/domain'
 import ical, { type VEvent } from 'node-ical'
 import { CalendarError } from './calendar-error'
 import type { DateWindow } from './date-window'
@@ -10,6 +10,8 @@ import type { DateWindow } from './date-window'
 const TIMED_LINE = /^(DTSTART|DTEND|EXDATE|RDATE|RECURRENCE-ID)([;:].*)$/
 const USED_LINE =
   /^(DTSTART|DTEND|DURATION|RRULE|EXDATE|RDATE|RECURRENCE-ID|UID|SEQUENCE|STATUS|SUMMARY|DESCRIPTION|LOCATION|GEO)[;:]/
+const NEEDS_ITS_ZONE = /^(RRULE|RDATE|EXDATE|RECURRENCE-ID|DURATION)/
+const ZONED_TIME = /^(DTSTART|DTEND);TZID=([^"]+):(\d{4})(\d\d)(\d\d)T(\d\d)(\d\d)(\d\d)$/
 const OUTLOOK_CUSTOM_ZONE = 'Customized Time Zone'
 const MAX_ZONES = 100
 
@@ -51,6 +53,20 @@ export function parseEvent(lines: string[], before: string[] = []): VEvent {
   const text = ['BEGIN:VCALENDAR', ...before, 'BEGIN:VEVENT', ...lines, 'END:VEVENT']
   const parsed = Object.values(ical.sync.parseICS([...text, 'END:VCALENDAR'].join('\n')))
   return parsed.find((it) => it?.type === 'VEVENT') as VEvent
+}
+
+/** Parses pinned lines. node-ical is slow with zones, so an event that happens once goes to it in UTC. */
+export function parsePinned(lines: string[]): VEvent {
+  if (lines.some((line) => NEEDS_ITS_ZONE.test(line))) return parseEvent(lines)
+  const zones: Record<string, string> = {}
+  const inUtc = (_: string, ...[name, zone, y, m, d, hour, min, sec]: string[]): string => {
+    zones[name as string] = zone as string
+    const at = instantOf(`${y}-${m}-${d}`, `${hour}:${min}`, zone as string)
+    return `${name}:${new Date(at).toISOString().replace(/[-:]|\d\d\.000Z/g, '')}${sec}Z`
+  }
+  const event = parseEvent(lines.map((line) => line.replace(ZONED_TIME, inUtc)))
+  if (zones.DTSTART) event.start = Object.assign(new Date(event.start), { tz: zones.DTSTART })
+  return event
 }
 
 /** Asks node-ical what an id stands for: a Windows name, a display name, or rules of its own. */

@@ -12,7 +12,7 @@ import type { ParameterValue, VEvent } from 'node-ical'
 import { CalendarError, tooManyEvents } from './calendar-error'
 import { type DateWindow, isoOf, overlaps } from './date-window'
 import { arrivalIn, readLocation, readTitle, saysOff } from './event-text'
-import { parseEvent, splitIcs, zonePinner } from './ics-blocks'
+import { parsePinned, splitIcs, zonePinner } from './ics-blocks'
 import { dayOf, type Moment, startsOf, zoneOf } from './ics-repeats'
 
 const TIME_LIMIT_MS = 12_000
@@ -106,7 +106,7 @@ function pacer(): () => Promise<void> {
 
 function tryToParse(lines: string[]): VEvent | undefined {
   try {
-    const event = parseEvent(lines)
+    const event = parsePinned(lines)
     const moments = [event.start, event.recurrenceid ?? event.start]
     return moments.every((it) => it instanceof Date && Number.isFinite(+it)) ? event : undefined
   } catch {
