@@ -273,6 +273,8 @@ test('Acceptance 10: a message sent in airplane mode survives a reload, and arri
   await page.routeWebSocket(/socket/, (socket) =>
     airplane ? socket.close() : sockets.push(socket, socket.connectToServer()),
   )
+  // The browser's offline mode can let a request slip out while a page is being replaced.
+  await page.context().route('**/api/**', (route) => (airplane ? route.abort() : route.continue()))
   await page.evaluate(() => navigator.serviceWorker.ready)
   await page.reload()
   await signIn(page, sam.email)

@@ -138,9 +138,26 @@ test('Journey: walking bus', async ({ server, phone }, testInfo) => {
     await sees(parent, 'Adults: 2 of 2')
   })
 
+  await test.step('A third adult goes along, and can step off again without asking for cover', async () => {
+    const third = await phone(priya)
+    await third.goto(ridePath(on('11')))
+    await tap(third, "I'll come along too")
+    await sees(parent, 'Adults: 3')
+    await third.screenshot({ path: testInfo.outputPath('along.png') })
+    await tap(third, "I can't lead")
+    await sees(third, 'You are off this walk')
+    await sees(parent, 'Adults: 2 of 2')
+  })
+
   await test.step('The leader takes the register, counts heads, and says that all arrived', async () => {
     await clock('11 07:25')
     await organiser.goto(ridePath(on('11'), '/drive'))
+    await tap(organiser, 'Start walk')
+    await tap(organiser, 'Not now')
+    await button(organiser, 'I started by mistake').scrollIntoViewIfNeeded()
+    await organiser.screenshot({ path: testInfo.outputPath('started.png') })
+    await tap(organiser, 'I started by mistake')
+    await expect.poll(() => priya.inbox.at(-1).title).toBe('Correction: Sam Lee has not set off')
     await tap(organiser, 'Start walk')
     await tap(organiser, 'Not now')
     await tap(organiser, 'Cleo: Absent')

@@ -98,9 +98,16 @@ export function CrewSection({ item, now }: { item: AgendaItem; now: number }): R
   const me = ride.crew.find(({ userId }) => userId === viewer.userId)
   const needed = adultsNeeded(group, occurrence)
   const ahead = can('confirmRide', ids)
+  const adults = ride.crew.length
+  const title =
+    adults > needed
+      ? `Adults: ${adults}`
+      : needed > 1
+        ? `Adults: ${adults} of ${needed}`
+        : words.Driver
 
   return (
-    <Section title={needed > 1 ? `Adults: ${ride.crew.length} of ${needed}` : words.Driver}>
+    <Section title={title}>
       {ride.crew
         .filter(({ coverAskedAt }) => coverAskedAt !== null)
         .map((member) => (
