@@ -15,6 +15,8 @@ import {
   SYNC,
   viewEndpoint,
 } from '@carpool/contract'
+import { SECOND_FACTOR } from '@carpool/contract/second-factor'
+import { SIGN_INS } from '@carpool/contract/sign-ins'
 import { DEFAULT_FEED_SETTINGS, hashLinkToken } from '@carpool/domain'
 import {
   at,
@@ -289,6 +291,12 @@ const ROWS = [
   [AUTH.me, ANYONE],
   [AUTH.changePassword, ANYONE, () => ({ password: 'wrong', newPassword: 'quiet otter parade' })],
   [AUTH.deleteAccount, ANYONE, () => ({ password: 'wrong' })],
+  [SECOND_FACTOR.show, ANYONE],
+  [SECOND_FACTOR.begin, ANYONE, () => ({})],
+  [SECOND_FACTOR.turnOn, ANYONE, () => ({ password: 'wrong', code: '123456' })],
+  [SECOND_FACTOR.turnOff, ANYONE, () => ({ password: 'wrong' })],
+  [SIGN_INS.list, ANYONE],
+  [SIGN_INS.end, ANYONE, () => ({ which: 'others', password: 'wrong' })],
   [AUTH.signOut, ANYONE, () => ({})],
 ].map(([{ method, path }, allowed, input]) => ({ method, path, allowed, input }))
 

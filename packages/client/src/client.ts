@@ -1,5 +1,6 @@
 import {
   type Account,
+  type Endpoint,
   type FixReport,
   POSITIONS,
   type Session,
@@ -16,6 +17,7 @@ import {
   type ViewName,
   type ViewOutput,
 } from '@carpool/domain'
+import type { z } from 'zod'
 import { createStore } from 'zustand/vanilla'
 import { type Call, caller } from './api'
 import { ACCOUNT_KEY, Credentials } from './credentials'
@@ -101,6 +103,22 @@ export class CarpoolClient {
     const result = await caller(this.host, token)(endpoint, input)
     if (!result.ok && result.failure.kind === 'signed_out' && session === this.session)
       this.expire()
+    return result
+  }
+
+  /** For a call that swaps the token. All else waits, so nothing takes the swap for a sign-out. */
+  async callAndRenew<Input extends z.ZodType, Output extends z.ZodType<{ token: string }>>(
+    endpoint: Endpoint<Input, Output>,
+    input: z.input<Input>,
+  ): Promise<Result<z.output<Output>>> {
+    const { account: user } = this.store.getState()
+    if (!user || !this.session) return failed(UNREACHABLE)
+    await this.stop()
+    const result = await this.call(endpoint, input)
+    if (this.store.getState().phase !== 'signed_in') return result
+    if (result.ok) await this.credentials.save({ token: result.value.token, user })
+    await this.open(user)
+    void this.resume()
     return result
   }
 

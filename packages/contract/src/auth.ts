@@ -9,10 +9,20 @@ export const newPassword = z
   .min(8, 'Use 8 characters or more.')
   .max(MAX_PASSWORD_LENGTH, `Use ${MAX_PASSWORD_LENGTH} characters or fewer.`)
 
-const password = z
+export const password = z
   .string('Enter your password.')
   .min(1, 'Enter your password.')
   .max(MAX_PASSWORD_LENGTH)
+
+/** From an authenticator app, or a recovery code. Only an account with a second factor needs one. */
+const code = z.string().trim().max(100, 'That is too long for a code.').optional()
+/** The refusal that asks for it. */
+export const CODE_NEEDED = 'code_needed'
+
+export const proof = z.object({ password, code })
+
+/** The token that takes the place of the caller's. */
+export const renewal = z.object({ token: z.string() })
 
 export const account = userRow.pick({ id: true, email: true, displayName: true })
 export type Account = z.infer<typeof account>
@@ -37,7 +47,7 @@ export const AUTH = {
     method: 'POST',
     path: '/auth/login',
     summary: 'Sign in',
-    input: z.object({ email: field.email, password }),
+    input: z.object({ email: field.email, password, code }),
     output: session,
   }),
   me: endpoint({
@@ -65,21 +75,21 @@ export const AUTH = {
     method: 'POST',
     path: '/auth/reset/confirm',
     summary: 'Set a new password with a reset link, which ends every other sign-in',
-    input: z.object({ token: z.string().max(100), password: newPassword }),
+    input: z.object({ token: z.string().max(100), password: newPassword, code }),
     output: session,
   }),
   changePassword: endpoint({
     method: 'POST',
     path: '/auth/password',
-    summary: 'Change the password, which ends every other sign-in',
-    input: z.object({ password, newPassword }),
-    output: nothing,
+    summary: 'Change the password, which ends every other sign-in and renews this one',
+    input: z.object({ password, newPassword, code }),
+    output: renewal,
   }),
   deleteAccount: endpoint({
     method: 'POST',
     path: '/auth/delete',
     summary: 'Delete the account for good',
-    input: z.object({ password }),
+    input: proof,
     output: nothing,
   }),
 }

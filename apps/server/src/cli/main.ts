@@ -1,6 +1,7 @@
 import { program } from 'commander'
 import { version } from '../../../../package.json'
-import { OperatorError, readConfig } from '../config'
+import { readConfig } from '../config'
+import { explainFault } from './explain-fault'
 
 // Each command loads only what it needs.
 program.name('carpool').description('The Carpool Organizer server').version(version)
@@ -13,7 +14,18 @@ program
 program
   .command('reset-link <email>')
   .description("print a link that resets someone's password")
-  .action(async (email) => (await import('./reset-link')).resetLink(email))
+  .action(async (email) => (await import('./accounts')).resetLink(email))
+
+program
+  .command('sign-out [email]')
+  .description("end someone's sign-ins, on every device")
+  .option('--everyone', "end everyone's")
+  .action(async (email, options) => (await import('./accounts')).signOut(email, options))
+
+program
+  .command('remove-second-factor <email>')
+  .description('turn off two-step sign-in for someone who has lost their codes, and sign them out')
+  .action(async (email) => (await import('./accounts')).removeSecondFactor(email))
 
 program
   .command('backup <file>')
@@ -55,7 +67,8 @@ program
 process.umask(0o077)
 
 await program.parseAsync().catch((error) => {
-  if (!(error instanceof OperatorError)) throw error
-  console.error(error.message)
+  const explanation = explainFault(error)
+  if (explanation === undefined) throw error
+  console.error(explanation)
   process.exit(1)
 })

@@ -1,8 +1,8 @@
-import { mkdirSync } from 'node:fs'
+import { existsSync, mkdirSync } from 'node:fs'
 import { join } from 'node:path'
 import { CamelCasePlugin, type Dialect, Kysely, PostgresDialect } from 'kysely'
 import type { Pool } from 'pg'
-import type { Config } from '../config'
+import { type Config, OperatorError } from '../config'
 import type { Db, Schema } from './schema'
 import { openSqliteFile, SqliteFileDialect } from './sqlite'
 
@@ -38,4 +38,12 @@ export async function openDatabase(
   mkdirSync(config.DATA_DIR, { recursive: true, mode: 0o700 })
   if (config.DATABASE_URL) return openPostgres(config.DATABASE_URL)
   return openSqlite(sqliteFileIn(config))
+}
+
+/** For commands, which would otherwise make an empty database out of a wrong setting. */
+export function mustExist(config: Pick<Config, 'DATABASE_URL' | 'DATA_DIR'>): void {
+  if (config.DATABASE_URL || existsSync(sqliteFileIn(config))) return
+  throw new OperatorError(
+    `There is no database in ${config.DATA_DIR}. Set DATA_DIR as the server has it.`,
+  )
 }

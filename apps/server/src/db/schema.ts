@@ -9,9 +9,12 @@ export interface Schema {
   users: { id: string; email: string; displayName: string }
   passwords: { userId: string; hash: string }
   resetTokens: { tokenHash: string; userId: string; expiresAt: number }
+  secondFactors: { userId: string; key: string; lastStep: number | null }
+  recoveryCodes: { userId: string; codeHash: string }
   devices: {
     id: string
     userId: string
+    name: string
     tokenHash: string
     pushChannel: 'expo' | 'web' | null
     pushAddress: string | null

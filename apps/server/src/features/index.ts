@@ -3,6 +3,8 @@ import type { Services } from '../services'
 import { alertRoutes } from './alerts/alert-routes'
 import { authRoutes } from './auth/auth-routes'
 import { resetRoutes } from './auth/reset-routes'
+import { secondFactorRoutes } from './auth/second-factor-routes'
+import { signInRoutes } from './auth/sign-in-routes'
 import { backupJob } from './backup/backup-job'
 import { feedRoutes } from './calendar/feed-routes'
 import { exportRoute } from './history/export-route'
@@ -26,6 +28,8 @@ export const FEATURES: ((router: Router, services: Services) => void)[] = [
   statusRoutes,
   authRoutes,
   resetRoutes,
+  secondFactorRoutes,
+  signInRoutes,
   operationRoutes,
   syncRoutes,
   socketRoute,

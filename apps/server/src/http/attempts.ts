@@ -6,27 +6,36 @@ import {
   RateLimiterPostgres,
 } from 'rate-limiter-flexible'
 
-const WINDOW_SECONDS = 15 * 60
+const throttled = (message: string): Refusal => ({
+  refused: 'throttled',
+  code: 'too_many_attempts',
+  message,
+})
+
+const QUARTER_HOUR = {
+  seconds: 15 * 60,
+  refusal: throttled('Too many tries. Wait 15 minutes, then try again.'),
+}
 
 /** How many may fail in each window. A hall of 100 parents shares one address. */
 const ALLOWANCES = {
-  passwordByAccountAndAddress: 10,
-  passwordByAccount: 50,
-  passwordByAddress: 300,
-  codeByAccount: 10,
-  codeByAddress: 150,
-  signUpByAddress: 300,
-  calendarByAccount: 100,
-  resetByAccount: 3,
-  resetByAddress: 100,
+  passwordByAccountAndAddress: { ...QUARTER_HOUR, count: 10 },
+  passwordByAccount: { ...QUARTER_HOUR, count: 50 },
+  passwordByAddress: { ...QUARTER_HOUR, count: 300 },
+  codeByAccount: { ...QUARTER_HOUR, count: 10 },
+  codeByAddress: { ...QUARTER_HOUR, count: 150 },
+  signUpByAddress: { ...QUARTER_HOUR, count: 300 },
+  calendarByAccount: { ...QUARTER_HOUR, count: 100 },
+  resetByAccount: { ...QUARTER_HOUR, count: 3 },
+  resetByAddress: { ...QUARTER_HOUR, count: 100 },
+  // Six digits would not last a year against a limit that starts afresh every quarter of an hour.
+  secondFactorByAccount: {
+    count: 20,
+    seconds: 24 * 60 * 60,
+    refusal: throttled('Too many wrong codes. Use a recovery code, or try again in a day.'),
+  },
 }
 type Keys = Partial<Record<keyof typeof ALLOWANCES, string>>
-
-const TOO_MANY: Refusal = {
-  refused: 'throttled',
-  code: 'too_many_attempts',
-  message: 'Too many tries. Wait 15 minutes, then try again.',
-}
 
 /** Limits guessing. On PostgreSQL the counts are shared by all processes. */
 export class Attempts {
@@ -36,7 +45,7 @@ export class Attempts {
     pool: Pool | undefined,
     private readonly digest: (text: string) => string,
   ) {
-    const options = { points: Number.MAX_SAFE_INTEGER, duration: WINDOW_SECONDS }
+    const options = { points: Number.MAX_SAFE_INTEGER, duration: QUARTER_HOUR.seconds }
     const table = {
       storeClient: pool,
       storeType: 'pool',
@@ -48,25 +57,32 @@ export class Attempts {
       : new RateLimiterMemory(options)
   }
 
-  /** Counts before trying, so that guesses made at once cannot slip past, and forgives a good one. */
+  /**
+   * Counts before trying, so that guesses made at once cannot slip past. It then forgives a good
+   * try, and one that the server itself failed.
+   */
   async limit<Result>(
     keys: Keys,
     attempt: () => Promise<Result | Refusal>,
     counts: (result: Result | Refusal) => boolean = isRefusal,
   ): Promise<Result | Refusal> {
-    const counters = Object.entries(keys).map(([name, key]) => ({
-      key: this.digest(`${name}:${key}`),
-      allowance: ALLOWANCES[name as keyof Keys],
-    }))
-    const within = await Promise.all(
-      counters.map(
-        async ({ key, allowance }) => (await this.counter.penalty(key)).consumedPoints <= allowance,
-      ),
+    const counters = await Promise.all(
+      Object.entries(keys).map(async ([name, value]) => {
+        const { count, seconds, refusal } = ALLOWANCES[name as keyof Keys]
+        const key = this.digest(`${name}:${value}`)
+        const { consumedPoints } = await this.counter.penalty(key, 1, { customDuration: seconds })
+        return { key, refusal, isOver: consumedPoints > count }
+      }),
     )
-    const result = within.every(Boolean) ? await attempt() : TOO_MANY
-    if (result === TOO_MANY || !counts(result)) {
-      await Promise.all(counters.map(({ key }) => this.counter.reward(key)))
+    let stands = false
+    try {
+      const over = counters.find(({ isOver }) => isOver)
+      if (over) return over.refusal
+      const result = await attempt()
+      stands = counts(result)
+      return result
+    } finally {
+      if (!stands) await Promise.all(counters.map(({ key }) => this.counter.reward(key)))
     }
-    return result
   }
 }

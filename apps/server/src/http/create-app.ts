@@ -13,6 +13,9 @@ import { sendError } from './errors'
 const MAX_BODY_BYTES = 128 * 1024
 const MAX_FRAME_BYTES = 2 * 1024
 const REQUEST_TIMEOUT_MS = 30_000
+/** For a client that stops reading its answer. A WebSocket has its heartbeat instead. */
+const STALL_TIMEOUT_MS = 60_000
+const LOCAL_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/
 
 /** For faults that no form of ours can make, and that so have no words of their own. */
 const unworded = (): string => 'Something in that request is missing or not valid.'
@@ -41,6 +44,7 @@ export async function createApp(config: Config, log: FastifyBaseLogger): Promise
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    connectionTimeout: STALL_TIMEOUT_MS,
     trustProxy: (_address, hop) => hop < config.TRUST_PROXY,
     frameworkErrors: sendError,
   })
@@ -60,8 +64,8 @@ export async function createApp(config: Config, log: FastifyBaseLogger): Promise
 
   const directives = contentSecurityPolicy(config)
   await app.register(helmet, { contentSecurityPolicy: { useDefaults: false, directives } })
-  // Sign-in is a bearer token and never a cookie, so another origin gains nothing by asking.
-  await app.register(cors, { origin: '*' })
+  // The web app is served from here, except by Expo's development server, on another local port.
+  if (!config.PUBLIC_URL) await app.register(cors, { origin: LOCAL_ORIGIN })
   await app.register(compress, { encodings: ['gzip'], threshold: 8192, globalDecompression: false })
   await app.register(websocket, {
     options: { maxPayload: MAX_FRAME_BYTES },

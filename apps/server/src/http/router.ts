@@ -3,17 +3,28 @@ import { type Actor, isRefusal, type Refusal } from '@carpool/domain'
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify'
 import type { z } from 'zod'
 import { SIGNED_OUT, sendRefusal } from './errors'
+import { networkOf } from './network-of'
 
 export interface Identity {
   userId: string
   deviceId: string
 }
 
-export interface Caller extends Identity {
-  actor: Actor
-  /** The network address that the request came from. */
+/** What is known of whoever sent a request, signed in or not. */
+export interface Client {
+  /** The network that the request came from. */
   address: string
+  userAgent: string
 }
+
+export interface Caller extends Identity, Client {
+  actor: Actor
+}
+
+const clientOf = ({ ip, headers }: FastifyRequest): Client => ({
+  address: networkOf(ip),
+  userAgent: headers['user-agent'] ?? '',
+})
 
 type Handler<Input extends z.ZodType, Output extends z.ZodType, Who> = (
   input: z.output<Input>,
@@ -31,10 +42,10 @@ export class Router {
 
   open<Input extends z.ZodType, Output extends z.ZodType>(
     endpoint: Endpoint<Input, Output>,
-    handle: Handler<Input, Output, { address: string }>,
+    handle: Handler<Input, Output, Client>,
   ): void {
     this.mount(endpoint, false, (request) =>
-      handle(request.body as z.output<Input>, { address: request.ip }),
+      handle(request.body as z.output<Input>, clientOf(request)),
     )
   }
 
@@ -45,7 +56,7 @@ export class Router {
     this.mount(endpoint, true, (request) => {
       const identity = this.identities.get(request) as Identity
       const actor: Actor = { kind: 'user', userId: identity.userId }
-      return handle(request.body as z.output<Input>, { ...identity, actor, address: request.ip })
+      return handle(request.body as z.output<Input>, { ...identity, ...clientOf(request), actor })
     })
   }
 

@@ -34,7 +34,7 @@ export function ProfileScreen(): ReactElement {
 
 export function PasswordScreen(): ReactElement {
   const form = useZodForm(AUTH.changePassword.input, { password: '', newPassword: '' }, (values) =>
-    orFault(client.call(AUTH.changePassword, values), () => {
+    orFault(client.callAndRenew(AUTH.changePassword, values), () => {
       toast('Password changed. Your other devices are signed out.')
       goBack('/settings')
     }),

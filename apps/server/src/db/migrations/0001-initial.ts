@@ -2,8 +2,8 @@ import { type Kysely, sql } from 'kysely'
 
 // One schema for SQLite and PostgreSQL: times are bigint milliseconds, booleans are integers, and
 // dates and JSON are text. Keys are checked at commit, so a command's rows may come in any order.
-const owner = (table: string): string =>
-  `references ${table} (id) on delete cascade deferrable initially deferred`
+const owner = (table: string, key = 'id'): string =>
+  `references ${table} (${key}) on delete cascade deferrable initially deferred`
 
 const TRIP_DETAILS = `
   title text not null, direction text not null, time text not null, time_is text not null,
@@ -28,8 +28,13 @@ create table passwords (user_id text not null primary key ${owner('users')}, has
 create table reset_tokens (
   token_hash text not null primary key, user_id text not null unique ${owner('users')},
   expires_at bigint not null);
+create table second_factors (
+  user_id text not null primary key ${owner('users')}, key text not null, last_step bigint);
+create table recovery_codes (
+  user_id text not null ${owner('second_factors', 'user_id')}, code_hash text not null,
+  primary key (user_id, code_hash));
 create table devices (
-  id text not null primary key, user_id text not null ${owner('users')},
+  id text not null primary key, user_id text not null ${owner('users')}, name text not null,
   token_hash text not null unique, push_channel text, push_address text unique,
   created_at bigint not null, seen_at bigint not null);
 create index devices_by_user on devices (user_id);

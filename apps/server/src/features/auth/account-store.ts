@@ -1,19 +1,29 @@
 import type { Account } from '@carpool/contract'
 import type { Db } from '../../db/schema'
 
+export interface StoredAccount {
+  user: Account
+  passwordHash: string
+  /** The second factor's key, if one is in use. */
+  key: string | null
+}
+
 export async function findAccount(
   db: Db,
   by: { email: string } | { id: string },
-): Promise<{ user: Account; passwordHash: string } | undefined> {
+): Promise<StoredAccount | undefined> {
   const row = await db
     .selectFrom('users')
     .innerJoin('passwords', 'passwords.userId', 'users.id')
-    .select(['id', 'email', 'displayName', 'hash'])
+    .leftJoin('secondFactors', (join) =>
+      join.onRef('secondFactors.userId', '=', 'users.id').on('lastStep', 'is not', null),
+    )
+    .select(['id', 'email', 'displayName', 'hash', 'key'])
     .where((is) => is.and(by))
     .executeTakeFirst()
   if (!row) return undefined
-  const { hash, ...user } = row
-  return { user, passwordHash: hash }
+  const { hash, key, ...user } = row
+  return { user, passwordHash: hash, key }
 }
 
 /** A new password also voids any reset link that is still out. */
@@ -39,17 +49,25 @@ export async function saveResetToken(
     .execute()
 }
 
-/** Answers with the token's user, to one caller only. */
-export async function spendResetToken(
+export async function findResetAccount(
   db: Db,
   tokenHash: string,
   now: number,
-): Promise<string | undefined> {
-  const spent = await db
-    .deleteFrom('resetTokens')
+): Promise<StoredAccount | undefined> {
+  const token = await db
+    .selectFrom('resetTokens')
+    .select('userId')
     .where('tokenHash', '=', tokenHash)
     .where('expiresAt', '>', now)
-    .returning('userId')
     .executeTakeFirst()
-  return spent?.userId
+  return token && findAccount(db, { id: token.userId })
+}
+
+/** True for one caller only. */
+export async function spendResetToken(db: Db, tokenHash: string): Promise<boolean> {
+  const { numDeletedRows } = await db
+    .deleteFrom('resetTokens')
+    .where('tokenHash', '=', tokenHash)
+    .executeTakeFirst()
+  return numDeletedRows > 0n
 }

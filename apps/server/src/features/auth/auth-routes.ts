@@ -1,17 +1,12 @@
-import { type Account, AUTH } from '@carpool/contract'
-import {
-  deleteAccount,
-  forbidden,
-  invalid,
-  isRefusal,
-  newUser,
-  type Refusal,
-} from '@carpool/domain'
+import { AUTH } from '@carpool/contract'
+import { deleteAccount, forbidden, isRefusal, newUser, type Refusal } from '@carpool/domain'
 import { JOB } from '../../engine/engine'
 import type { Router } from '../../http/router'
 import type { Services } from '../../services'
 import { findAccount, savePassword } from './account-store'
-import { hashPassword, passwordMatches, refuseCommon } from './passwords'
+import { deviceName } from './device-name'
+import { hashPassword, refuseGuessable } from './passwords'
+import { Proofs } from './proofs'
 import { newRecordId } from './tokens'
 
 const EMAIL_TAKEN: Refusal = {
@@ -20,39 +15,15 @@ const EMAIL_TAKEN: Refusal = {
   message: 'That e-mail already has an account. Sign in instead.',
   field: 'email',
 }
-const WRONG_SIGN_IN: Refusal = {
-  refused: 'unknown',
-  code: 'wrong_sign_in',
-  message: "That e-mail and password don't match.",
-}
-const WRONG_PASSWORD = invalid('password', "That isn't your current password.")
+export const NO_ACCOUNT = forbidden('no_account', 'This account has been deleted.')
 
-export function authRoutes(
-  router: Router,
-  { db, engine, sessions, attempts, jobs }: Services,
-): void {
-  function checkPassword(
-    by: { email: string } | { id: string },
-    password: string,
-    address: string,
-  ): Promise<Account | Refusal> {
-    const who = 'email' in by ? by.email : by.id
-    const keys = {
-      passwordByAccountAndAddress: `${who} ${address}`,
-      passwordByAccount: who,
-      passwordByAddress: address,
-    }
-    return attempts.limit(keys, async () => {
-      const account = await findAccount(db, by)
-      const matches = await passwordMatches(account?.passwordHash, password)
-      if (account && matches) return account.user
-      return 'email' in by ? WRONG_SIGN_IN : WRONG_PASSWORD
-    })
-  }
+export function authRoutes(router: Router, services: Services): void {
+  const { db, engine, sessions, attempts, jobs, publicUrl } = services
+  const proofs = new Proofs(services)
 
-  router.open(AUTH.signUp, async ({ password, locale, ...details }, { address }) => {
-    const common = await refuseCommon(password, 'password')
-    if (common) return common
+  router.open(AUTH.signUp, async ({ password, locale, ...details }, { address, userAgent }) => {
+    const guessable = await refuseGuessable(password, 'password', details, publicUrl())
+    if (guessable) return guessable
     const isTaken = async (): Promise<boolean> =>
       Boolean(await findAccount(db, { email: details.email }))
     const user = { id: newRecordId(), ...details }
@@ -71,43 +42,43 @@ export function authRoutes(
       },
       () => true,
     )
-    return isRefusal(created) ? created : { token: await sessions.start(user.id), user }
+    if (isRefusal(created)) return created
+    return { token: await sessions.start(user.id, await deviceName(userAgent)), user }
   })
 
-  router.open(AUTH.signIn, async ({ email, password }, { address }) => {
-    const user = await checkPassword({ email }, password, address)
-    return isRefusal(user) ? user : { token: await sessions.start(user.id), user }
+  router.open(AUTH.signIn, async ({ email, ...proof }, client) => {
+    const account = await proofs.checkBoth({ email }, proof, client.address)
+    return isRefusal(account) ? account : proofs.admit(account, client)
   })
 
-  router.signedIn(AUTH.me, async (_input, { userId }) => {
-    const account = await findAccount(db, { id: userId })
-    return account?.user ?? forbidden('no_account', 'This account has been deleted.')
-  })
+  router.signedIn(
+    AUTH.me,
+    async (_input, { userId }) => (await findAccount(db, { id: userId }))?.user ?? NO_ACCOUNT,
+  )
 
   router.signedIn(AUTH.signOut, async (_input, { userId, deviceId }) => {
     await sessions.end(userId, [deviceId])
     return {}
   })
 
-  router.signedIn(
-    AUTH.changePassword,
-    async ({ password, newPassword }, { userId, deviceId, address }) => {
-      const user = await checkPassword({ id: userId }, password, address)
-      const refusal = isRefusal(user) ? user : await refuseCommon(newPassword, 'newPassword')
-      if (refusal) return refusal
-      await savePassword(db, userId, await hashPassword(newPassword))
-      await sessions.endAll(userId, deviceId)
-      return {}
-    },
-  )
+  router.signedIn(AUTH.changePassword, async ({ password, newPassword, code }, caller) => {
+    const account = await proofs.checkPassword({ id: caller.userId }, password, caller.address)
+    if (isRefusal(account)) return account
+    const refusal =
+      (await refuseGuessable(newPassword, 'newPassword', account.user, publicUrl())) ??
+      (await proofs.refuseCode(account, code))
+    if (refusal) return refusal
+    await savePassword(db, caller.userId, await hashPassword(newPassword))
+    return { token: await sessions.keepOnly(caller) }
+  })
 
-  router.signedIn(AUTH.deleteAccount, async ({ password }, { actor, userId, address }) => {
-    const user = await checkPassword({ id: userId }, password, address)
-    const outcome = isRefusal(user)
-      ? user
+  router.signedIn(AUTH.deleteAccount, async (proof, { actor, userId, address }) => {
+    const account = await proofs.checkBoth({ id: userId }, proof, address)
+    const outcome = isRefusal(account)
+      ? account
       : await engine.perform(actor, (world) => deleteAccount(world, userId))
     return isRefusal(outcome) ? outcome : {}
   })
 
-  jobs.add('end-idle-sign-ins', '23 3 * * *', () => sessions.endIdle())
+  jobs.add('end-lapsed-sign-ins', '23 * * * *', () => sessions.endLapsed())
 }

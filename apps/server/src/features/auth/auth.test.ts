@@ -152,7 +152,10 @@ test('changing a password needs the old one, and keeps only this device', async 
       .failure.field,
   ).toBe('password')
   succeeded(
-    await phone.client.call(AUTH.changePassword, { password: PASSWORD, newPassword: NEW_PASSWORD }),
+    await phone.client.callAndRenew(AUTH.changePassword, {
+      password: PASSWORD,
+      newPassword: NEW_PASSWORD,
+    }),
   )
   await eventually(() => expect(phase(tablet)).toBe('signed_out'))
   expect((await phone.client.call(AUTH.me)).ok).toBe(true)

@@ -32,12 +32,50 @@ export async function markSeen(db: Db, id: string, seenAt: number): Promise<void
   await db.updateTable('devices').set({ seenAt }).where('id', '=', id).execute()
 }
 
-export async function deleteDevices(db: Db, ids: string[]): Promise<void> {
-  if (ids.length > 0) await db.deleteFrom('devices').where('id', 'in', ids).execute()
+/** Gives a device a new id and token. Its push address and its waiting alerts stay with it. */
+export async function rekeyDevice(
+  db: Db,
+  oldId: string,
+  next: Pick<Device, 'id' | 'tokenHash'>,
+): Promise<void> {
+  await db.transaction().execute(async (trx) => {
+    await trx.updateTable('devices').set(next).where('id', '=', oldId).execute()
+    await trx
+      .updateTable('deliveries')
+      .set({ deviceId: next.id })
+      .where('deviceId', '=', oldId)
+      .execute()
+  })
 }
 
-export async function deleteDevicesUnseenSince(db: Db, instant: number): Promise<void> {
-  await db.deleteFrom('devices').where('seenAt', '<', instant).execute()
+export async function deleteDevices(db: Db, userId: string, ids: string[]): Promise<void> {
+  await db.deleteFrom('devices').where('userId', '=', userId).where('id', 'in', ids).execute()
+}
+
+/** In one statement, so that a device cannot slip away by being rekeyed. Answers with their ids. */
+export async function deleteDevicesOf(db: Db, userId: string, exceptId = ''): Promise<string[]> {
+  const deleted = await db
+    .deleteFrom('devices')
+    .where('userId', '=', userId)
+    .where('id', '!=', exceptId)
+    .returning('id')
+    .execute()
+  return deleted.map(({ id }) => id)
+}
+
+/** Answers with how many there were. */
+export async function deleteEveryDevice(db: Db): Promise<number> {
+  return Number((await db.deleteFrom('devices').executeTakeFirst()).numDeletedRows)
+}
+
+export async function deleteDevicesBefore(
+  db: Db,
+  { seenAt, createdAt }: Pick<Device, 'seenAt' | 'createdAt'>,
+): Promise<void> {
+  await db
+    .deleteFrom('devices')
+    .where((is) => is('seenAt', '<', seenAt).or('createdAt', '<', createdAt))
+    .execute()
 }
 
 export async function clearPushAddress(db: Db, address: string): Promise<void> {

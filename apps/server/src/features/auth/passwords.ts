@@ -1,3 +1,4 @@
+import type { Account } from '@carpool/contract'
 import { invalid, type Refusal } from '@carpool/domain'
 import { hash, verify } from '@node-rs/argon2'
 
@@ -16,8 +17,16 @@ export async function passwordMatches(
   return false
 }
 
-export async function refuseCommon(password: string, field: string): Promise<Refusal | undefined> {
-  const { COMMON_PASSWORDS } = await import('./common-passwords')
-  if (!COMMON_PASSWORDS.has(password.toLowerCase())) return undefined
-  return invalid(field, 'That password is too easy to guess. Try a few unrelated words.')
+export async function refuseGuessable(
+  password: string,
+  field: string,
+  { displayName, email }: Omit<Account, 'id'>,
+  publicUrl: string,
+): Promise<Refusal | undefined> {
+  const { isCommon, leansOnContext } = await import('./guessable-passwords')
+  const advice = 'Try a few unrelated words.'
+  if (isCommon(password)) return invalid(field, `That password is too easy to guess. ${advice}`)
+  if (leansOnContext(password, [displayName, email, new URL(publicUrl).hostname]))
+    return invalid(field, `That is too close to your name or to what this app is about. ${advice}`)
+  return undefined
 }

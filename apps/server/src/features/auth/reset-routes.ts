@@ -2,8 +2,9 @@ import { AUTH } from '@carpool/contract'
 import { isRefusal, missing } from '@carpool/domain'
 import type { Router } from '../../http/router'
 import type { Services } from '../../services'
-import { findAccount, savePassword, spendResetToken } from './account-store'
-import { hashPassword, refuseCommon } from './passwords'
+import { findResetAccount, savePassword, spendResetToken } from './account-store'
+import { hashPassword, refuseGuessable } from './passwords'
+import { Proofs } from './proofs'
 import { createResetLink } from './reset-link'
 import { hashToken } from './tokens'
 
@@ -11,6 +12,7 @@ const DEAD_LINK = missing('dead_link', 'That link has expired or been used. Ask 
 
 export function resetRoutes(router: Router, services: Services): void {
   const { db, mailer, attempts, sessions, clock, background } = services
+  const proofs = new Proofs(services)
 
   async function mailLink(email: string): Promise<void> {
     const link = await createResetLink(db, email, services.publicUrl(), clock.now())
@@ -36,15 +38,18 @@ export function resetRoutes(router: Router, services: Services): void {
     return { canMail: true }
   })
 
-  router.open(AUTH.resetPassword, async ({ token, password }) => {
-    const common = await refuseCommon(password, 'password')
-    if (common) return common
-    const userId = await spendResetToken(db, hashToken(token), clock.now())
-    const account = userId === undefined ? undefined : await findAccount(db, { id: userId })
+  router.open(AUTH.resetPassword, async ({ token, password, code }, client) => {
+    const account = await findResetAccount(db, hashToken(token), clock.now())
     if (!account) return DEAD_LINK
     const { user } = account
-    await savePassword(db, user.id, await hashPassword(password))
+    const refusal =
+      (await refuseGuessable(password, 'password', user, services.publicUrl())) ??
+      (await proofs.refuseCode(account, code))
+    if (refusal) return refusal
+    if (!(await spendResetToken(db, hashToken(token)))) return DEAD_LINK
+    const passwordHash = await hashPassword(password)
+    await savePassword(db, user.id, passwordHash)
     await sessions.endAll(user.id)
-    return { token: await sessions.start(user.id), user }
+    return proofs.admit({ ...account, passwordHash }, client)
   })
 }

@@ -5,11 +5,14 @@ import type { Identity } from '../../http/router'
 import type { Bus } from '../../realtime/bus'
 import {
   addDevice,
+  type Device,
   deleteDevices,
-  deleteDevicesUnseenSince,
+  deleteDevicesBefore,
+  deleteDevicesOf,
   devicesOf,
   findDevice,
   markSeen,
+  rekeyDevice,
 } from './device-store'
 import { hashToken, newRecordId, newToken } from './tokens'
 
@@ -17,6 +20,11 @@ import { hashToken, newRecordId, newToken } from './tokens'
 const IDLE_LIMIT_MS = 120 * DAY_MS
 const LIFETIME_MS = 400 * DAY_MS
 const MAX_DEVICES_PER_USER = 50
+
+const isLive = (
+  { seenAt, createdAt }: Pick<Device, 'seenAt' | 'createdAt'>,
+  now: number,
+): boolean => now - seenAt <= IDLE_LIMIT_MS && now - createdAt <= LIFETIME_MS
 
 /** A sign-in is a device: it has one token, and at most one push address. */
 export class Sessions {
@@ -26,7 +34,7 @@ export class Sessions {
     private readonly clock: Clock,
   ) {}
 
-  async start(userId: string): Promise<string> {
+  async start(userId: string, name = ''): Promise<string> {
     const token = newToken()
     const now = this.clock.now()
     const surplus = (await devicesOf(this.db, [userId])).slice(MAX_DEVICES_PER_USER - 1)
@@ -37,6 +45,7 @@ export class Sessions {
     await addDevice(this.db, {
       id: newRecordId(),
       userId,
+      name,
       tokenHash: hashToken(token),
       pushChannel: null,
       pushAddress: null,
@@ -49,28 +58,47 @@ export class Sessions {
   async identify(token: string): Promise<Identity | undefined> {
     const device = await findDevice(this.db, hashToken(token))
     const now = this.clock.now()
-    if (!device || now - device.seenAt > IDLE_LIMIT_MS || now - device.createdAt > LIFETIME_MS)
-      return undefined
+    if (!device || !isLive(device, now)) return undefined
     // Reads must go on even when nothing can be written.
     if (now - device.seenAt > DAY_MS) await markSeen(this.db, device.id, now).catch(() => {})
     return { userId: device.userId, deviceId: device.id }
   }
 
+  async of(userId: string): Promise<Device[]> {
+    return (await devicesOf(this.db, [userId])).filter((it) => isLive(it, this.clock.now()))
+  }
+
+  /** Answers with a new token for a sign-in, so that any copy of the old one is shut out. */
+  async renew({ userId, deviceId }: Identity): Promise<string> {
+    const token = newToken()
+    await rekeyDevice(this.db, deviceId, { id: newRecordId(), tokenHash: hashToken(token) })
+    this.bus.publish('signedOut', { userId, deviceIds: [deviceId] })
+    return token
+  }
+
+  /** Ends a user's other sign-ins, and renews this one. */
+  async keepOnly(identity: Identity): Promise<string> {
+    await this.endAll(identity.userId, identity.deviceId)
+    return this.renew(identity)
+  }
+
   async end(userId: string, deviceIds: string[]): Promise<void> {
     if (deviceIds.length === 0) return
-    await deleteDevices(this.db, deviceIds)
+    await deleteDevices(this.db, userId, deviceIds)
     this.bus.publish('signedOut', { userId, deviceIds })
   }
 
   async endAll(userId: string, exceptDeviceId?: string): Promise<void> {
-    const deviceIds = (await devicesOf(this.db, [userId])).map(({ id }) => id)
-    await this.end(
-      userId,
-      deviceIds.filter((id) => id !== exceptDeviceId),
-    )
+    const deviceIds = await deleteDevicesOf(this.db, userId, exceptDeviceId)
+    this.bus.publish('signedOut', { userId, deviceIds })
   }
 
-  endIdle(): Promise<void> {
-    return deleteDevicesUnseenSince(this.db, this.clock.now() - IDLE_LIMIT_MS)
+  /** Deletes them, so that their alerts stop too. */
+  endLapsed(): Promise<void> {
+    const now = this.clock.now()
+    return deleteDevicesBefore(this.db, {
+      seenAt: now - IDLE_LIMIT_MS,
+      createdAt: now - LIFETIME_MS,
+    })
   }
 }
