@@ -44,7 +44,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', name: 'Carpool Organizer' },
   plugins: [
-    ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
+    ['expo-router', { sitemap: false }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: BLUE }],
     ['expo-secure-store', { faceIDPermission: false }],
     [

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { Text, View } from 'react-native'
 
 /** Each carries white text at 4.5:1 or more, in either theme. */
@@ -14,7 +14,13 @@ const COLOURS = [
 ]
 
 /** A name's initial, in a colour that stays with that name. */
-export function Avatar({ name, size = 36 }: { name: string; size?: number }): ReactElement {
+export const Avatar = memo(function Avatar({
+  name,
+  size = 36,
+}: {
+  name: string
+  size?: number
+}): ReactElement {
   const letters = [...name]
   const backgroundColor =
     COLOURS[
@@ -40,4 +46,4 @@ export function Avatar({ name, size = 36 }: { name: string; size?: number }): Re
       </Text>
     </View>
   )
-}
+})

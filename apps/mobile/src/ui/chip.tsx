@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { Icon, type IconName } from './icon'
 import { Row } from './layout'
@@ -12,7 +12,7 @@ export interface Status {
 }
 
 /** A status is always a word and an icon as well as a colour. */
-export function Chip({ label, icon, tone }: Status): ReactElement {
+export const Chip = memo(function Chip({ label, icon, tone }: Status): ReactElement {
   const backgroundColor = useTheme().wash[tone]
   return (
     <Row
@@ -34,7 +34,7 @@ export function Chip({ label, icon, tone }: Status): ReactElement {
       </OnSolid>
     </Row>
   )
-}
+})
 
 export function Badge({ count }: { count: number }): ReactElement | null {
   const backgroundColor = useTheme().action

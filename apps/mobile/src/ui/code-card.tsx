@@ -1,8 +1,10 @@
-import type { ReactElement } from 'react'
+import { lazy, type ReactElement, Suspense } from 'react'
 import { View } from 'react-native'
-import QRCode from 'react-native-qrcode-svg'
 import { Card } from './list'
 import { Detail, Text } from './text'
+
+const QRCode = lazy(() => import('react-native-qrcode-svg'))
+const QR_SIZE = 184
 
 /** A short code to read out, and its link to scan. */
 export function CodeCard({
@@ -22,9 +24,17 @@ export function CodeCard({
       <View
         role="img"
         aria-label="The invite link as a QR code"
-        style={{ alignSelf: 'center', borderRadius: 12, overflow: 'hidden' }}
+        style={{
+          alignSelf: 'center',
+          width: QR_SIZE,
+          height: QR_SIZE,
+          borderRadius: 12,
+          overflow: 'hidden',
+        }}
       >
-        <QRCode value={link} size={184} quietZone={16} />
+        <Suspense>
+          <QRCode value={link} size={QR_SIZE} quietZone={16} />
+        </Suspense>
       </View>
       <Detail centred>{note}</Detail>
     </Card>

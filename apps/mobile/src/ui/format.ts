@@ -66,10 +66,11 @@ export function age(ms: number): string {
   return `${ms < 60_000 ? `${Math.floor(ms / 1000)} s` : duration(ms)} ago`
 }
 
+const TWO_FIGURES = new Intl.NumberFormat(undefined, { maximumSignificantDigits: 2 })
+
 export function distance(metres: number): string {
-  const usesMiles = /-(US|GB)$/.test(deviceLocale().locale)
-  const rounded = (value: number): string =>
-    value.toLocaleString(undefined, { maximumSignificantDigits: 2 })
+  const usesMiles = /-(US|GB)(-|$)/.test(TWO_FIGURES.resolvedOptions().locale)
+  const rounded = (value: number): string => TWO_FIGURES.format(value)
   if (usesMiles)
     return metres < 300 ? `${rounded(metres * 3.281)} ft` : `${rounded(metres / 1609.3)} mi`
   return metres < 1000 ? `${rounded(metres)} m` : `${rounded(metres / 1000)} km`

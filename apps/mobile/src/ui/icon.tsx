@@ -57,7 +57,7 @@ import absent from 'lucide-react-native/icons/user-x'
 import groups from 'lucide-react-native/icons/users'
 import offline from 'lucide-react-native/icons/wifi-off'
 import close from 'lucide-react-native/icons/x'
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { useInk } from './text'
 import type { Ink } from './theme'
 
@@ -127,7 +127,7 @@ const ICONS = {
 export type IconName = keyof typeof ICONS
 
 /** Always beside words, or inside a control that has a label. */
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   ink = 'text',
   size = 20,
@@ -138,4 +138,4 @@ export function Icon({
 }): ReactElement {
   const Glyph = ICONS[name]
   return <Glyph color={useInk(ink)} size={size} aria-hidden style={{ flexShrink: 0 }} />
-}
+})

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { View, type ViewProps } from 'react-native'
+import { StyleSheet, View, type ViewProps } from 'react-native'
 
 interface Props extends ViewProps {
   gap?: number
@@ -7,18 +7,16 @@ interface Props extends ViewProps {
   grow?: boolean
 }
 
-const GROW = { flex: 1, minWidth: 0 }
+const styles = StyleSheet.create({
+  grow: { flex: 1, minWidth: 0 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+})
 
 export function Stack({ gap = 12, grow, style, ...rest }: Props): ReactElement {
-  return <View style={[{ gap }, grow && GROW, style]} {...rest} />
+  return <View style={[{ gap }, grow && styles.grow, style]} {...rest} />
 }
 
 export function Row({ gap = 8, wrap, style, ...rest }: Props & { wrap?: boolean }): ReactElement {
-  return (
-    <Stack
-      gap={gap}
-      style={[{ flexDirection: 'row', alignItems: 'center' }, wrap && { flexWrap: 'wrap' }, style]}
-      {...rest}
-    />
-  )
+  return <Stack gap={gap} style={[styles.row, wrap && styles.wrap, style]} {...rest} />
 }

@@ -1,5 +1,5 @@
-import { createContext, type ReactElement, useContext } from 'react'
-import { Text as NativeText, type TextProps } from 'react-native'
+import { createContext, memo, type ReactElement, useContext } from 'react'
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native'
 import { type Ink, TYPE, useTheme } from './theme'
 
 /** True on a solid fill, where text and controls take the contrasting ink. */
@@ -9,6 +9,8 @@ export function useInk(ink: Ink): string {
   return useTheme()[useContext(OnSolid) ? 'onSolid' : ink]
 }
 
+const VARIANTS = StyleSheet.create(TYPE)
+
 interface Props extends TextProps {
   variant?: keyof typeof TYPE
   ink?: Ink
@@ -16,7 +18,7 @@ interface Props extends TextProps {
   centred?: boolean
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   ink = 'text',
   heading,
@@ -29,7 +31,7 @@ export function Text({
       allowFontScaling={variant !== 'fixed'}
       {...(heading && { role: 'heading', 'aria-level': heading })}
       style={[
-        TYPE[variant],
+        VARIANTS[variant],
         { color: useInk(ink), flexShrink: 1 },
         centred && { textAlign: 'center' },
         style,
@@ -37,7 +39,7 @@ export function Text({
       {...rest}
     />
   )
-}
+})
 
 export function Detail(props: Props): ReactElement {
   return <Text variant="detail" ink="secondary" {...props} />

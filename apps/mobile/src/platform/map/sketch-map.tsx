@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react'
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native'
-import Svg, { Line } from 'react-native-svg'
+import Svg, { Path } from 'react-native-svg'
 import { distance } from '@/ui/format'
 import { Text } from '@/ui/text'
 import { RADIUS, useTheme } from '@/ui/theme'
@@ -28,6 +28,10 @@ export function SketchMap(props: MapProps): ReactElement {
   )
   const lines = (length: number): number[] =>
     Array.from({ length: Math.floor(length / GRID) }, (_, index) => (index + 0.7) * GRID)
+  const grid = [
+    ...lines(width).map((x) => `M${x} 0V${height}`),
+    ...lines(height).map((y) => `M0 ${y}H${width}`),
+  ]
 
   function pick({ nativeEvent: { locationX, locationY } }: GestureResponderEvent): void {
     onPick?.({
@@ -51,12 +55,7 @@ export function SketchMap(props: MapProps): ReactElement {
     >
       <View style={[StyleSheet.absoluteFill, { pointerEvents: 'none' }]}>
         <Svg width="100%" height="100%" aria-hidden>
-          {lines(width).map((x) => (
-            <Line key={`x${x}`} x1={x} x2={x} y1={0} y2={height} stroke={theme.ground} />
-          ))}
-          {lines(height).map((y) => (
-            <Line key={`y${y}`} x1={0} x2={width} y1={y} y2={y} stroke={theme.ground} />
-          ))}
+          <Path d={grid.join('')} stroke={theme.ground} />
         </Svg>
         <Text
           variant="caption"
