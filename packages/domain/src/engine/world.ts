@@ -5,6 +5,7 @@ import { type Draft, Immer } from 'immer'
 import {
   type FamilyState,
   type GroupState,
+  holdersOf,
   type KeyState,
   type Row,
   type Rows,
@@ -48,6 +49,13 @@ export class World {
   readonly purges: Purge[] = []
   private readonly opened = new Map<ScopeKey, { original: ScopeState; copy: ScopeState }>()
   private readonly log = new Map<string, Change>()
+  /** The same states by their own ids, which is much quicker than making a key to look for. */
+  private readonly byId = {
+    user: new Map<string, ScopeState>(),
+    family: new Map<string, ScopeState>(),
+    group: new Map<string, ScopeState>(),
+    key: new Map<string, ScopeState>(),
+  }
   private idCount = 0
 
   constructor(
@@ -130,11 +138,13 @@ export class World {
     change: Partial<Row<T>> | ((draft: Draft<Row<T>>) => void),
   ): Row<T> {
     const current = existing(this.current(table, row), `row of ${table}`)
-    const next =
+    const fields =
       typeof change === 'function'
         ? produce(current, (draft: Draft<Row<T>>) => void change(draft))
-        : { ...current, ...change }
-    if (dequal(current, next)) return current
+        : change
+    const names = Object.keys(fields) as (keyof Row<T>)[]
+    if (names.every((name) => dequal(current[name], fields[name]))) return current
+    const next = { ...current, ...fields }
     this.write(table, row, next)
     return next
   }
@@ -174,6 +184,11 @@ export class World {
     return changes.filter(isReal) as Change<T>[]
   }
 
+  /** The tables that it has written to, even if only to put a row back as it was. */
+  tablesWritten(): Table[] {
+    return [...new Set([...this.log.values()].map(({ table }) => table))]
+  }
+
   /** A scope as it stood before this command. */
   stateBefore(key: ScopeKey): ScopeState {
     return this.open(key).original
@@ -194,12 +209,22 @@ export class World {
   }
 
   private find(kind: ScopeKind, id: string): ScopeState | undefined {
-    const state = this.state(scopeKey(kind, id))
+    const state = this.stateOf(kind, id)
     return state.info ? state : undefined
   }
 
+  private stateOf(kind: ScopeKind, id: string): ScopeState {
+    let state = this.byId[kind].get(id)
+    if (!state) {
+      state = this.state(scopeKey(kind, id))
+      this.byId[kind].set(id, state)
+    }
+    return state
+  }
+
   private current<T extends Table>(table: T, row: Row<T>): Row<T> | undefined {
-    const state = this.state(existing(scopesHolding(table, row)[0], 'scope'))
+    const { kind, id } = existing(holdersOf(table, row)[0], 'scope')
+    const state = this.stateOf(kind, id)
     return ((specOf(table).root ? state.info : state[table]?.[row.id]) ?? undefined) as Row<T>
   }
 

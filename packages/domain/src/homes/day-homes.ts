@@ -3,6 +3,7 @@ import { familyIn } from '../groups/members'
 import type { Custody, DayHome, GroupChild, GroupState, Occurrence } from '../model'
 import { isOpen } from '../rides/ride-state'
 import { hasStarted } from '../schedule/occurrences'
+import { reachOfChanges } from '../schedule/reach'
 import { listedChildIds } from '../schedule/riders'
 import { custodyOf, homeAt } from './custody'
 
@@ -23,12 +24,16 @@ function dayHomeFor(
 }
 
 /** Works out, for each trip to come, which home has each child who has two. */
-export function syncDayHomes(world: World, group: GroupState): void {
+export function syncDayHomes(
+  world: World,
+  group: GroupState,
+  reach = reachOfChanges(world, group),
+): void {
   const shared = Object.values(group.groupChildren).flatMap((child) => {
     const custody = custodyOf(world.family(child.familyId), child.childId)
     return custody ? [{ child, custody }] : []
   })
-  for (const occurrence of Object.values(group.occurrences)) {
+  for (const occurrence of reach.occurrences()) {
     if (!isOpen(occurrence, world.now)) continue
     // A car on its way keeps its doors, unless one of them has left the group.
     const entries = hasStarted(occurrence)

@@ -45,20 +45,40 @@ export function tablesIn(kind: ScopeKind): Table[] {
   return TABLE_NAMES.filter((table) => kind in specOf(table).in)
 }
 
-export function scopesHolding(table: Table, row: Row): ScopeKey[] {
+const HOLDING_COLUMNS = new Map(
+  TABLE_NAMES.map((table) => [
+    table,
+    Object.entries(specOf(table).in).flatMap(([kind, names]) =>
+      names.map((name) => ({ kind: kind as ScopeKind, name })),
+    ),
+  ]),
+)
+
+export function holdersOf(table: Table, row: Row): { kind: ScopeKind; id: string }[] {
   const columns: Record<string, unknown> = row
-  return Object.entries(specOf(table).in).flatMap(([kind, names]) =>
-    names.flatMap((name) => {
-      const id = columns[name]
-      return typeof id === 'string' ? [scopeKey(kind as ScopeKind, id)] : []
-    }),
-  )
+  const holders = []
+  for (const { kind, name } of HOLDING_COLUMNS.get(table) ?? []) {
+    const id = columns[name]
+    if (typeof id === 'string') holders.push({ kind, id })
+  }
+  return holders
+}
+
+export function scopesHolding(table: Table, row: Row): ScopeKey[] {
+  return holdersOf(table, row).map(({ kind, id }) => scopeKey(kind, id))
+}
+
+// With no prototype it is a hash table from the start. A spread would make a class for each set of ids.
+function copyOf(rows: Record<string, Row> = {}): Record<string, Row> {
+  const copy: Record<string, Row> = Object.create(null)
+  for (const id of Object.keys(rows)) copy[id] = rows[id] as Row
+  return copy
 }
 
 export function emptyState(key: ScopeKey): ScopeState {
   const { kind, id } = parseScopeKey(key)
   const state: ScopeState = { id, info: null }
-  for (const table of tablesIn(kind)) if (!specOf(table).root) state[table] = {}
+  for (const table of tablesIn(kind)) if (!specOf(table).root) state[table] = copyOf()
   return state
 }
 
@@ -76,7 +96,8 @@ export function writeRow(copy: ScopeState, original: ScopeState, change: RowChan
     copy.info = row
     return
   }
-  const rows = (copy[table] === original[table] ? undefined : copy[table]) ?? { ...original[table] }
+  const rows =
+    (copy[table] === original[table] ? undefined : copy[table]) ?? copyOf(original[table])
   if (row) rows[id] = row
   else delete rows[id]
   copy[table] = rows

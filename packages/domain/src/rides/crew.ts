@@ -7,6 +7,7 @@ import { welcome } from '../groups/membership'
 import { isPresent } from '../links/guests'
 import { type CrewMember, field, type GroupState, type Ride } from '../model'
 import { CANCELLED, STARTED } from '../schedule/edit-occurrence'
+import type { Reach } from '../schedule/reach'
 import { drivesElsewhere } from './bookings'
 import { editRide, isAhead, isCrew } from './ride-state'
 
@@ -73,9 +74,9 @@ export const setDriver = onRide.command({
 })
 
 /** Frees, from the rides to come, whoever has left the group, and all but one adult of a car. */
-export function releaseCrew(world: World, group: GroupState): void {
+export function releaseCrew(world: World, group: GroupState, reach: Reach): void {
   const most = group.info.type === 'walk' ? undefined : 1
-  for (const occurrence of Object.values(group.occurrences)) {
+  for (const occurrence of reach.occurrences()) {
     for (const ride of occurrence.rides) {
       const crew = ride.crew.filter((member) => isPresent(group, member)).slice(0, most)
       if (crew.length === ride.crew.length || !isAhead(occurrence, ride, world.now)) continue

@@ -1,7 +1,9 @@
 import type { World } from '../engine'
 import { travelModeOf } from '../groups/members'
 import type { GroupState, Occurrence, Plan, PlannedStop, Ride } from '../model'
+import { remembering } from '../remembering'
 import { ridersIn } from '../schedule/occurrences'
+import type { Reach } from '../schedule/reach'
 import { MINUTE_MS, SECOND_MS } from '../time'
 import { SECONDS_AT_STOP } from '../tracking/eta'
 import { type Legs, orderSites, type RouteQuestion } from './order-sites'
@@ -77,25 +79,27 @@ function timetable(
 }
 
 /** Gives each ride to come its stop order and times. A route is worked out once, however many share it. */
-export function planRides(world: World, group: GroupState): void {
-  const routes = new Map<string, Legs>()
+export function planRides(world: World, group: GroupState, reach: Reach): void {
+  const digests = remembering<string>()
+  const routes = remembering<Legs>()
 
   function planFor(occurrence: Occurrence, ride: Ride): Plan {
     const question = questionFor(world, group, occurrence, ride)
-    const digest = world.server.digest(JSON.stringify(question)).slice(0, 16)
+    const text = JSON.stringify(question)
+    const digest = digests(text, () => world.server.digest(text).slice(0, 16))
     const { plan } = ride
     const isFinal = world.server.hasRoads ? plan?.times === 'roads' : plan?.times !== 'awaited'
     const holds = plan?.digest === digest && isFinal
     const legs = holds
       ? legsIn(plan, question)
-      : (routes.get(digest) ??
-        orderSites(question, (points) => world.server.travel(points, question.mode, group.id)))
-    if (!holds) routes.set(digest, legs)
+      : routes(digest, () =>
+          orderSites(question, (points) => world.server.travel(points, question.mode, group.id)),
+        )
     const order = ride.handOrder ? 'by_hand' : legs.order
     return { digest, times: legs.times, order, ...timetable(group, occurrence, ride, legs) }
   }
 
-  for (const occurrence of Object.values(group.occurrences)) {
+  for (const occurrence of reach.occurrences()) {
     if (occurrence.cancelledBy !== null) continue
     const isLive = (ride: Ride): boolean =>
       ride.status === 'in_progress' || isAhead(occurrence, ride, world.now)

@@ -3,7 +3,7 @@ import { upcomingOf } from '../fairness/outlook'
 import type { GroupState, Occurrence } from '../model'
 import { newOccurrence } from '../schedule/new-occurrence'
 import { byTime, ridingOn } from '../schedule/occurrences'
-import { skipRangeOn, upcomingDates, WINDOW_DAYS } from '../schedule/recurrence'
+import { missingDates, skipRangeOn, WINDOW_DAYS } from '../schedule/recurrence'
 import { ridersFor } from '../schedule/riders'
 import { DAY_MS } from '../time'
 
@@ -16,18 +16,14 @@ export function isPublished(group: GroupState, occurrence: Occurrence, now: numb
 
 /** The trips that rotation plans over, in time order. The last ones are projected from their series. */
 export function horizonOf(world: World, group: GroupState): Occurrence[] {
-  const existing = Object.values(group.occurrences)
   const projected = Object.values(group.series)
     .filter((series) => series.rotation)
-    .flatMap((series) => {
-      const dates = new Set(
-        existing.filter((it) => it.seriesId === series.id).map((it) => it.originalDate),
-      )
-      return upcomingDates(series, world.now, PLANNED_DAYS)
-        .filter((date) => !dates.has(date) && !skipRangeOn(group, date))
+    .flatMap((series) =>
+      missingDates(group, series, world.now, PLANNED_DAYS)
+        .filter((date) => !skipRangeOn(group, date))
         .map((date) => ({ ...newOccurrence(world, group.id, series, date), seriesId: series.id }))
-        .map((occurrence) => ({ ...occurrence, riders: ridersFor(world, group, occurrence) }))
-    })
+        .map((occurrence) => ({ ...occurrence, riders: ridersFor(world, group, occurrence) })),
+    )
   return [...upcomingOf(group, world.now), ...projected]
     .filter((it) => it.at <= world.now + PLANNED_DAYS * DAY_MS && ridingOn(it).length > 0)
     .sort(byTime)

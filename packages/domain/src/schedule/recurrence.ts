@@ -1,9 +1,13 @@
 import type { World } from '../engine'
-import { type GroupState, linkId, type Series, type SkipRange } from '../model'
+import type { GroupState, Series, SkipRange } from '../model'
+import { remembering } from '../remembering'
 import { addDays, type Day, dayAt, daysFrom, instantOf, weekdayOf } from '../time'
 import { newOccurrence } from './new-occurrence'
 
 export const WINDOW_DAYS = 56
+const REMEMBERED_WINDOWS = 500
+
+const windows = remembering<Day[]>(REMEMBERED_WINDOWS)
 
 export function runsOn(series: Series, date: Day): boolean {
   return (
@@ -18,21 +22,36 @@ export function skipRangeOn(group: GroupState, date: Day): SkipRange | undefined
 }
 
 /** The dates on which a series should have an occurrence now. */
-export function upcomingDates(series: Series, now: number, windowDays = WINDOW_DAYS): Day[] {
+export function upcomingDates(
+  series: Series,
+  now: number,
+  windowDays = WINDOW_DAYS,
+): readonly Day[] {
   const today = dayAt(now, series.zone)
   const next = instantOf(today, series.time, series.zone) > now ? today : addDays(today, 1)
   const first = series.startDate > next ? series.startDate : next
-  return daysFrom(first, windowDays).filter((date) => runsOn(series, date))
+  const { weekdays, endDate } = series
+  return windows(`${first} ${windowDays} ${weekdays} ${endDate}`, () =>
+    daysFrom(first, windowDays).filter((date) => runsOn(series, date)),
+  )
 }
 
-/** Adds the occurrences that are missing. A date that has one, even cancelled or moved, keeps it. */
+/** A date that has an occurrence, even cancelled or moved, keeps it. */
+export function missingDates(
+  group: GroupState,
+  series: Series,
+  now: number,
+  windowDays = WINDOW_DAYS,
+): Day[] {
+  const own = Object.values(group.occurrences).filter(({ seriesId }) => seriesId === series.id)
+  const taken = new Set(own.map(({ originalDate }) => originalDate))
+  return upcomingDates(series, now, windowDays).filter((date) => !taken.has(date))
+}
+
+/** Adds the occurrences that are missing. */
 export function topUp(world: World, group: GroupState): void {
-  const taken = new Set(
-    Object.values(group.occurrences).map((it) => linkId(it.seriesId ?? '', it.originalDate)),
-  )
   for (const series of Object.values(group.series)) {
-    for (const date of upcomingDates(series, world.now)) {
-      if (taken.has(linkId(series.id, date))) continue
+    for (const date of missingDates(group, series, world.now)) {
       const occurrence = newOccurrence(world, group.id, series, date)
       const cancelledBy = skipRangeOn(group, date)?.id ?? null
       world.add('occurrences', { ...occurrence, seriesId: series.id, cancelledBy })

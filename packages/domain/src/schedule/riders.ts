@@ -7,21 +7,13 @@ import { isOpen } from '../rides/ride-state'
 import { seatsIn } from '../seating/seats'
 import { type Day, weekdayOf } from '../time'
 import { ridersIn, seriesOf } from './occurrences'
+import { absenceCovers, reachOfChanges } from './reach'
 
 export function seriesRidersOn(series: Series, date: Day): string[] {
   const weekday = weekdayOf(date)
   return series.riders
     .filter((rider) => rider.weekdays?.includes(weekday) ?? true)
     .map((rider) => rider.childId)
-}
-
-function absenceCovers(absence: Absence, occurrence: Occurrence): boolean {
-  if (absence.occurrenceId !== null) return absence.occurrenceId === occurrence.id
-  return (
-    occurrence.date >= absence.firstDate &&
-    occurrence.date <= absence.lastDate &&
-    (absence.direction ?? occurrence.direction) === occurrence.direction
-  )
 }
 
 /** The absences by which a family has taken a child off an occurrence. */
@@ -91,12 +83,16 @@ export function ridersFor(world: World, group: GroupState, occurrence: Occurrenc
 }
 
 /** Works out each open occurrence's riders from its series, its own changes and the absences. */
-export function syncRiders(world: World, group: GroupState): void {
+export function syncRiders(
+  world: World,
+  group: GroupState,
+  reach = reachOfChanges(world, group),
+): void {
   for (const series of Object.values(group.series)) {
     const riders = series.riders.filter(({ childId }) => childIn(group, childId))
     world.edit('series', series, { riders })
   }
-  for (const occurrence of Object.values(group.occurrences)) {
+  for (const occurrence of reach.occurrences()) {
     if (!isOpen(occurrence, world.now)) continue
     world.edit('occurrences', occurrence, { riders: ridersFor(world, group, occurrence) })
   }

@@ -1,11 +1,15 @@
 import type { World } from '../engine'
 import type { GroupState, Occurrence, Ride, Rider } from '../model'
 import { straightLineMatrix } from '../places'
+import { remembering } from '../remembering'
 import { siteFor, startOf } from '../rides/sites'
 import { seatRiders } from '../routing/seat-riders'
+import type { Reach } from '../schedule/reach'
 import { type Car, headCount, type Party, pack, partiesOf } from './parties'
 import { isDriven, rideOf } from './seats'
 import { carsOf, occurrencesToSeat } from './staff-cars'
+
+type Solver = typeof seatRiders
 
 /** Whether today's seating breaks no rule, and leaves nobody waiting beside an empty seat. */
 function stillHolds(parties: Party[], cars: Car[]): boolean {
@@ -33,6 +37,7 @@ function seatForLeastDriving(
   occurrence: Occurrence,
   parties: Party[],
   cars: Car[],
+  solve: Solver,
 ): Map<Party, Ride> {
   if (cars.length === 0) return new Map()
   const points = [
@@ -47,7 +52,7 @@ function seatForLeastDriving(
     return index < 0 ? undefined : index
   }
 
-  const { routes } = seatRiders({
+  const { routes } = solve({
     // A ride home is a ride there driven backwards.
     seconds:
       occurrence.direction === 'to'
@@ -71,14 +76,19 @@ function seatForLeastDriving(
   )
 }
 
-function seatingFor(world: World, group: GroupState, occurrence: Occurrence): Map<Party, Ride> {
+function seatingFor(
+  world: World,
+  group: GroupState,
+  occurrence: Occurrence,
+  solve: Solver,
+): Map<Party, Ride> {
   const cars = carsOf(group, occurrence)
   const parties = partiesOf(occurrence, cars)
   if (cars.length < 2) return pack(parties, cars)
   if (stillHolds(parties, cars)) return new Map()
 
   const driven = cars.filter(({ ride }) => isDriven(ride))
-  const seated = seatForLeastDriving(world, group, occurrence, parties, driven)
+  const seated = seatForLeastDriving(world, group, occurrence, parties, driven, solve)
   const left = parties.filter((party) => !seated.has(party))
   const open = cars.filter((car) => !driven.includes(car))
   const waiting = pack(left, open)
@@ -91,10 +101,12 @@ function seatingFor(world: World, group: GroupState, occurrence: Occurrence): Ma
  * Seats each trip's children for the least driving. Until everyone has a seat, the seating is a draft.
  * From then on a child changes car only when they must.
  */
-export function seatChildren(world: World, group: GroupState): void {
-  for (const occurrence of occurrencesToSeat(group, world.now)) {
+export function seatChildren(world: World, group: GroupState, reach: Reach): void {
+  const solved = remembering<ReturnType<Solver>>()
+  const solve: Solver = (problem) => solved(JSON.stringify(problem), () => seatRiders(problem))
+  for (const occurrence of occurrencesToSeat(reach, world.now)) {
     const seating = new Map(
-      [...seatingFor(world, group, occurrence)].flatMap(([party, ride]) =>
+      [...seatingFor(world, group, occurrence, solve)].flatMap(([party, ride]) =>
         party.riders.map((rider) => [rider, ride] as const),
       ),
     )

@@ -4,6 +4,7 @@ import { isOpen } from '../rides/ride-state'
 import { isSettled, rotate } from '../rotation/rotate'
 import { newRide } from '../schedule/new-occurrence'
 import { ridersIn } from '../schedule/occurrences'
+import type { Reach } from '../schedule/reach'
 import { type Car, pack, partiesOf } from './parties'
 import { isDriven, ORDINARY_SEATS, seatsIn } from './seats'
 
@@ -17,8 +18,8 @@ export function carsOf(group: GroupState, occurrence: Occurrence, rides = occurr
     .map((ride) => ({ ride, seats: seatsIn(group, occurrence, ride) }))
 }
 
-export function occurrencesToSeat(group: GroupState, now: number): Occurrence[] {
-  return Object.values(group.occurrences).filter((it) => it.cancelledBy === null && isOpen(it, now))
+export function occurrencesToSeat(reach: Reach, now: number): Occurrence[] {
+  return reach.occurrences().filter((it) => it.cancelledBy === null && isOpen(it, now))
 }
 
 function holdsEveryone(occurrence: Occurrence, cars: Car[]): boolean {
@@ -38,8 +39,8 @@ function isSpare(group: GroupState, occurrence: Occurrence, ride: Ride, now: num
   return holdsEveryone(occurrence, capped)
 }
 
-function dropSpareCars(world: World, group: GroupState): void {
-  for (let occurrence of occurrencesToSeat(group, world.now)) {
+function dropSpareCars(world: World, group: GroupState, reach: Reach): void {
+  for (let occurrence of occurrencesToSeat(reach, world.now)) {
     const driverlessFirst = [...occurrence.rides]
       .reverse()
       .sort((a, b) => a.crew.length - b.crew.length)
@@ -52,9 +53,9 @@ function dropSpareCars(world: World, group: GroupState): void {
   }
 }
 
-function addMissingCars(world: World, group: GroupState): boolean {
+function addMissingCars(world: World, group: GroupState, reach: Reach): boolean {
   let added = false
-  for (const occurrence of occurrencesToSeat(group, world.now)) {
+  for (const occurrence of occurrencesToSeat(reach, world.now)) {
     const rides = [...occurrence.rides]
     while (!holdsEveryone(occurrence, carsOf(group, occurrence, rides))) rides.push(newRide(world))
     if (rides.length === occurrence.rides.length) continue
@@ -65,11 +66,11 @@ function addMissingCars(world: World, group: GroupState): boolean {
 }
 
 /** Gives each trip as many cars as its riders need, and has rotation find their drivers. */
-export function staffCars(world: World, group: GroupState): void {
-  dropSpareCars(world, group)
-  addMissingCars(world, group)
-  for (let round = 0; round < MAX_ROUNDS; round++) {
+export function staffCars(world: World, group: GroupState, reach: Reach): void {
+  dropSpareCars(world, group, reach)
+  addMissingCars(world, group, reach)
+  for (let round = 0; round < MAX_ROUNDS && reach.rotation(); round++) {
     rotate(world, group)
-    if (!addMissingCars(world, group)) break
+    if (!addMissingCars(world, group, reach)) break
   }
 }

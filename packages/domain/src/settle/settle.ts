@@ -15,6 +15,7 @@ import { syncBookings } from '../rides/bookings'
 import { releaseCrew } from '../rides/crew'
 import { planRides } from '../rides/plan-rides'
 import { coverMovedRides } from '../rotation/ruled-out'
+import { type Reach, reachOfChanges, wholeOf } from '../schedule/reach'
 import { topUp } from '../schedule/recurrence'
 import { syncRiders } from '../schedule/riders'
 import { seatChildren } from '../seating/seat-children'
@@ -24,9 +25,9 @@ import { rearmWatch } from '../watch/keep-watch'
 /**
  * Commands record what people decided. These stages work out all that follows, in order. Each looks
  * only at the state, and changes nothing when it is already right, so no command needs to know
- * which of them it affects.
+ * which of them it affects. `Reach` spares them the occurrences that no change can bear on.
  */
-const GROUP_STAGES: ((world: World, group: GroupState) => void)[] = [
+const GROUP_STAGES: ((world: World, group: GroupState, reach: Reach) => void)[] = [
   syncRoster,
   topUp,
   syncDayHomes,
@@ -66,18 +67,21 @@ function affectedGroupIds(world: World): string[] {
   })
 }
 
-export function settleGroups(world: World, groupIds: string[]): void {
+/** Settles groups in full, unless told how far to reach. */
+export function settleGroups(world: World, groupIds: string[], reachIn = wholeOf): void {
   world.need('group', groupIds)
   for (const groupId of new Set(groupIds)) {
     const group = world.findGroup(groupId)
-    if (group) for (const stage of GROUP_STAGES) stage(world, group)
+    if (!group) continue
+    const reach = reachIn(group)
+    for (const stage of GROUP_STAGES) stage(world, group, reach)
   }
 }
 
 export function settle(world: World): void {
   syncFamilyMembers(world)
   syncCustodies(world)
-  settleGroups(world, affectedGroupIds(world))
+  settleGroups(world, affectedGroupIds(world), (group) => reachOfChanges(world, group))
 }
 
 export function react(world: World): void {

@@ -1,8 +1,3 @@
-import { addDays as addDaysToDate } from 'date-fns/addDays'
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
-import { formatISO } from 'date-fns/formatISO'
-import { parseISO } from 'date-fns/parseISO'
-
 /** A calendar day, `YYYY-MM-DD`. Days compare as strings, and belong to no time zone. */
 export type Day = string
 
@@ -11,14 +6,13 @@ export const MINUTE_MS = 60 * SECOND_MS
 export const HOUR_MS = 60 * MINUTE_MS
 export const DAY_MS = 24 * HOUR_MS
 
-const dayOf = (date: Date): Day => formatISO(date, { representation: 'date' })
-
+// A day parses as midnight in UTC, where every day is as long as the next.
 export function addDays(day: Day, count: number): Day {
-  return dayOf(addDaysToDate(parseISO(day), count))
+  return new Date(Date.parse(day) + count * DAY_MS).toISOString().slice(0, 10)
 }
 
 export function daysBetween(from: Day, to: Day): number {
-  return differenceInCalendarDays(parseISO(to), parseISO(from))
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS
 }
 
 /** 0 is Sunday. */
@@ -27,6 +21,5 @@ export function weekdayOf(day: Day): number {
 }
 
 export function daysFrom(first: Day, count: number): Day[] {
-  const start = parseISO(first)
-  return Array.from({ length: count }, (_, index) => dayOf(addDaysToDate(start, index)))
+  return Array.from({ length: count }, (_, index) => addDays(first, index))
 }

@@ -1,4 +1,5 @@
-import { DAY_MS, type Day } from './days'
+import { remembering } from '../remembering'
+import { DAY_MS, type Day, MINUTE_MS } from './days'
 
 export interface WallTime {
   date: Day
@@ -6,6 +7,10 @@ export interface WallTime {
   time: string
 }
 
+const REMEMBERED_MINUTES = 10_000
+
+// Intl is slow, and every group asks about the same few days and times.
+const wallTimes = remembering<WallTime>(REMEMBERED_MINUTES)
 const formatters = new Map<string, Intl.DateTimeFormat>()
 
 // Only plain numeric fields are asked for: Hermes has those, but no offset names.
@@ -36,9 +41,11 @@ export function isZone(zone: string): boolean {
 }
 
 /** What the clocks and calendars in `zone` show at an instant. */
-export function wallTimeAt(instant: number, zone: string): WallTime {
-  const [month, day, year, hour, minute] = formatterFor(zone).format(instant).match(/\d+/g) ?? []
-  return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` }
+export function wallTimeAt(instant: number, zone: string): Readonly<WallTime> {
+  return wallTimes(`${zone} ${Math.floor(instant / MINUTE_MS)}`, () => {
+    const [month, day, year, hour, minute] = formatterFor(zone).format(instant).match(/\d+/g) ?? []
+    return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` }
+  })
 }
 
 export function dayAt(instant: number, zone: string): Day {

@@ -1,0 +1,15 @@
+/** Answers each key once, for as long as the function that it returns is kept. */
+export function remembering<Value>(
+  limit = Number.POSITIVE_INFINITY,
+): (key: string, work: () => Value) => Value {
+  const known = new Map<string, Value>()
+  return (key, work) => {
+    let value = known.get(key)
+    if (value === undefined) {
+      if (known.size >= limit) known.clear()
+      value = work()
+      known.set(key, value)
+    }
+    return value
+  }
+}

@@ -1,0 +1,67 @@
+import { dequal } from 'dequal/lite'
+import type { Change, World } from '../engine'
+import { type Absence, type GroupState, type Occurrence, scopeKey, type Table } from '../model'
+import { statusOf } from './occurrences'
+
+/** How much of a group needs settling. Ask afresh each time: one stage's changes widen it for the next. */
+export interface Reach {
+  occurrences(): Occurrence[]
+  rotation(): boolean
+}
+
+/** A change to any other table may bear on every occurrence. */
+const NARROW_TABLES: Table[] = ['occurrences', 'absences', 'notifications']
+
+export function absenceCovers(absence: Absence, occurrence: Occurrence): boolean {
+  if (absence.occurrenceId !== null) return absence.occurrenceId === occurrence.id
+  return (
+    occurrence.date >= absence.firstDate &&
+    occurrence.date <= absence.lastDate &&
+    (absence.direction ?? occurrence.direction) === occurrence.direction
+  )
+}
+
+/** Leaves out what only confirms a turn or marks its progress, since the best plan stays the best. */
+function asRotationSees({ riders, rides, raised, notice, ...trip }: Occurrence): object {
+  return {
+    ...trip,
+    riders: riders.map(({ childId, familyId, withdrawn }) => [childId, familyId, withdrawn]),
+    rides: rides.map(({ crew }) => crew.map((it) => [it.userId, it.familyId, it.assignedBy])),
+  }
+}
+
+function movesTurns({ before, after }: Change<'occurrences'>): boolean {
+  if (!before || !after) return true
+  const isEndedOrUndone = after.rides.some(
+    ({ status }, car) => status !== 'in_progress' && status !== before.rides[car]?.status,
+  )
+  return isEndedOrUndone || !dequal(asRotationSees(before), asRotationSees(after))
+}
+
+export function wholeOf(group: GroupState): Reach {
+  return { occurrences: () => Object.values(group.occurrences), rotation: () => true }
+}
+
+/** What this command's changes can bear on, in a group that was settled before it. */
+export function reachOfChanges(world: World, group: GroupState): Reach {
+  const isWide = (): boolean => world.tablesWritten().some((it) => !NARROW_TABLES.includes(it))
+  const absences = (): Absence[] =>
+    world.changed('absences').flatMap(({ before, after }) => [before ?? [], after ?? []].flat())
+  return {
+    occurrences(): Occurrence[] {
+      const all = Object.values(group.occurrences)
+      if (isWide()) return all
+      const before = world.stateBefore(scopeKey('group', group.id)).occurrences
+      const away = absences()
+      return all.filter(
+        (it) =>
+          it !== before?.[it.id] ||
+          // Its marks are made without settling.
+          statusOf(it) === 'in_progress' ||
+          away.some((absence) => absenceCovers(absence, it)),
+      )
+    },
+    rotation: () =>
+      isWide() || absences().length > 0 || world.changed('occurrences').some(movesTurns),
+  }
+}
