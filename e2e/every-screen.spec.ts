@@ -1,7 +1,9 @@
 import AxeBuilder from '@axe-core/playwright'
 import { hashLinkToken, linkUrl } from '@carpool/domain'
 import { HOUSEHOLDS } from '@carpool/domain/testing'
-import { expect, ridePath, schoolWeek, tap, test } from './fixtures'
+import { PASSWORD } from '@carpool/server/testing'
+import { TOTP } from 'otpauth'
+import { expect, fill, ridePath, schoolWeek, sees, tap, test } from './fixtures'
 
 const LOOKS = {
   light: { colorScheme: 'light' },
@@ -129,5 +131,26 @@ for (const [look, options] of Object.entries(LOOKS)) {
     await page.goto('/groups/new')
     await tap(page, /^Usual destination/)
     await check('place-search')
+
+    await check('devices', '/settings/devices')
+    await tap(page, 'Sign out all other devices')
+    await check('devices-sign-out')
+    await check('two-step-off', '/settings/two-step')
+    await tap(page, 'Set it up')
+    const secret = (await page.getByTestId('key').innerText()).replaceAll(' ', '')
+    await check('two-step-key')
+    await fill(page, 'Code', new TOTP({ secret }).generate({ timestamp: server.clock.now() }))
+    await fill(page, 'Password', PASSWORD)
+    await tap(page, 'Turn on')
+    await sees(page, 'Two-step sign-in is on')
+    await check('recovery-codes')
+    await check('two-step-on', '/settings/two-step')
+    await page.goto('/settings')
+    await tap(page, 'Sign out')
+    await fill(page, 'E-mail', sam.email)
+    await fill(page, 'Password', PASSWORD)
+    await tap(page, 'Sign in')
+    await sees(page, 'Use a recovery code')
+    await check('sign-in-code')
   })
 }

@@ -14,3 +14,7 @@ export function dial(phone: string): Promise<void> {
 export function subscribeInCalendarApp(feedUrl: string): Promise<void> {
   return Linking.openURL(feedUrl.replace(/^https?/, 'webcal'))
 }
+
+export function openAuthenticator(keyLink: string): Promise<void> {
+  return Linking.openURL(keyLink)
+}

@@ -16,8 +16,11 @@ import { useNextPath } from '../shell/next-path'
 
 const CANNOT_REACH = "Can't reach sign-in"
 
-export async function enterWith(call: Promise<Result<Session>>): Promise<Failure | undefined> {
-  const failure = await orFault(call, (session) => client.enter(session))
+export async function enterWith(
+  call: Promise<Result<Session>>,
+  then?: () => void,
+): Promise<Failure | undefined> {
+  const failure = await orFault(call, (session) => client.enter(session).then(then))
   return failure?.kind === 'unreachable' ? { ...failure, message: CANNOT_REACH } : failure
 }
 

@@ -10,6 +10,7 @@ import { Notice } from '@/ui/notice'
 import { Screen } from '@/ui/screen'
 import { Text } from '@/ui/text'
 import { EmailField, PasswordField } from '@/ui/text-field'
+import { CodeField, useCodeRequest } from './code-field'
 import { EntrySubmit, enterWith } from './entry'
 
 export function ForgotPasswordScreen(): ReactElement {
@@ -46,13 +47,14 @@ export function ForgotPasswordScreen(): ReactElement {
 
 export function ResetPasswordScreen(): ReactElement {
   const { '#': token = '' } = useLocalSearchParams<{ '#'?: string }>()
+  const code = useCodeRequest()
   const form = useZodForm(
-    AUTH.resetPassword.input.pick({ password: true }),
-    { password: '' },
-    async ({ password }) => {
-      const failure = await enterWith(client.call(AUTH.resetPassword, { token, password }))
-      return failure ?? router.replace('/')
-    },
+    AUTH.resetPassword.input.omit({ token: true }),
+    { password: '', code: '' },
+    (values) =>
+      code.heed(
+        enterWith(client.call(AUTH.resetPassword, { token, ...values }), () => router.replace('/')),
+      ),
   )
   return (
     <Screen title="Choose a new password" back="/sign-in">
@@ -63,6 +65,7 @@ export function ResetPasswordScreen(): ReactElement {
         {...form.bind('password')}
         onSubmitEditing={form.submit}
       />
+      {code.isAsked && <CodeField autoFocus {...form.bind('code')} onSubmitEditing={form.submit} />}
       <EntrySubmit form={form} label="Save and sign in" />
       <Button
         kind="quiet"

@@ -10,6 +10,7 @@ import { Notice } from '@/ui/notice'
 import { goBack, Screen } from '@/ui/screen'
 import { PasswordField, TextField } from '@/ui/text-field'
 import { toast } from '@/ui/toast'
+import { CodeField, useCodeRequest } from '../auth/code-field'
 
 export function ProfileScreen(): ReactElement {
   const { info } = useUser()
@@ -33,11 +34,17 @@ export function ProfileScreen(): ReactElement {
 }
 
 export function PasswordScreen(): ReactElement {
-  const form = useZodForm(AUTH.changePassword.input, { password: '', newPassword: '' }, (values) =>
-    orFault(client.callAndRenew(AUTH.changePassword, values), () => {
-      toast('Password changed. Your other devices are signed out.')
-      goBack('/settings')
-    }),
+  const code = useCodeRequest()
+  const form = useZodForm(
+    AUTH.changePassword.input,
+    { password: '', newPassword: '', code: '' },
+    (values) =>
+      code.heed(
+        orFault(client.callAndRenew(AUTH.changePassword, values), () => {
+          toast('Password changed. Your other devices are signed out.')
+          goBack('/settings')
+        }),
+      ),
   )
   return (
     <Screen
@@ -52,13 +59,15 @@ export function PasswordScreen(): ReactElement {
         isNew
         {...form.bind('newPassword')}
       />
+      {code.isAsked && <CodeField autoFocus {...form.bind('code')} onSubmitEditing={form.submit} />}
     </Screen>
   )
 }
 
 export function DeleteAccountScreen(): ReactElement {
-  const form = useZodForm(AUTH.deleteAccount.input, { password: '' }, (values) =>
-    orFault(client.call(AUTH.deleteAccount, values), () => client.signOut()),
+  const code = useCodeRequest()
+  const form = useZodForm(AUTH.deleteAccount.input, { password: '', code: '' }, (values) =>
+    code.heed(orFault(client.call(AUTH.deleteAccount, values), () => client.signOut())),
   )
   return (
     <Screen
@@ -71,6 +80,7 @@ export function DeleteAccountScreen(): ReactElement {
         body="Your account and messages go, and you leave every group. If you are a family's admin or a group's organiser, hand that over first. With nobody to hand it to, that family or group is deleted too."
       />
       <PasswordField label="Password" {...form.bind('password')} />
+      {code.isAsked && <CodeField autoFocus {...form.bind('code')} onSubmitEditing={form.submit} />}
     </Screen>
   )
 }

@@ -63,7 +63,9 @@ export function SettingsScreen(): ReactElement {
       <Section title="Account">
         <List>
           {link('key', 'Change password', '/settings/password')}
-          {link('shield', 'Privacy', '/privacy')}
+          {link('shield', 'Two-step sign-in', '/settings/two-step')}
+          {link('person', 'Signed-in devices', '/settings/devices')}
+          {link('show', 'Privacy', '/privacy')}
           <ListRow icon="signOut" tone="action" title="Sign out" onPress={signOut} />
           <ListRow
             icon="remove"

@@ -16,6 +16,8 @@ const SECTIONS: Record<string, string[]> = {
   ],
   'What is kept': [
     'Your account, family, groups, messages and completed rides stay until they are deleted. The inbox keeps your last 100 alerts.',
+    'For each device that you sign in on, the server keeps its kind, such as Safari on iOS, and when it was used, until it is signed out or has gone 120 days unused. Your password and recovery codes are kept only as hashes. If you turn on two-step sign-in, its key is kept too.',
+    'To limit guessing, a scrambled form of your network address is counted for a few hours at most. Whoever runs this server can read all that it stores.',
     'Deleting your account removes it and your messages at once. Groups keep the count of your drives under "Former family". Alerts that others have already had stay in their inboxes, and copies remain in backups until those expire, by default after 14 days. A guardian can download their family\'s data from Settings.',
   ],
   'Other companies': [

@@ -39,6 +39,8 @@ test('every route renders', async () => {
     '/groups/new': 'Group name',
     '/settings/profile': 'Phone number',
     '/settings/password': 'Current password',
+    '/settings/two-step': 'Set it up',
+    '/settings/devices': 'This device',
     '/settings/delete-account': 'This cannot be undone',
     '/settings/availability': 'Add days away',
     '/settings/alerts': 'Drop-offs',

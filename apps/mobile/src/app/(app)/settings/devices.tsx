@@ -1,0 +1,1 @@
+export { SignInsScreen as default } from '@/features/auth/lazy-screens'
