@@ -11,6 +11,8 @@ export interface News {
   body(ride: string, locale: string): string
   /** Whether everyone on the ride needs to have seen it. */
   major?: true
+  /** Its body holds a time to act on, which a summary of many changes must not lose. */
+  givesTime?: true
   /** The ride was about to leave before it was moved. */
   wasImminent?: boolean
 }

@@ -1,13 +1,14 @@
 import { viewerOf } from '../access'
 import type { World } from '../engine'
-import type { GroupState, Occurrence } from '../model'
+import type { GroupState, Occurrence, User } from '../model'
 import { isOpen } from '../rides/ride-state'
 import { byTime } from '../schedule/occurrences'
 import { dayAt } from '../time'
 import { aboutRide, isImminent } from './about-ride'
+import { wantsAlert } from './alert-message'
 import type { News } from './news'
-import { notify } from './notify'
-import { newsOf } from './schedule-news'
+import { type Alert, notify } from './notify'
+import { isRetimed, newsOf } from './schedule-news'
 import { withTimesTold } from './time-news'
 import { counted, dayAndClock } from './words'
 
@@ -15,9 +16,14 @@ const isUrgent = ({ occurrence, wasImminent }: News, now: number): boolean =>
   wasImminent || isImminent(occurrence, now)
 
 /** Keeps, on the occurrence, what its families have now been told. */
-function noteTold(world: World, group: GroupState, occurrence: Occurrence, news: News[]): void {
+function noteTold(
+  world: World,
+  group: GroupState,
+  occurrence: Occurrence,
+  news: News[],
+  retimed: boolean,
+): void {
   const major = news.some((it) => it.major)
-  const retimed = news.some((it) => it.major && it.topic === 'schedule')
   const seenByFamilyIds = (world.userId && viewerOf(group, world.userId)?.familyIds) || []
   const isClose =
     news.some((it) => isUrgent(it, world.now)) ||
@@ -27,30 +33,38 @@ function noteTold(world: World, group: GroupState, occurrence: Occurrence, news:
 }
 
 /** However much one command changed in a group, each person gets one alert for it. */
-function tell(world: World, group: GroupState, userId: string, all: News[]): void {
+function alertFor(world: World, group: GroupState, user: User, all: News[]): Alert {
   const [first] = [...all].sort((a, b) => byTime(a.occurrence, b.occurrence)) as [News]
-  const { occurrence, topic, title, summary } = first
+  const { occurrence, title, summary } = first
   const count = new Set(all.map((it) => it.occurrence.id)).size
   const urgent = all.some((it) => isUrgent(it, world.now))
+  const { topic } = [first, ...all].find((it) => wantsAlert(user, it)) ?? first
+  const about = (body: News['body']): Alert => ({
+    ...aboutRide(world, occurrence, topic, title, body)(user),
+    urgent,
+  })
   if (count === 1) {
     const rest = (ride: string, locale: string): string[] =>
       all
         .filter((it) => it !== first)
         .map((it) => (it.topic === 'schedule' ? it.body(ride, locale) : `${it.title}.`))
-    const body: News['body'] = (ride, locale) =>
-      [first.body(ride, locale), ...rest(ride, locale)].join(' ')
-    const alert = aboutRide(world, occurrence, topic, title, body)
-    notify(world, [userId], (user) => ({ ...alert(user), urgent }))
-    return
+    return about((ride, locale) => [first.body(ride, locale), ...rest(ride, locale)].join(' '))
   }
   const alike = all.filter((it) => it.summary === summary).length === count
-  notify(world, [userId], ({ locale }) => ({
+  const times = all.filter((it) => it.givesTime && it.occurrence.id === occurrence.id)
+  const { body } = about((ride, locale) =>
+    [
+      `In ${group.info.name}, starting ${dayAndClock(occurrence.at, occurrence.zone, locale)}.`,
+      ...times.map((it) => it.body(ride, locale)),
+    ].join(' '),
+  )
+  return {
     topic,
     title: `${counted(count, 'ride')} ${alike ? summary : 'changed'}`,
-    body: `In ${group.info.name}, starting ${dayAndClock(occurrence.at, occurrence.zone, locale)}.`,
+    body,
     groupId: group.id,
     urgent,
-  }))
+  }
 }
 
 /** Compares each occurrence with how it was, so that no command has to remember whom to tell. */
@@ -61,7 +75,7 @@ export function alertScheduleChanges(world: World): void {
     const group = world.findGroup(occurrence.groupId)
     if (!group || archived || !isOpen(occurrence, world.now)) continue
     const news = newsOf(world, group, before, after)
-    if (after) noteTold(world, group, after, news)
+    if (after) noteTold(world, group, after, news, isRetimed(before, after))
 
     const byUser = byGroup.get(group) ?? new Map<string, News[]>()
     byGroup.set(group, byUser)
@@ -72,6 +86,7 @@ export function alertScheduleChanges(world: World): void {
   }
   for (const [group, byUser] of byGroup) {
     for (const [userId, news] of byUser)
-      if (viewerOf(group, userId)) tell(world, group, userId, news)
+      if (viewerOf(group, userId))
+        notify(world, [userId], (user) => alertFor(world, group, user, news))
   }
 }

@@ -23,6 +23,11 @@ const contactsOf = (occurrence: Occurrence | null): string[] =>
 const familiesOf = (group: GroupState, riders: Rider[]): string[] =>
   riders.flatMap((rider) => homesOf(group, rider))
 
+/** Whether it has a time that is new to everyone, from which all of its other times follow. */
+export function isRetimed(before: Occurrence | null, after: Occurrence): boolean {
+  return before?.cancelledBy !== null || before.at !== after.at || before.timeIs !== after.timeIs
+}
+
 function tripNews(
   world: World,
   group: GroupState,
@@ -56,7 +61,7 @@ function tripNews(
       userIds: world.userId ? userIds : [],
     }
   if (!wasOn) return news('back on', (ride) => `${ride} is going ahead after all.`)
-  if (before.at !== after.at || before.timeIs !== after.timeIs) {
+  if (isRetimed(before, after)) {
     const moved = news(
       'moved',
       (ride, locale) => `Now ${ride}. It was ${dayAndClock(before.at, before.zone, locale)}.`,
@@ -206,5 +211,6 @@ export function newsOf(
     ...riderNews(world, group, before, after),
     ...otherDoorNews(group, before, after),
   ]
-  return trip ? [trip, ...people] : [...people, ...(isSoon ? timeNews(group, after) : [])]
+  const times = isSoon && !isRetimed(before, after) ? timeNews(group, after) : []
+  return [...(trip ? [trip] : []), ...people, ...times]
 }

@@ -7,6 +7,7 @@ import { doorTimeOf } from '../rides/stops'
 import { ridersIn } from '../schedule/occurrences'
 import { rideOf } from '../seating/seats'
 import { MINUTE_MS } from '../time'
+import { familyDoorsOf } from './family-doors'
 import type { News } from './news'
 import { clock } from './words'
 
@@ -58,27 +59,27 @@ function departureNews(occurrence: Occurrence, ride: Ride): News[] {
       title: 'New time to leave',
       summary: 'with a new time to leave',
       body: (name, locale) => `Leave at ${clock(at, occurrence.zone, locale)} for ${name}.`,
+      major: true,
+      givesTime: true,
     },
   ]
 }
 
 function doorNews(group: GroupState, occurrence: Occurrence, ride: Ride): News[] {
   const what = occurrence.direction === 'to' ? 'pickup' : 'drop-off'
-  const byFamily = new Map<string, News>()
-  for (const rider of ridersIn(occurrence, ride)) {
-    const at = firmDoorAt(occurrence, rider)
-    if (!hasShifted(rider.toldDoorAt, at)) continue
-    byFamily.set(rider.familyId, {
+  return familyDoorsOf(group, occurrence, ride)
+    .filter(({ rider }) => hasShifted(rider.toldDoorAt, firmDoorAt(occurrence, rider)))
+    .map(({ stop, rider, forWhom }) => ({
       occurrence,
       userIds: userIdsOf(group, homesOf(group, rider)).filter((userId) => !isCrew(ride, userId)),
       topic: 'schedule',
       title: `New ${what} time`,
       summary: `with a new ${what} time`,
       body: (name, locale) =>
-        `Your ${what} is now at ${clock(at, occurrence.zone, locale)}, for ${name}.`,
-    })
-  }
-  return [...byFamily.values()]
+        `Your ${what}${forWhom} is now at ${clock(stop.at, occurrence.zone, locale)}, for ${name}.`,
+      major: true,
+      givesTime: true,
+    }))
 }
 
 /** Tells a crew when to leave, and a family when to be at its door, if that is not what they last knew. */

@@ -51,6 +51,7 @@ function tripWithOnly(occurrence: Occurrence, ride: Ride, riders: Rider[]): Occu
     .filter(({ childIds }) => childIds.length > 0)
   const car: Ride = {
     ...ride,
+    declinedIds: [],
     trade: null,
     handOrder: ride.handOrder?.filter((id) => stops.some((stop) => stop.id === id)) ?? null,
     plan: ride.plan && { ...ride.plan, stops },

@@ -10,9 +10,10 @@ import { conflict, isRefusal, overLimit, type Refusal, Target, type World } from
 import { belongsTo } from '../homes/homes-of'
 import { type CrewMember, type FamilyState, field, LIMITS, type RideLink } from '../model'
 import { mustBeAhead } from '../rides/cover'
-import { assignCrew } from '../rides/crew'
+import { assignCrew, withStandIn } from '../rides/crew'
 import { editRide, idsOf, isCrew, isSharing } from '../rides/ride-state'
 import { ridersIn } from '../schedule/occurrences'
+import { contactFor } from './guests'
 import { liveLink } from './live-link'
 import { linkTokenHash } from './token'
 
@@ -79,8 +80,11 @@ export const sendDriverLink = asSender.command({
       coverAskedAt: null,
       guest: { name: link.guestName, senderId: link.senderId, revoked: false },
     }
-    const crew = [driver, ...ride.crew.slice(1)]
-    return void editRide(world, occurrence, ride, (draft) => assignCrew(draft, crew))
+    const own = ride.crew.find((member) => contactFor(member) === link.senderId)
+    return void editRide(world, occurrence, ride, (draft) => {
+      assignCrew(draft, withStandIn(ride, driver, own))
+      if (own) draft.seats = ride.seats
+    })
   },
 })
 

@@ -75,6 +75,8 @@ export const ride = z.object({
   seats: z.number().int().nullable(),
   /** The first is the driver, or the walk's lead. */
   crew: z.array(crewMember),
+  /** Those who have said that they cannot do this ride, so that rotation does not offer it again. */
+  declinedIds: z.array(id),
   /** Another driver offers their ride in exchange for this one. */
   trade: z.object({ userId: id, occurrenceId: id, rideId: id }).nullable(),
   /** Stop ids, when the driver has chosen the order. */

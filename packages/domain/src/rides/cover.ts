@@ -12,7 +12,7 @@ import { type CrewMember, field, type GroupState, type Occurrence, type Ride } f
 import { isUnavailable } from '../rotation/availability'
 import { OVER } from '../schedule/edit-occurrence'
 import { drivesElsewhere } from './bookings'
-import { assignCrew, mustBeScheduled, refuseClash, refuseSecondCar } from './crew'
+import { assignCrew, mustBeScheduled, refuseClash, refuseSecondCar, withStandIn } from './crew'
 import { asksForCover, editRide, isAhead, isCrew, nextToCover } from './ride-state'
 
 const FAMILIES_ASKED_FIRST = 2
@@ -52,18 +52,20 @@ export function requestCover(
   userId: string,
 ): void {
   if (asksForCover(ride, userId)) return
-  if (canDoWithout(group, occurrence, ride, userId)) {
-    const others = ride.crew.filter((member) => member.userId !== userId)
-    editRide(world, occurrence, ride, (draft) => assignCrew(draft, others))
-    return
-  }
-  editRide(world, occurrence, ride, ({ crew }) => {
-    for (const member of crew.filter((it) => it.userId === userId)) {
+  const isSpare = canDoWithout(group, occurrence, ride, userId)
+  editRide(world, occurrence, ride, (draft) => {
+    draft.declinedIds = [...new Set([...ride.declinedIds, userId])]
+    if (isSpare)
+      assignCrew(
+        draft,
+        ride.crew.filter((member) => member.userId !== userId),
+      )
+    for (const member of draft.crew.filter((it) => it.userId === userId)) {
       member.coverAskedAt = world.now
       member.confirmedAt = null
     }
   })
-  if (!world.isServer) return
+  if (isSpare || !world.isServer) return
 
   const freeIn = (familyId: string): string[] =>
     adultsOf(group, [familyId])
@@ -114,8 +116,9 @@ export const confirmRide = onRide.command({
   offline: 'queue',
   guard: ownRideAhead,
   run({ world, viewer, occurrence, ride }) {
-    editRide(world, occurrence, ride, ({ crew }) => {
-      for (const member of crew.filter(({ userId }) => userId === viewer.userId)) {
+    editRide(world, occurrence, ride, (draft) => {
+      draft.declinedIds = ride.declinedIds.filter((userId) => userId !== viewer.userId)
+      for (const member of draft.crew.filter(({ userId }) => userId === viewer.userId)) {
         member.coverAskedAt = null
         member.confirmedAt ??= world.now
       }
@@ -153,8 +156,7 @@ function volunteer(
     confirmedAt: world.now,
     coverAskedAt: null,
   }
-  const covered = nextToCover(ride)
-  const crew = covered ? ride.crew.map((it) => (it === covered ? me : it)) : [...ride.crew, me]
+  const crew = nextToCover(ride) ? withStandIn(ride, me) : [...ride.crew, me]
   return void editRide(world, occurrence, ride, (draft) => assignCrew(draft, crew))
 }
 

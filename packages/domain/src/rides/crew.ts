@@ -1,6 +1,6 @@
 import type { Draft } from 'immer'
 import { z } from 'zod'
-import { isWelcomed, mustBeWelcomed, onRide, type RideSubject } from '../access'
+import { isWelcomed, mustBeCrew, mustBeWelcomed, onRide, type RideSubject } from '../access'
 import { conflict, forbidden, invalid, type Refusal, type World } from '../engine'
 import { adultIn, adultName } from '../groups/members'
 import { welcome } from '../groups/membership'
@@ -9,11 +9,30 @@ import { type CrewMember, field, type GroupState, type Ride } from '../model'
 import { CANCELLED, STARTED } from '../schedule/edit-occurrence'
 import type { Reach } from '../schedule/reach'
 import { drivesElsewhere } from './bookings'
-import { editRide, isAhead, isCrew } from './ride-state'
+import { editRide, isAhead, isCrew, nextToCover } from './ride-state'
 
 export function mustBeScheduled({ occurrence, ride }: RideSubject): Refusal | undefined {
   if (occurrence.cancelledBy !== null) return CANCELLED
   return ride.status === 'scheduled' ? undefined : STARTED
+}
+
+/** Whoever sent a guest speaks for them. */
+export function crewOrOrganiser(subject: RideSubject): Refusal | undefined {
+  const { viewer, ride } = subject
+  const sentGuest = ride.crew.some(({ guest }) => guest?.senderId === viewer.userId)
+  return viewer.organises || sentGuest ? undefined : mustBeCrew(subject)
+}
+
+/** The crew with a newcomer in someone's place: by default, of whoever asks for cover, or else the lead's. */
+export function withStandIn(
+  ride: Ride,
+  standIn: CrewMember,
+  replaced = nextToCover(ride) ?? ride.crew[0],
+): CrewMember[] {
+  if (!replaced) return [standIn]
+  return ride.crew.flatMap((member) =>
+    member === replaced ? standIn : member.userId === standIn.userId ? [] : member,
+  )
 }
 
 /** Gives a ride a new crew. What belonged to the old one goes with them. */
@@ -64,11 +83,10 @@ export const setDriver = onRide.command({
         (despiteClash ? undefined : refuseClash(subject, driver.userId))
       if (clash) return clash
     }
-    const others = ride.crew.slice(1).filter(({ userId }) => userId !== driver?.userId)
     const confirmedAt = driver?.userId === viewer.userId ? world.now : null
-    const crew: CrewMember[] = driver
-      ? [{ ...driver, assignedBy: 'hand', confirmedAt, coverAskedAt: null }, ...others]
-      : others
+    const crew = driver
+      ? withStandIn(ride, { ...driver, assignedBy: 'hand', confirmedAt, coverAskedAt: null })
+      : ride.crew.slice(1)
     return void editRide(world, occurrence, ride, (draft) => assignCrew(draft, crew))
   },
 })

@@ -10,7 +10,7 @@ import { field, LIMITS, type Ride, type RideEvent, type RiderState } from '../mo
 import { OVER } from '../schedule/edit-occurrence'
 import { ridersIn } from '../schedule/occurrences'
 import { MINUTE_MS } from '../time'
-import { mustBeScheduled } from './crew'
+import { crewOrOrganiser, mustBeScheduled } from './crew'
 import { RESET } from './plan-rides'
 import {
   arrivalOf,
@@ -41,12 +41,6 @@ function mustBeRunning({ ride }: RideSubject): Refusal | undefined {
 const whileDriving = (subject: RideSubject): Refusal | undefined =>
   mustBeCrew(subject) ?? mustBeRunning(subject)
 
-function crewOrOrganiser(subject: RideSubject): Refusal | undefined {
-  const { viewer, ride } = subject
-  const sentGuest = ride.crew.some(({ guest }) => guest?.senderId === viewer.userId)
-  return viewer.organises || sentGuest ? undefined : mustBeCrew(subject)
-}
-
 /** A queued tap keeps its own time, within what is possible. */
 function tapTime({ world, ride }: RideSubject, at = world.now): number {
   const earlier = ride.events.filter(({ type }) => type !== 'approaching').map((event) => event.at)
@@ -63,17 +57,14 @@ function record(
   ride.events.push({ id: world.newId(), type, childId, at })
 }
 
-function withdrawRequests(ride: Draft<Ride>): void {
-  ride.trade = null
-  for (const member of ride.crew) member.coverAskedAt = null
-}
-
 function complete(subject: RideSubject, endedAt: number | null): void {
   const { world, group, occurrence, ride } = subject
   editRide(world, occurrence, ride, (draft, whole) => {
     draft.status = 'completed'
     draft.endedAt = endedAt
-    withdrawRequests(draft)
+    draft.trade = null
+    // On a walk, someone who could not come is not credited, although nobody took their place.
+    draft.crew = ride.crew.filter(({ coverAskedAt }, place) => place === 0 || coverAskedAt === null)
     if (endedAt !== null) record(subject, draft, 'ended', endedAt)
     whole.weights ??= weightsFor(group, occurrence)
   })
@@ -101,7 +92,7 @@ export const startRide = onRide.command({
     editRide(world, occurrence, ride, (draft) => {
       draft.status = 'in_progress'
       draft.startedAt = world.now
-      withdrawRequests(draft)
+      draft.trade = null
       // Whoever starts a walk leads it, and it is their phone that is followed.
       draft.crew.sort(
         (a, b) => Number(b.userId === viewer.userId) - Number(a.userId === viewer.userId),
@@ -116,11 +107,11 @@ export const undoStart = onRide.command({
   input: {},
   offline: 'refuse',
   guard(subject) {
-    const isMarked = ridersIn(subject.occurrence, subject.ride).some(
-      (it) => it.state !== 'expected',
-    )
+    const { world, occurrence, ride } = subject
+    const isMarked = ridersIn(occurrence, ride).some((it) => it.state !== 'expected')
     return (
       whileDriving(subject) ??
+      (needsClosing(occurrence, ride, world.now) ? OVER : undefined) ??
       (isMarked ? conflict('already_marked', 'A child has been marked already.') : undefined)
     )
   },

@@ -41,15 +41,17 @@ export function isCrew(ride: Ride, userId: string): boolean {
   return ride.crew.some((member) => member.userId === userId)
 }
 
-export function asksForCover(ride: Ride, userId: string): boolean {
-  return ride.crew.some((member) => member.userId === userId && member.coverAskedAt !== null)
+/** Those who ask for cover, the first to ask first. A start silences them, until it is taken back. */
+export function askingForCover(ride: Ride): CrewMember[] {
+  return ride.crew
+    .filter(({ coverAskedAt }) => coverAskedAt !== null && ride.status === 'scheduled')
+    .sort((a, b) => Number(a.coverAskedAt) - Number(b.coverAskedAt))
 }
 
-/** Of those who ask for cover, the one who asked first. */
-export function nextToCover(ride: Ride): CrewMember | undefined {
-  return ride.crew
-    .filter(({ coverAskedAt }) => coverAskedAt !== null)
-    .sort((a, b) => Number(a.coverAskedAt) - Number(b.coverAskedAt))[0]
+export const nextToCover = (ride: Ride): CrewMember | undefined => askingForCover(ride)[0]
+
+export function asksForCover(ride: Ride, userId: string): boolean {
+  return askingForCover(ride).some((member) => member.userId === userId)
 }
 
 /** Not started, and not too late to be. */

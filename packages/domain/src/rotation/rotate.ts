@@ -51,11 +51,18 @@ function householdsOf(world: World, group: GroupState): Household[] {
     })
 }
 
-function freeDriverOf({ drivers }: Household, occurrence: Occurrence): string | undefined {
+function freeDriverOf(
+  { drivers }: Household,
+  occurrence: Occurrence,
+  busyIds: string[] = [],
+): string | undefined {
   const span = spanOf(occurrence)
   return drivers.find(
     ({ user, elsewhere }) =>
-      !isUnavailable(user, occurrence) && !elsewhere.some((it) => overlap(it, span)),
+      !busyIds.includes(user.id) &&
+      !occurrence.rides.some(({ declinedIds }) => declinedIds.includes(user.id)) &&
+      !isUnavailable(user, occurrence) &&
+      !elsewhere.some((it) => overlap(it, span)),
   )?.user.id
 }
 
@@ -64,10 +71,18 @@ function turnOn(group: GroupState, occurrence: Occurrence): string | undefined {
   return seriesOf(group, occurrence)?.turns.find((turn) => turn.weekday === weekday)?.familyId
 }
 
-function settledOn(occurrence: Occurrence, ride: Ride, now: number): CrewMember[] {
-  return ride.crew.filter(
-    (member) => ride.status !== 'scheduled' || isSettled(occurrence, member, now),
-  )
+function settledOn(
+  group: GroupState,
+  occurrence: Occurrence,
+  ride: Ride,
+  now: number,
+): CrewMember[] {
+  // Someone who goes along on a walk comes on top of the others, and frees none of them.
+  const hasExtra =
+    ride.crew.length > adultsNeeded(group, occurrence) &&
+    ride.crew.some(({ assignedBy }) => assignedBy === 'hand')
+  if (ride.status !== 'scheduled' || hasExtra) return [...ride.crew]
+  return ride.crew.filter((member) => isSettled(occurrence, member, now))
 }
 
 function placesOn(group: GroupState, occurrence: Occurrence, ride: Ride, taken: number): number {
@@ -85,9 +100,11 @@ function tripOf(
     households.flatMap(({ familyId }, index) =>
       members.some((it) => it.familyId === familyId) ? [index] : [],
     )
-  const settled = rides.flatMap((ride) => settledOn(occurrence, ride, now))
+  const settled = rides.flatMap((ride) => settledOn(group, occurrence, ride, now))
   const places = rides
-    .map((ride) => placesOn(group, occurrence, ride, settledOn(occurrence, ride, now).length))
+    .map((ride) =>
+      placesOn(group, occurrence, ride, settledOn(group, occurrence, ride, now).length),
+    )
     .reduce((sum, count) => sum + count, 0)
 
   const isFree = households.map((household) => freeDriverOf(household, occurrence) !== undefined)
@@ -136,9 +153,13 @@ function crewsFor(
   group: GroupState,
   occurrence: Occurrence,
   chosen: Household[],
+  busyIds: string[],
   now: number,
 ): { ride: Ride; crew: CrewMember[] }[] {
-  const cars = occurrence.rides.map((ride) => ({ ride, crew: settledOn(occurrence, ride, now) }))
+  const cars = occurrence.rides.map((ride) => ({
+    ride,
+    crew: settledOn(group, occurrence, ride, now),
+  }))
   const isOn = (ride: Ride, familyId: string): boolean =>
     ride.crew.some((it) => it.familyId === familyId)
   const isNew = ({ familyId }: Household): number =>
@@ -146,7 +167,7 @@ function crewsFor(
 
   for (const household of [...chosen].sort((a, b) => isNew(a) - isNew(b))) {
     const { familyId } = household
-    const userId = freeDriverOf(household, occurrence)
+    const userId = freeDriverOf(household, occurrence, busyIds)
     const aboard = cars.flatMap(({ crew }) => crew)
     if (!userId || aboard.some((it) => it.familyId === familyId || it.userId === userId)) continue
     const open = cars.filter(({ ride, crew }) => placesOn(group, occurrence, ride, crew.length) > 0)
@@ -186,7 +207,15 @@ export function rotate(world: World, group: GroupState): void {
   occurrences.forEach((occurrence, index) => {
     if (!isPublished(group, occurrence, world.now)) return
     const chosen = (plan[index] ?? []).map((family) => households[family] as Household)
-    const crews = crewsFor(group, occurrence, chosen, world.now)
+    // The plan keeps a family off two trips at once, but one adult may drive for two families.
+    const busyIds = (clashes[index] ?? []).flatMap((other) => {
+      const trip = group.occurrences[occurrences[other]?.id ?? '']
+      const crews = trip?.rides.flatMap((ride) =>
+        other < index ? ride.crew : settledOn(group, trip, ride, world.now),
+      )
+      return crews?.map(({ userId }) => userId) ?? []
+    })
+    const crews = crewsFor(group, occurrence, chosen, busyIds, world.now)
     if (crews.every(({ ride, crew }) => dequal(crew, ride.crew))) return
     world.edit('occurrences', occurrence, (draft) => {
       for (const [car, ride] of draft.rides.entries()) assignCrew(ride, crews[car]?.crew ?? [])

@@ -1,6 +1,7 @@
 import type { World } from '../engine'
 import type { GroupState, Occurrence } from '../model'
-import { requestCover } from '../rides/cover'
+import { drivesElsewhere } from '../rides/bookings'
+import { canDoWithout, requestCover } from '../rides/cover'
 import { isAhead } from '../rides/ride-state'
 import { isUnavailable } from './availability'
 import { isSettled } from './rotate'
@@ -15,19 +16,24 @@ export function ruleOut(
   const occurrence = group.occurrences[occurrenceId] as Occurrence
   for (const ride of occurrence.rides.filter((it) => isAhead(occurrence, it, world.now))) {
     const member = ride.crew.find((it) => it.userId === userId)
-    if (member && isSettled(occurrence, member, world.now))
+    if (!member) continue
+    if (isSettled(occurrence, member, world.now) || canDoWithout(group, occurrence, ride, userId))
       requestCover(world, group, occurrence, ride, userId)
   }
 }
 
-/** Finds the rides that have just been moved or restored to a day when their driver is not free. */
+/** Finds the rides that have just been moved or restored to a time when their driver is not free. */
 export function coverMovedRides(world: World, group: GroupState): void {
   for (const { before, after } of world.changed('occurrences')) {
     if (!before || after?.groupId !== group.id || after.cancelledBy !== null) continue
-    if (before.cancelledBy === null && before.date === after.date) continue
-    for (const { userId, guest } of after.rides.flatMap(({ crew }) => crew)) {
-      if (!guest && isUnavailable(world.user(userId), after))
-        ruleOut(world, group, after.id, userId)
+    if (before.cancelledBy === null && before.at === after.at) continue
+    for (const ride of after.rides) {
+      for (const { userId } of ride.crew.filter(({ guest }) => !guest)) {
+        const user = world.user(userId)
+        const isNewDay = before.cancelledBy !== null || before.date !== after.date
+        if ((isNewDay && isUnavailable(user, after)) || drivesElsewhere(user, after, ride))
+          ruleOut(world, group, after.id, userId)
+      }
     }
   }
 }

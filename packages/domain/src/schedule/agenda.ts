@@ -1,7 +1,8 @@
 import { type Viewer, viewerOf } from '../access'
 import { belongsTo } from '../homes/homes-of'
 import type { GroupState, Occurrence, Ride, Rider } from '../model'
-import { departureOf, isCrew, nextToCover } from '../rides/ride-state'
+import { needsAdult } from '../rides/cover'
+import { departureOf, isCrew } from '../rides/ride-state'
 import { doorTimeOf } from '../rides/stops'
 import { byTime } from './occurrences'
 
@@ -15,7 +16,7 @@ export interface AgendaItem {
   role: 'driving' | 'riding' | 'none'
   /** Their own children in that car, and those who are not riding this time. */
   ownRiders: Rider[]
-  /** When they must act: set off, or have the children at the door. */
+  /** When they must act: set off, or have the first child at the door. */
   at: number
 }
 
@@ -34,13 +35,14 @@ export function agendaItem(
     rides.find(({ id }) => id === rideId) ??
     rides.find((it) => isCrew(it, viewer.userId)) ??
     rides.find(({ id }) => own.some((rider) => rider.rideId === id)) ??
-    rides.find((ride) => ride.crew.length === 0 || nextToCover(ride)) ??
+    rides.find((ride) => needsAdult(group, occurrence, ride)) ??
     (rides[0] as Ride)
   const ownRiders = own.filter((rider) => rider.rideId === ride.id || rider.rideId === null)
   const riding = ownRiders.filter(({ withdrawn }) => !withdrawn)
   const driven = isCrew(ride, viewer.userId)
+  const doorTimes = riding.flatMap(({ childId }) => doorTimeOf(ride, childId) ?? [])
   const doorAt =
-    occurrence.direction === 'to' && riding[0] ? doorTimeOf(ride, riding[0].childId) : undefined
+    occurrence.direction === 'to' && doorTimes.length > 0 ? Math.min(...doorTimes) : undefined
   return {
     group,
     viewer,
@@ -52,14 +54,15 @@ export function agendaItem(
   }
 }
 
-/** An item, and then each other car of its trip that carries one of their children or asks for cover. */
+/** An item, and then each other car of its trip that carries one of their children or needs a driver. */
 export function withOtherCars(item: AgendaItem): AgendaItem[] {
   const { group, viewer, occurrence, ride } = item
   if (occurrence.rides.length === 1) return [item]
   const own = ownRidersOn(group, viewer, occurrence)
   const others = occurrence.rides.filter(
     (car) =>
-      car.id !== ride.id && (nextToCover(car) || own.some(({ rideId }) => rideId === car.id)),
+      car.id !== ride.id &&
+      (needsAdult(group, occurrence, car) || own.some(({ rideId }) => rideId === car.id)),
   )
   return [item, ...others.map(({ id }) => agendaItem(group, viewer, occurrence, id))]
 }

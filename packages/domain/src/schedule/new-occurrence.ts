@@ -13,6 +13,7 @@ export function newRide(world: World): Ride {
     status: 'scheduled',
     seats: null,
     crew: [],
+    declinedIds: [],
     trade: null,
     handOrder: null,
     plan: null,

@@ -1,8 +1,9 @@
 import { z } from 'zod'
-import { anyMember, mustBeCrew, mustOrganise, onAccount, onRide } from '../access'
+import { anyMember, mustOrganise, onAccount, onRide } from '../access'
 import { conflict, invalid } from '../engine'
 import { field } from '../model'
 import { mustBeAhead } from '../rides/cover'
+import { crewOrOrganiser } from '../rides/crew'
 import { editRide } from '../rides/ride-state'
 import { ridingOn } from '../schedule/occurrences'
 import { isDriven, MAX_SEATS, rideOf } from './seats'
@@ -23,7 +24,7 @@ const setRideSeats = onRide.command({
   input: { seats: seats.nullable() },
   offline: 'queue',
   guard: (subject) =>
-    (subject.viewer.organises ? undefined : mustBeCrew(subject)) ??
+    crewOrOrganiser(subject) ??
     mustBeAhead(subject) ??
     (isDriven(subject.ride) ? undefined : NO_DRIVER),
   run({ world, occurrence, ride }, input) {

@@ -1,4 +1,5 @@
 import { adultIn } from '../groups/members'
+import { contactFor } from '../links/guests'
 import type { GroupState, Occurrence, Ride, Rider } from '../model'
 import { ridingOn } from '../schedule/occurrences'
 
@@ -9,10 +10,12 @@ const MOST_IN_ONE_CAR = 7
 
 export const isDriven = (ride: Ride): boolean => ride.crew.length > 0
 
-/** How many children the driver has said that they can take, if they have. */
+/** How many children the driver has said that they can take, if they have. A guest goes by their sender. */
 export function statedSeats(group: GroupState, ride: Ride): number | null {
   const [lead] = ride.crew
-  return ride.seats ?? (lead && adultIn(group, lead)?.seats) ?? null
+  return (
+    ride.seats ?? (lead && adultIn(group, { ...lead, userId: contactFor(lead) })?.seats) ?? null
+  )
 }
 
 /** How many children a ride is planned for. */

@@ -8,7 +8,7 @@ import type { Reach } from '../schedule/reach'
 import { type Car, pack, partiesOf } from './parties'
 import { isDriven, ORDINARY_SEATS, seatsIn } from './seats'
 
-/** Each round adds the cars that the last round's drivers turned out to need. */
+/** Each round fits the number of cars to the seats of the last round's drivers. */
 const MAX_ROUNDS = 4
 
 /** The rides that have not left. */
@@ -39,7 +39,8 @@ function isSpare(group: GroupState, occurrence: Occurrence, ride: Ride, now: num
   return holdsEveryone(occurrence, capped)
 }
 
-function dropSpareCars(world: World, group: GroupState, reach: Reach): void {
+function dropSpareCars(world: World, group: GroupState, reach: Reach): boolean {
+  let dropped = false
   for (let occurrence of occurrencesToSeat(reach, world.now)) {
     const driverlessFirst = [...occurrence.rides]
       .reverse()
@@ -49,8 +50,10 @@ function dropSpareCars(world: World, group: GroupState, reach: Reach): void {
       if (!isSpare(group, occurrence, ride, world.now)) continue
       const rides = occurrence.rides.filter((it) => it !== ride)
       occurrence = world.edit('occurrences', occurrence, { rides })
+      dropped = true
     }
   }
+  return dropped
 }
 
 function addMissingCars(world: World, group: GroupState, reach: Reach): boolean {
@@ -67,10 +70,11 @@ function addMissingCars(world: World, group: GroupState, reach: Reach): boolean 
 
 /** Gives each trip as many cars as its riders need, and has rotation find their drivers. */
 export function staffCars(world: World, group: GroupState, reach: Reach): void {
-  dropSpareCars(world, group, reach)
-  addMissingCars(world, group, reach)
+  const fitCars = (): boolean =>
+    [dropSpareCars, addMissingCars].map((fit) => fit(world, group, reach)).includes(true)
+  fitCars()
   for (let round = 0; round < MAX_ROUNDS && reach.rotation(); round++) {
     rotate(world, group)
-    if (!addMissingCars(world, group, reach)) break
+    if (!fitCars()) break
   }
 }

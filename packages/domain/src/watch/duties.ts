@@ -1,14 +1,16 @@
+import { isWelcomed } from '../access'
 import { aboutRide } from '../alerts/about-ride'
+import { familyDoorsOf } from '../alerts/family-doors'
 import { notify } from '../alerts/notify'
 import { clock, listed, wordsFor } from '../alerts/words'
 import type { World } from '../engine'
 import { adultName, childName, userIdsOf, welcomedFamilyIds } from '../groups/members'
 import { homesOf } from '../homes/homes-of'
 import { remindSender } from '../links/guest-reminder'
+import { contactFor } from '../links/guests'
 import type { GroupState, Occurrence, Ride, Rider } from '../model'
 import { needsAdult } from '../rides/cover'
 import { departureOf, isCrew, nextToCover } from '../rides/ride-state'
-import { doorTimeOf } from '../rides/stops'
 import { ridersIn, ridingOn } from '../schedule/occurrences'
 import { runsOn } from '../schedule/recurrence'
 import { seriesRidersOn } from '../schedule/riders'
@@ -48,7 +50,7 @@ export function openRideDuties(group: GroupState, occurrence: Occurrence, ride: 
     ['1h', leavesAt - HOUR_MS],
   ]
   const later = stages.filter(([, at]) => at > everyoneAt).sort((a, b) => a[1] - b[1])
-  const times = cover ? [['cover', everyoneAt] as const, ...later] : later
+  const times = cover ? [[`cover:${cover.userId}`, everyoneAt] as const, ...later] : later
 
   const words = wordsFor(group)
   const title = cover
@@ -118,7 +120,7 @@ export function driverDuties(group: GroupState, occurrence: Occurrence, ride: Ri
       carryOut: (world) =>
         notify(
           world,
-          crewIds,
+          ride.crew.map(contactFor),
           aboutRide(
             world,
             occurrence,
@@ -151,21 +153,33 @@ export function doorDuties(group: GroupState, occurrence: Occurrence, ride: Ride
   const [lead] = ride.crew
   if (!lead || occurrence.direction !== 'to' || occurrence.timeIs !== 'arrive') return []
   const evening = eveningBefore(occurrence)
-  const riders = ridersIn(occurrence, ride).filter(({ familyId }) => familyId !== lead.familyId)
-  return [...new Map(riders.map((rider) => [rider.familyId, rider])).values()].map((rider) => ({
-    key: `door:${rider.familyId}`,
-    at: evening,
-    until: evening + 3 * HOUR_MS,
-    carryOut: (world) =>
-      notify(
-        world,
-        userIdsOf(group, [rider.familyId]),
-        aboutRide(world, occurrence, 'reminder', 'Pickup tomorrow', (name, locale) => {
-          const doorAt = doorTimeOf(ride, rider.childId) ?? departureOf(occurrence, ride)
-          return `Be ready at ${clock(doorAt, occurrence.zone, locale)} for ${name}, with ${adultName(group, lead.userId)}.`
-        }),
-      ),
-  }))
+  const doors = familyDoorsOf(group, occurrence, ride).filter(
+    ({ rider }) => rider.familyId !== lead.familyId,
+  )
+  return doors.map(({ stop, rider: { familyId, childId }, forWhom }) => {
+    const isHidden = stop.place === 'shared' && !isWelcomed(group, familyId)
+    const where = isHidden
+      ? ' It is not at your door. Ask an organiser to welcome you, to see where.'
+      : ''
+    return {
+      key: `door:${childId}`,
+      at: evening,
+      until: evening + 3 * HOUR_MS,
+      carryOut: (world) =>
+        notify(
+          world,
+          userIdsOf(group, [familyId]),
+          aboutRide(
+            world,
+            occurrence,
+            'reminder',
+            `Pickup tomorrow${forWhom}`,
+            (name, locale) =>
+              `Be ready at ${clock(stop.at, occurrence.zone, locale)} for ${name}, with ${adultName(group, lead.userId)}.${where}`,
+          ),
+        ),
+    }
+  })
 }
 
 /** The children who ride there on this date, usually ride home too, and have no ride home. */

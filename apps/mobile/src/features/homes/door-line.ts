@@ -1,4 +1,4 @@
-import { type AgendaItem, familyIn, homesOf, listed, type Rider } from '@carpool/domain'
+import { type AgendaItem, doorOf, familyIn, homesOf, listed, type Rider } from '@carpool/domain'
 
 function doorName({ group, viewer }: AgendaItem, rider: Rider): string {
   const homes = homesOf(group, rider)
@@ -9,9 +9,23 @@ function doorName({ group, viewer }: AgendaItem, rider: Rider): string {
   return own.includes(rider.familyId) ? 'our home' : 'their other home'
 }
 
-/** "From the Lee home", for riders with two homes in the group. Empty for any other. */
+/** A family that is not yet welcomed is not told where, but must not wait at home. */
+function sharedStopName({ group, occurrence, ride }: AgendaItem, rider: Rider): string | undefined {
+  const stop = doorOf(ride, rider.childId)
+  if (stop?.place !== 'shared') return undefined
+  const place = occurrence.meetingPoint ?? group.info.route.find(({ id }) => id === stop.id)?.place
+  return place?.label ?? 'a meeting point, shown once you are welcomed'
+}
+
+/** "From the Lee home", for riders with two homes or a meeting point. Empty for those at their one door. */
 export function doorLine(item: AgendaItem, riders: Rider[] = item.ownRiders): string {
-  const shared = riders.filter((it) => !it.withdrawn && homesOf(item.group, it).length > 1)
-  const doors = listed([...new Set(shared.map((rider) => doorName(item, rider)))])
+  const names = riders
+    .filter(({ withdrawn }) => !withdrawn)
+    .flatMap(
+      (rider) =>
+        sharedStopName(item, rider) ??
+        (homesOf(item.group, rider).length > 1 ? doorName(item, rider) : []),
+    )
+  const doors = listed([...new Set(names)])
   return doors && `${item.occurrence.direction === 'to' ? 'From' : 'To'} ${doors}`
 }

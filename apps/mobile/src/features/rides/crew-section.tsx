@@ -3,6 +3,7 @@ import {
   adultName,
   adultsNeeded,
   agendaOf,
+  askingForCover,
   counted,
   familyIn,
   idsOf,
@@ -108,19 +109,17 @@ export function CrewSection({ item, now }: { item: AgendaItem; now: number }): R
 
   return (
     <Section title={title}>
-      {ride.crew
-        .filter(({ coverAskedAt }) => coverAskedAt !== null)
-        .map((member) => (
-          <Notice
-            key={member.userId}
-            title={
-              member === me
-                ? 'You have asked for cover'
-                : `${adultName(group, member.userId)} can't ${words.drive}`
-            }
-            body={`Until someone takes it, this ${words.ride} is still ${member === me ? 'yours' : 'theirs'}.`}
-          />
-        ))}
+      {askingForCover(ride).map((member) => (
+        <Notice
+          key={member.userId}
+          title={
+            member === me
+              ? 'You have asked for cover'
+              : `${adultName(group, member.userId)} can't ${words.drive}`
+          }
+          body={`Until someone takes it, this ${words.ride} is still ${member === me ? 'yours' : 'theirs'}.`}
+        />
+      ))}
       {ride.crew.length > 0 && ride.crew.length < needed && ride.status === 'scheduled' && (
         <Notice
           title={`Short of ${counted(needed - ride.crew.length, 'adult')}`}
