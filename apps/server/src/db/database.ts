@@ -1,8 +1,9 @@
 import { existsSync, mkdirSync } from 'node:fs'
 import { join } from 'node:path'
-import { CamelCasePlugin, type Dialect, Kysely, PostgresDialect } from 'kysely'
+import { type Dialect, Kysely, PostgresDialect } from 'kysely'
 import type { Pool } from 'pg'
 import { type Config, OperatorError } from '../config'
+import { CamelColumns } from './camel-columns'
 import type { Db, Schema } from './schema'
 import { openSqliteFile, SqliteFileDialect } from './sqlite'
 
@@ -13,7 +14,7 @@ export interface Database {
 }
 
 const kysely = (dialect: Dialect): Db =>
-  new Kysely<Schema>({ dialect, plugins: [new CamelCasePlugin()] })
+  new Kysely<Schema>({ dialect, plugins: [new CamelColumns()] })
 
 export const sqliteFileIn = ({ DATA_DIR }: Pick<Config, 'DATA_DIR'>): string =>
   join(DATA_DIR, 'carpool.db')

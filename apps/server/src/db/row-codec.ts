@@ -21,11 +21,17 @@ const COLUMNS = new Map(
   ]),
 )
 
-export function encodeRow(table: Table, row: Row): StoredRow {
+/** With `before`, only the columns that may have changed. */
+export function encodeRow(
+  table: Table,
+  row: Row,
+  before?: Record<string, unknown> | null,
+): StoredRow {
   const values: Record<string, unknown> = row
   const stored: StoredRow = {}
   for (const { name, storage } of COLUMNS.get(table) ?? []) {
     const value = values[name]
+    if (before && before[name] === value) continue
     if (value === null || storage === 'plain') stored[name] = value as StoredRow[string]
     else stored[name] = storage === 'json' ? JSON.stringify(value) : Number(value)
   }

@@ -6,12 +6,50 @@ import {
   type DialectAdapter,
   type Driver,
   SqliteAdapter,
+  type SqliteDatabase,
   SqliteDialect,
   SqliteDriver,
 } from 'kysely'
+import { LRUCache } from 'lru-cache'
 
-// A plain BEGIN fails, without waiting, when another process writes before its first write.
-class ImmediateDriver extends SqliteDriver {
+const MAX_PREPARED_STATEMENTS = 1000
+
+function keepingStatements(database: Sqlite.Database): SqliteDatabase {
+  const statements = new LRUCache<string, Sqlite.Statement>({
+    max: MAX_PREPARED_STATEMENTS,
+    memoMethod: (text) => database.prepare(text),
+  })
+  return {
+    prepare: (text) => statements.memo(text),
+    close: () => database.close(),
+    get inTransaction(): boolean {
+      return database.inTransaction
+    },
+  }
+}
+
+class FileDriver extends SqliteDriver {
+  private lastInLine: Promise<void> = Promise.resolve()
+  private letNextIn = (): void => {}
+
+  // Kysely's own lock wakes everyone who waits, each time that it is freed.
+  override async acquireConnection(): Promise<DatabaseConnection> {
+    const ahead = this.lastInLine
+    let leave = (): void => {}
+    this.lastInLine = new Promise((resolve) => {
+      leave = resolve
+    })
+    await ahead
+    this.letNextIn = leave
+    return super.acquireConnection()
+  }
+
+  override async releaseConnection(): Promise<void> {
+    await super.releaseConnection()
+    this.letNextIn()
+  }
+
+  // A plain BEGIN fails, without waiting, when another process writes before its first write.
   override async beginTransaction(connection: DatabaseConnection): Promise<void> {
     await connection.executeQuery(CompiledQuery.raw('begin immediate'))
   }
@@ -29,7 +67,7 @@ export class SqliteFileDialect extends SqliteDialect {
     super({ database })
   }
   override createDriver(): Driver {
-    return new ImmediateDriver({ database: this.database })
+    return new FileDriver({ database: keepingStatements(this.database) })
   }
   override createAdapter(): DialectAdapter {
     return new TransactionalAdapter()

@@ -1,8 +1,6 @@
-import { setImmediate } from 'node:timers/promises'
 import {
   type Actor,
   actorKey,
-  applyChanges,
   type Change,
   type Context,
   changesByScope,
@@ -18,8 +16,6 @@ import type { CommittedUpdate } from '../realtime/bus'
 import { writeChanges, writeVersions } from './change-store'
 import { findReceipts, type Receipt, saveReceipts } from './receipt-store'
 import type { WorkingSet } from './working-set'
-
-const TIME_SLICE_MS = 10
 
 export interface Write {
   actor: Actor
@@ -53,12 +49,13 @@ export interface BatchTools {
   lock: boolean
   contextOf(write: Write): Context
   hooks: WriteHook[]
+  pause(): Promise<void> | undefined
 }
 
 function advance(scopes: WorkingSet, world: World, changes: Change[]): CommittedUpdate[] {
   return [...changesByScope(changes)].map(([scope, rowChanges]) => {
     const before = world.stateBefore(scope)
-    const state = applyChanges(before, rowChanges)
+    const state = world.state(scope)
     const version = (scopes.scope(scope)?.version ?? 0) + 1
     scopes.written.set(scope, { version, state })
     const readers = readersOf(scope, state)
@@ -89,7 +86,6 @@ async function decide(
   const stored = await findReceipts(tools.trx, writes.filter((write) => write.receipt).map(keyOf))
   const fresh: Receipt[] = []
   const steps: Step[] = []
-  let sliceStart = performance.now()
 
   for (const write of writes) {
     const key = keyOf(write)
@@ -116,9 +112,7 @@ async function decide(
       })
       if (write.receipt) fresh.push({ ...key, resultId: result.id ?? null, createdAt: world.now })
     }
-    // SQLite answers without ever yielding, which would keep live positions waiting.
-    if (performance.now() - sliceStart > TIME_SLICE_MS)
-      sliceStart = await setImmediate().then(() => performance.now())
+    await tools.pause()
   }
   return { steps, fresh }
 }
@@ -130,12 +124,16 @@ export async function runBatch(writes: Write[], tools: BatchTools): Promise<Outc
   // The check locks what was read, so a second try cannot be overtaken on the same scopes.
   while (!(await scopes.isCurrent(lock))) decided = await decide(writes, tools)
 
+  await writeVersions(
+    trx,
+    decided.steps.flatMap(({ effect }) => effect?.updates ?? []),
+  )
   for (const { write, effect } of decided.steps) {
     if (!effect) continue
-    await writeVersions(trx, effect.updates)
     await writeChanges(trx, effect.changes, effect.world.purges)
     await write.alongside?.(trx, effect.world)
     for (const hook of hooks) await hook(trx, effect.world)
+    await tools.pause()
   }
   await saveReceipts(trx, decided.fresh)
   return decided.steps.map((step) => step.outcome)

@@ -1,16 +1,30 @@
 import { type Change, type Purge, type ScopeKey, specOf, type Table } from '@carpool/domain'
-import { chunksOf } from '../db/chunks'
+import { insertRows, named } from '../db/insert-rows'
+import { keptQuery } from '../db/kept-query'
 import { encodeRow } from '../db/row-codec'
 import { type Db, type StoredRow, untyped } from '../db/schema'
 
+async function updateRow(trx: Db, table: Table, id: string, stored: StoredRow): Promise<void> {
+  const names = Object.keys(stored)
+  await keptQuery(
+    trx,
+    `update ${table} ${names}`,
+    [id, ...Object.values(stored)],
+    ([key, ...values]) =>
+      untyped(trx).updateTable(table).set(named(names, values)).where('id', '=', key),
+  )
+}
+
 /** Deletes, then updates, then inserts, so that a row can take a place that another gives up. */
 export async function writeChanges(trx: Db, changes: Change[], purges: Purge[]): Promise<void> {
-  const db = untyped(trx)
   for (const { table, id, after, archived } of changes) {
-    if (!after && !archived) await db.deleteFrom(table).where('id', '=', id).execute()
+    if (after || archived) continue
+    await keptQuery(trx, `delete ${table}`, [id], ([key]) =>
+      untyped(trx).deleteFrom(table).where('id', '=', key),
+    )
   }
   for (const { table, where } of purges) {
-    await db
+    await untyped(trx)
       .deleteFrom(table)
       .where((is) => is.and({ ...where, archived: 1 }))
       .execute()
@@ -20,42 +34,30 @@ export async function writeChanges(trx: Db, changes: Change[], purges: Purge[]):
   for (const { table, id, before, after, archived } of changes) {
     const row = after ?? archived
     if (!row) continue
-    const stored = encodeRow(table, row)
-    if (specOf(table).archives) stored.archived = archived ? 1 : 0
-    if (before) {
-      const old: Record<string, unknown> = before
-      const now: Record<string, unknown> = row
-      const changed = Object.entries(stored).filter(
-        ([name]) => name === 'archived' || old[name] !== now[name],
-      )
-      await db.updateTable(table).set(Object.fromEntries(changed)).where('id', '=', id).execute()
-    } else {
+    const stored = encodeRow(table, row, before)
+    if (specOf(table).archives && (archived || !before)) stored.archived = archived ? 1 : 0
+    if (before) await updateRow(trx, table, id, stored)
+    else {
       const rows = inserts.get(table) ?? []
       rows.push(stored)
       inserts.set(table, rows)
     }
   }
-  for (const [table, rows] of inserts) {
-    for (const chunk of chunksOf(rows)) await db.insertInto(table).values(chunk).execute()
-  }
+  for (const [table, rows] of inserts) await insertRows(trx, table, rows)
 }
 
+/** Stores the last version of each scope. The updates are in the order that they were made. */
 export async function writeVersions(
   trx: Db,
-  scopes: { scope: ScopeKey; version: number }[],
+  updates: { scope: ScopeKey; version: number }[],
 ): Promise<void> {
-  const rows = scopes.map(({ scope, version }) => ({ key: scope, version }))
+  const rows = updates.map(({ scope, version }) => ({ key: scope, version }))
   // A new scope had no row to lock: if another process made it meanwhile, this insert fails.
-  for (const chunk of chunksOf(rows.filter(({ version }) => version === 1))) {
-    await trx.insertInto('scopes').values(chunk).execute()
-  }
-  for (const chunk of chunksOf(rows.filter(({ version }) => version > 1))) {
-    await trx
-      .insertInto('scopes')
-      .values(chunk)
-      .onConflict((it) =>
-        it.column('key').doUpdateSet((to) => ({ version: to.ref('excluded.version') })),
-      )
-      .execute()
-  }
+  await insertRows(
+    trx,
+    'scopes',
+    rows.filter(({ version }) => version === 1),
+  )
+  const last = new Map(rows.filter(({ version }) => version > 1).map((row) => [row.key, row]))
+  await insertRows(trx, 'scopes', [...last.values()], 'key')
 }

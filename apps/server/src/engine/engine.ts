@@ -13,9 +13,11 @@ import {
 } from '@carpool/domain'
 import type { Clock } from '../clock'
 import type { Database } from '../db/database'
+import { pauses } from '../jobs/pauses'
 import type { Bus } from '../realtime/bus'
 import { type Committed, type Outcome, runBatch, type Write, type WriteHook } from './batch'
 import { ScopeCache } from './scope-cache'
+import { readVersions } from './scope-store'
 import { WorkingSet } from './working-set'
 
 const MAX_BATCH_SIZE = 64
@@ -23,6 +25,16 @@ const MAX_BATCH_SIZE = 64
 const MAX_ATTEMPTS = 3
 
 export const JOB: Actor = { kind: 'job' }
+
+/** A read's result, with the version of each scope that it came from. */
+export interface Reading<Result> {
+  result: Result
+  versions: [ScopeKey, number][]
+}
+
+export function isStill({ versions }: Reading<unknown>, stored: Map<string, number>): boolean {
+  return versions.every(([key, version]) => version === (stored.get(key) ?? 0))
+}
 
 interface Queued {
   write: Write
@@ -55,6 +67,14 @@ export class Engine {
     actor: Actor,
     rule: (world: World, versionOf: (key: ScopeKey) => number) => Result,
   ): Promise<Result> {
+    return (await this.reading(actor, rule)).result
+  }
+
+  /** A read that can later be checked with `isStill`, without loading its scopes again. */
+  async reading<Result>(
+    actor: Actor,
+    rule: (world: World, versionOf: (key: ScopeKey) => number) => Result,
+  ): Promise<Reading<Result>> {
     const scopes = new WorkingSet(this.database.db, this.cache)
     const context = this.contextOf({ actor, commandId: '' })
     const versionOf = (key: ScopeKey): number => scopes.scope(key)?.version ?? 0
@@ -64,8 +84,13 @@ export class Engine {
         .catch((error: Error) => error)
       if (!(await scopes.isCurrent(false))) continue
       if (ran instanceof Error) throw ran
-      return ran.result
+      return { result: ran.result, versions: scopes.versionsSeen() }
     }
+  }
+
+  async isCurrent(reading: Reading<unknown>): Promise<boolean> {
+    const keys = reading.versions.map(([key]) => key)
+    return isStill(reading, await readVersions(this.database.db, keys))
   }
 
   async write(write: Write): Promise<Committed | Refusal> {
@@ -135,7 +160,14 @@ export class Engine {
       const scopes = new WorkingSet(trx, this.cache)
       const contextOf = (write: Write): Context => this.contextOf(write)
       // A SQLite transaction locks everything as it begins.
-      const tools = { trx, scopes, lock: pool !== undefined, contextOf, hooks: this.hooks }
+      const tools = {
+        trx,
+        scopes,
+        lock: pool !== undefined,
+        contextOf,
+        hooks: this.hooks,
+        pause: pauses(),
+      }
       return { scopes, outcomes: await runBatch(writes, tools) }
     })
   }

@@ -1,3 +1,6 @@
+import { chunksOf } from '../db/chunks'
+import { insertRows } from '../db/insert-rows'
+import { keptQuery } from '../db/kept-query'
 import type { Db, Schema } from '../db/schema'
 
 export type Receipt = Schema['receipts']
@@ -7,15 +10,19 @@ export async function findReceipts(
   wanted: Pick<Receipt, 'actor' | 'commandId'>[],
 ): Promise<Receipt[]> {
   if (wanted.length === 0) return []
-  return db
-    .selectFrom('receipts')
-    .selectAll()
-    .where((is) => is.or(wanted.map(({ actor, commandId }) => is.and({ actor, commandId }))))
-    .execute()
+  const values = wanted.flatMap(({ actor, commandId }) => [actor, commandId])
+  return keptQuery(db, 'find receipts', values, (slots) =>
+    db
+      .selectFrom('receipts')
+      .selectAll()
+      .where((is) =>
+        is.or(chunksOf(slots, 2).map(([actor, commandId]) => is.and({ actor, commandId }))),
+      ),
+  )
 }
 
 export async function saveReceipts(db: Db, receipts: Receipt[]): Promise<void> {
-  if (receipts.length > 0) await db.insertInto('receipts').values(receipts).execute()
+  await insertRows(db, 'receipts', receipts)
 }
 
 export async function deleteReceiptsBefore(db: Db, instant: number): Promise<void> {

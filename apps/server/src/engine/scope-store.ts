@@ -9,8 +9,12 @@ import {
   tablesIn,
 } from '@carpool/domain'
 import { chunksOf } from '../db/chunks'
+import { keptQuery } from '../db/kept-query'
 import { decodeRow } from '../db/row-codec'
 import { type Db, untyped } from '../db/schema'
+
+/** Each number of keys is a statement of its own, so this bounds how many there are to keep. */
+const KEYS_A_STATEMENT = 100
 
 /** A scope that was never written has version 0. */
 export interface Scope {
@@ -25,13 +29,14 @@ export async function readVersions(
 ): Promise<Map<string, number>> {
   const versions = new Map<string, number>()
   // Locks are taken in one order everywhere.
-  for (const chunk of chunksOf([...keys].sort())) {
-    const rows = await db
-      .selectFrom('scopes')
-      .select(['key', 'version'])
-      .where('key', 'in', chunk)
-      .$if(lock, (query) => query.orderBy('key').forUpdate())
-      .execute()
+  for (const chunk of chunksOf(lock ? [...keys].sort() : keys, KEYS_A_STATEMENT)) {
+    const rows = await keptQuery(db, `versions ${lock}`, chunk, (slots) =>
+      db
+        .selectFrom('scopes')
+        .select(['key', 'version'])
+        .where('key', 'in', slots)
+        .$if(lock, (query) => query.orderBy('key').forUpdate()),
+    )
     for (const { key, version } of rows) versions.set(key, version)
   }
   return versions
@@ -46,12 +51,13 @@ async function fill(
   for (const table of tablesIn(kind)) {
     const spec = specOf(table)
     for (const column of spec.in[kind] ?? []) {
-      const stored = await untyped(db)
-        .selectFrom(table)
-        .selectAll()
-        .where(column, 'in', ids)
-        .$if(spec.archives === true, (query) => query.where('archived', '=', 0))
-        .execute()
+      const stored = await keptQuery(db, `fill ${table} ${column}`, ids, (slots) =>
+        untyped(db)
+          .selectFrom(table)
+          .selectAll()
+          .where(column, 'in', slots)
+          .$if(spec.archives === true, (query) => query.where('archived', '=', 0)),
+      )
       for (const values of stored) {
         const row = decodeRow(table, values)
         const state = scopes.get(scopeKey(kind, String(values[column])))?.state
@@ -72,7 +78,7 @@ export async function loadScopes(db: Db, keys: ScopeKey[]): Promise<Map<ScopeKey
   const stored = [...scopes.keys()].filter((key) => versions.has(key)).map(parseScopeKey)
   for (const kind of new Set(stored.map((scope) => scope.kind))) {
     const ids = stored.filter((scope) => scope.kind === kind).map((scope) => scope.id)
-    for (const chunk of chunksOf(ids)) await fill(db, kind, chunk, scopes)
+    for (const chunk of chunksOf(ids, KEYS_A_STATEMENT)) await fill(db, kind, chunk, scopes)
   }
   return scopes
 }
@@ -89,19 +95,18 @@ export async function groupsToTend(db: Db, now: number, limit: number): Promise<
 }
 
 export async function setTendAt(db: Db, groupId: string, tendAt: number | null): Promise<void> {
-  await db
-    .updateTable('scopes')
-    .set({ tendAt })
-    .where('key', '=', scopeKey('group', groupId))
-    .execute()
+  await keptQuery(db, 'set tendAt', [scopeKey('group', groupId), tendAt], ([key, at]) =>
+    db.updateTable('scopes').set({ tendAt: at }).where('key', '=', key),
+  )
 }
 
 /** Brings a group's next tending forward. Only tending itself puts it later. */
 export async function tendBy(db: Db, groupId: string, tendAt: number): Promise<void> {
-  await db
-    .updateTable('scopes')
-    .set({ tendAt })
-    .where('key', '=', scopeKey('group', groupId))
-    .where((is) => is.or([is('tendAt', 'is', null), is('tendAt', '>', tendAt)]))
-    .execute()
+  await keptQuery(db, 'tend by', [scopeKey('group', groupId), tendAt], ([key, at]) =>
+    db
+      .updateTable('scopes')
+      .set({ tendAt: at })
+      .where('key', '=', key)
+      .where((is) => is.or([is('tendAt', 'is', null), is('tendAt', '>', at)])),
+  )
 }

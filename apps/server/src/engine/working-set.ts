@@ -41,6 +41,10 @@ export class WorkingSet {
     }
   }
 
+  versionsSeen(): [ScopeKey, number][] {
+    return [...this.seen].map(([key, { version }]) => [key, version])
+  }
+
   /** Whether all that was seen is still so. If not, the stale part is forgotten for another try. */
   async isCurrent(lock: boolean): Promise<boolean> {
     const versions = await readVersions(this.db, [...this.seen.keys()], lock)

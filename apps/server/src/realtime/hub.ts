@@ -1,12 +1,17 @@
+import type { Writable } from 'node:stream'
 import { CLOSE } from '@carpool/contract'
 import type { WebSocket } from 'ws'
 import type { Identity } from '../http/router'
+import { textFrame } from './text-frame'
 
 const MAX_SOCKETS_PER_USER = 20
 const MAX_UNREAD_BYTES = 4 * 1024 * 1024
 
 export interface Connection extends Identity {
+  tokenHash: string
   socket: WebSocket
+  /** The stream under `socket`, which takes frames that are ready made. */
+  wire: Writable
   /** Checks the sign-in, and tells the device which versions it should have. */
   beat(): Promise<void>
 }
@@ -46,13 +51,20 @@ export class Hub {
   }
 
   broadcast(userIds: string[], json: string): void {
-    const frame = Buffer.from(json)
+    const frame = textFrame(json)
     for (const userId of userIds) {
-      for (const connection of this.of(userId)) {
-        if (connection.socket.bufferedAmount > MAX_UNREAD_BYTES)
-          this.close(connection, CLOSE.tooSlow)
-        else connection.socket.send(frame, { binary: false })
-      }
+      for (const connection of this.of(userId)) this.write(connection, frame)
     }
+  }
+
+  send(connection: Connection, json: string): void {
+    this.write(connection, textFrame(json))
+  }
+
+  // `socket.send` would frame it again for each reader, and write the header and the text apart.
+  private write(connection: Connection, frame: Buffer): void {
+    const { socket, wire } = connection
+    if (wire.writableLength > MAX_UNREAD_BYTES) this.close(connection, CLOSE.tooSlow)
+    else if (socket.readyState === socket.OPEN) wire.write(frame)
   }
 }

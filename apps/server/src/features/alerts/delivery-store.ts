@@ -1,13 +1,13 @@
 import type { Notification } from '@carpool/domain'
-import { chunksOf } from '../../db/chunks'
+import { insertRows } from '../../db/insert-rows'
+import { keptQuery } from '../../db/kept-query'
 import { decodeRow } from '../../db/row-codec'
 import { type Db, type Schema, untyped } from '../../db/schema'
 
 export type Delivery = Schema['deliveries']
 
 export async function addDeliveries(db: Db, deliveries: Delivery[]): Promise<void> {
-  for (const chunk of chunksOf(deliveries))
-    await db.insertInto('deliveries').values(chunk).execute()
+  await insertRows(db, 'deliveries', deliveries)
 }
 
 /** Takes what is due by putting it off: if this process dies, it comes due again. */
@@ -17,13 +17,9 @@ export async function claimDeliveries(
   until: number,
   limit: number,
 ): Promise<Delivery[]> {
-  const due = await db
-    .selectFrom('deliveries')
-    .select('id')
-    .where('dueAt', '<=', now)
-    .orderBy('dueAt')
-    .limit(limit)
-    .execute()
+  const due = await keptQuery(db, 'deliveries due', [now, limit], ([by, most]) =>
+    db.selectFrom('deliveries').select('id').where('dueAt', '<=', by).orderBy('dueAt').limit(most),
+  )
   if (due.length === 0) return []
   return (
     db

@@ -1,3 +1,5 @@
+import { chunksOf } from '../../db/chunks'
+import { keptQuery } from '../../db/kept-query'
 import type { Db, Schema } from '../../db/schema'
 
 export type Device = Schema['devices']
@@ -6,26 +8,28 @@ export async function addDevice(db: Db, device: Device): Promise<void> {
   await db.insertInto('devices').values(device).execute()
 }
 
-export function findDevice(
-  db: Db,
-  tokenHash: string,
-): Promise<Pick<Device, 'id' | 'userId' | 'seenAt' | 'createdAt'> | undefined> {
-  return db
-    .selectFrom('devices')
-    .select(['id', 'userId', 'seenAt', 'createdAt'])
-    .where('tokenHash', '=', tokenHash)
-    .executeTakeFirst()
+export type SignIn = Pick<Device, 'id' | 'userId' | 'tokenHash' | 'seenAt' | 'createdAt'>
+
+export async function findDevices(db: Db, tokenHashes: string[]): Promise<SignIn[]> {
+  const found: SignIn[] = []
+  for (const chunk of chunksOf(tokenHashes)) {
+    const rows = await keptQuery(db, 'find devices', chunk, (slots) =>
+      db
+        .selectFrom('devices')
+        .select(['id', 'userId', 'tokenHash', 'seenAt', 'createdAt'])
+        .where('tokenHash', 'in', slots),
+    )
+    found.push(...rows)
+  }
+  return found
 }
 
 /** The most recently used come first. */
 export async function devicesOf(db: Db, userIds: string[]): Promise<Device[]> {
   if (userIds.length === 0) return []
-  return db
-    .selectFrom('devices')
-    .selectAll()
-    .where('userId', 'in', userIds)
-    .orderBy('seenAt', 'desc')
-    .execute()
+  return keptQuery(db, 'devices of', userIds, (slots) =>
+    db.selectFrom('devices').selectAll().where('userId', 'in', slots).orderBy('seenAt', 'desc'),
+  )
 }
 
 export async function markSeen(db: Db, id: string, seenAt: number): Promise<void> {

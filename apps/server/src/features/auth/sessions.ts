@@ -10,7 +10,7 @@ import {
   deleteDevicesBefore,
   deleteDevicesOf,
   devicesOf,
-  findDevice,
+  findDevices,
   markSeen,
   rekeyDevice,
 } from './device-store'
@@ -56,12 +56,21 @@ export class Sessions {
   }
 
   async identify(token: string): Promise<Identity | undefined> {
-    const device = await findDevice(this.db, hashToken(token))
-    const now = this.clock.now()
-    if (!device || !isLive(device, now)) return undefined
-    // Reads must go on even when nothing can be written.
-    if (now - device.seenAt > DAY_MS) await markSeen(this.db, device.id, now).catch(() => {})
-    return { userId: device.userId, deviceId: device.id }
+    const tokenHash = hashToken(token)
+    return (await this.identifyAll([tokenHash])).get(tokenHash)
+  }
+
+  /** The sign-ins that still hold, by their token's hash. */
+  async identifyAll(tokenHashes: string[]): Promise<Map<string, Identity>> {
+    const identities = new Map<string, Identity>()
+    for (const device of await findDevices(this.db, tokenHashes)) {
+      const now = this.clock.now()
+      if (!isLive(device, now)) continue
+      // Reads must go on even when nothing can be written.
+      if (now - device.seenAt > DAY_MS) await markSeen(this.db, device.id, now).catch(() => {})
+      identities.set(device.tokenHash, { userId: device.userId, deviceId: device.id })
+    }
+    return identities
   }
 
   async of(userId: string): Promise<Device[]> {

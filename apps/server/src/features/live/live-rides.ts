@@ -16,18 +16,22 @@ import {
   type Track,
 } from '@carpool/domain'
 import type { Clock } from '../../clock'
-import { type Engine, JOB } from '../../engine/engine'
+import { type Engine, JOB, type Reading } from '../../engine/engine'
+import { pauses } from '../../jobs/pauses'
 import type { Bus } from '../../realtime/bus'
 import type { Hub } from '../../realtime/hub'
 
 /** Commits refresh a ride at once. This only bounds the harm of one that never arrived. */
 const RECHECK_MS = 25 * SECOND_MS
+/** The sweep checks a ride before its time is up, so that no fix waits for the database. */
+const CHECK_EARLY_MS = 12 * SECOND_MS
 const NOT_SHARING = conflict('not_sharing', 'This ride is not sharing its location.')
 
 interface Entry {
   ids: RideIds
   /** Undefined while it is being read again. */
   ride: LiveRide | undefined
+  source: Reading<unknown> | undefined
   readAt: number
   reading: Promise<void> | undefined
   generation: number
@@ -82,11 +86,18 @@ export class LiveRides {
     return ride?.followerIds.includes(userId) ? entry.position : null
   }
 
-  /** Forgets the rides whose time for sharing is up. */
-  sweep(): void {
-    for (const entries of this.byGroup.values()) {
-      for (const entry of entries.values())
-        if (entry.ride && this.clock.now() >= entry.ride.endsAt) this.forget(entry)
+  /** Forgets the rides whose time for sharing is up, and checks that the others are as they were read. */
+  async sweep(): Promise<void> {
+    const pause = pauses()
+    for (const entry of [...this.byGroup.values()].flatMap((entries) => [...entries.values()])) {
+      const { ride, source } = entry
+      const now = this.clock.now()
+      if (!ride || !source) continue
+      if (now >= ride.endsAt) this.forget(entry)
+      else if (now - entry.readAt < CHECK_EARLY_MS) continue
+      else if (await this.engine.isCurrent(source)) entry.readAt = now
+      else await this.reread(entry)
+      await pause()
     }
   }
 
@@ -98,6 +109,7 @@ export class LiveRides {
     const entry = {
       ids,
       ride: undefined,
+      source: undefined,
       readAt: 0,
       reading: undefined,
       generation: 0,
@@ -108,9 +120,11 @@ export class LiveRides {
     return entry
   }
 
-  private forget({ ids }: Entry): void {
+  private forget(entry: Entry): void {
+    const { ids } = entry
+    const key = linkId(ids.occurrenceId, ids.rideId)
     const entries = this.byGroup.get(ids.groupId)
-    entries?.delete(linkId(ids.occurrenceId, ids.rideId))
+    if (entries?.get(key) === entry) entries.delete(key)
     if (entries?.size === 0) this.byGroup.delete(ids.groupId)
   }
 
@@ -130,10 +144,10 @@ export class LiveRides {
   // A commit that lands during the read may have taken a follower away.
   private async readUntilCurrent(entry: Entry): Promise<void> {
     const { generation } = entry
-    const ride = await this.engine.read(JOB, (world) => liveRideOf(world, entry.ids))
+    const source = await this.engine.reading(JOB, (world) => liveRideOf(world, entry.ids))
     if (generation !== entry.generation) return this.readUntilCurrent(entry)
-    Object.assign(entry, { ride, readAt: this.clock.now() })
-    if (!ride) this.forget(entry)
+    Object.assign(entry, { ride: source.result, source, readAt: this.clock.now() })
+    if (!entry.ride) this.forget(entry)
   }
 
   private async refresh(groupIds: string[]): Promise<void> {

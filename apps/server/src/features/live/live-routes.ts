@@ -30,5 +30,5 @@ export function liveRoutes(router: Router, { live, engine, routing, jobs }: Serv
     return route.points.length < 2 ? null : routing.path(route.points, route.mode).catch(() => null)
   })
 
-  jobs.add('forget-positions', '*/10 * * * * *', async () => live.sweep(), { everyProcess: true })
+  jobs.add('forget-positions', '*/10 * * * * *', () => live.sweep(), { everyProcess: true })
 }

@@ -1,17 +1,12 @@
-import {
-  CLOSE,
-  type ClientFrame,
-  clientFrame,
-  HEARTBEAT_MS,
-  type ServerFrame,
-  SOCKET_PATH,
-} from '@carpool/contract'
-import { scopesReadBy } from '@carpool/domain'
+import type { Writable } from 'node:stream'
+import { CLOSE, type ClientFrame, clientFrame, HEARTBEAT_MS, SOCKET_PATH } from '@carpool/contract'
 import type { WebSocket } from 'ws'
-import { readVersions } from '../../engine/scope-store'
 import type { Router } from '../../http/router'
 import type { Connection } from '../../realtime/hub'
+import { Rounds } from '../../realtime/rounds'
 import type { Services } from '../../services'
+import { hashToken } from '../auth/tokens'
+import { Heartbeats } from './heartbeats'
 
 const HELLO_TIMEOUT_MS = 10_000
 const MAX_FRAMES_PER_HEARTBEAT = 2000
@@ -24,86 +19,98 @@ function parseFrame(data: unknown): ClientFrame | undefined {
   }
 }
 
-async function connect(
-  socket: WebSocket,
-  token: string,
-  services: Services,
-): Promise<Connection | undefined> {
-  const { sessions, hub, engine, db, instance, clock } = services
-  const identity = await sessions.identify(token)
-  if (!identity) return void socket.close(CLOSE.signedOut)
-  if (socket.readyState !== socket.OPEN) return undefined
-  const { userId } = identity
-
-  const connection: Connection = {
-    ...identity,
-    socket,
-    async beat(): Promise<void> {
-      if (!(await sessions.identify(token))) return hub.close(connection, CLOSE.signedOut)
-      const keys = await engine.read({ kind: 'user', userId }, (world) =>
-        scopesReadBy(world, userId),
-      )
-      const versions = Object.fromEntries(await readVersions(db, keys))
-      socket.send(
-        JSON.stringify({
-          type: 'heartbeat',
-          epoch: instance.epoch,
-          now: clock.now(),
-          versions,
-        } satisfies ServerFrame),
-      )
-    },
-  }
-  hub.add(connection)
-  socket.once('close', () => hub.remove(connection))
-  await connection.beat()
-  return connection
+/** A socket that has said hello. */
+interface Peer {
+  connection: Connection
+  answered: boolean
+  count: { frames: number }
 }
 
 export function socketRoute(router: Router, services: Services): void {
-  const onError = (err: unknown): void => services.log.error({ err }, 'socket failed')
+  const { sessions, hub, live, log } = services
+  const onError = (err: unknown): void => log.error({ err }, 'socket failed')
+  const heartbeats = new Heartbeats(services)
+
+  const rounds = new Rounds<Peer>(HEARTBEAT_MS, async (peers) => {
+    const frames = await heartbeats.framesFor(peers.map((it) => it.connection)).catch(onError)
+    for (const peer of peers) {
+      const { connection, answered } = peer
+      const { socket, wire } = connection
+      const frame = frames?.get(connection)
+      peer.answered = false
+      peer.count.frames = 0
+      if (!answered) socket.terminate()
+      else {
+        wire.cork()
+        socket.ping()
+        if (frame) hub.send(connection, frame)
+        wire.uncork()
+      }
+    }
+  })
+  router.app.addHook('onClose', async () => rounds.stop())
+
+  async function connect(
+    socket: WebSocket,
+    wire: Writable,
+    token: string,
+    count: Peer['count'],
+  ): Promise<Peer | undefined> {
+    const identity = await sessions.identify(token)
+    if (!identity) return void socket.close(CLOSE.signedOut)
+    if (socket.readyState !== socket.OPEN) return undefined
+
+    const connection: Connection = {
+      ...identity,
+      tokenHash: hashToken(token),
+      socket,
+      wire,
+      async beat(): Promise<void> {
+        const frame = (await heartbeats.framesFor([connection])).get(connection)
+        if (frame) hub.send(connection, frame)
+      },
+    }
+    const peer = { connection, answered: true, count }
+    const leaveRounds = rounds.join(peer)
+    hub.add(connection)
+    socket.on('pong', () => {
+      peer.answered = true
+    })
+    socket.once('close', () => {
+      leaveRounds()
+      hub.remove(connection)
+    })
+    await connection.beat()
+    return peer
+  }
+
+  function serve(socket: WebSocket, wire: Writable): void {
+    let connecting: Promise<Peer | undefined> | undefined
+    const count = { frames: 0 }
+    const deadline = setTimeout(() => socket.close(CLOSE.badFrame), HELLO_TIMEOUT_MS)
+    socket.once('close', () => clearTimeout(deadline))
+    socket.on('message', async (data) => {
+      if (++count.frames > MAX_FRAMES_PER_HEARTBEAT) return socket.close(CLOSE.tooMany)
+      const frame = parseFrame(data)
+      const isHello = frame?.type === 'hello'
+      if (!frame || isHello === Boolean(connecting)) return socket.close(CLOSE.badFrame)
+      if (frame.type === 'hello') {
+        clearTimeout(deadline)
+        connecting = connect(socket, wire, frame.token, count).catch((error) => {
+          onError(error)
+          return void socket.close()
+        })
+        return
+      }
+      const peer = await connecting
+      if (!peer || socket.readyState !== socket.OPEN) return
+      await live.report(peer.connection.userId, frame).catch(onError)
+    })
+  }
 
   router.app.get(
     SOCKET_PATH,
     { websocket: true, schema: { summary: 'The WebSocket' } },
-    (socket) => {
-      let connecting: Promise<Connection | undefined> | undefined
-      let answered = true
-      let frames = 0
-
-      const deadline = setTimeout(() => socket.close(CLOSE.badFrame), HELLO_TIMEOUT_MS)
-      const heartbeat = setInterval(() => {
-        if (!answered) return socket.terminate()
-        answered = false
-        frames = 0
-        socket.ping()
-        connecting?.then((connection) => connection?.beat()).catch(onError)
-      }, HEARTBEAT_MS)
-
-      socket.on('pong', () => {
-        answered = true
-      })
-      socket.once('close', () => {
-        clearTimeout(deadline)
-        clearInterval(heartbeat)
-      })
-      socket.on('message', async (data) => {
-        if (++frames > MAX_FRAMES_PER_HEARTBEAT) return socket.close(CLOSE.tooMany)
-        const frame = parseFrame(data)
-        const isHello = frame?.type === 'hello'
-        if (!frame || isHello === Boolean(connecting)) return socket.close(CLOSE.badFrame)
-        if (frame.type === 'hello') {
-          clearTimeout(deadline)
-          connecting = connect(socket, frame.token, services).catch((error) => {
-            onError(error)
-            return void socket.close()
-          })
-          return
-        }
-        const connection = await connecting
-        if (!connection || socket.readyState !== socket.OPEN) return
-        await services.live.report(connection.userId, frame).catch(onError)
-      })
-    },
+    (socket, request) => serve(socket, request.socket),
   )
 }
