@@ -178,3 +178,21 @@ test('with no mail, the operator makes a reset link; and an organiser hands over
   await sees(page, 'Rao family')
   await seesNo(page, 'Lee family')
 })
+
+test('earlier messages stay in view, with none missing, when a new one arrives', async ({
+  server,
+  phone,
+}) => {
+  const {
+    groupId,
+    parents: [sam, priya],
+  } = await server.carpool(2)
+  for (let count = 1; count <= 60; count++)
+    await sam.do('sendMessage', { groupId, text: `Note ${count}.` })
+  const page = await phone(priya, { viewport: { width: 390, height: 6000 } })
+  await page.goto(`/groups/${groupId}?tab=chat`)
+  await sees(page, 'Note 1.')
+  await page.route('**/api/history/**', (route) => route.abort())
+  await sam.do('sendMessage', { groupId, text: 'Note 61.' })
+  await expect(page.getByText(/^Note \d+\.$/)).toHaveCount(61)
+})

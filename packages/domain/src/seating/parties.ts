@@ -14,30 +14,28 @@ export interface Car {
   seats: number
 }
 
-function pinOf(rider: Rider, cars: Car[]): Ride | undefined {
-  const driven = cars.map(({ ride }) => ride).filter(isDriven)
+function pinOf(rider: Rider, driven: Ride[]): Ride | undefined {
+  const isOwn = ({ crew }: Ride): boolean => crew[0]?.familyId === rider.familyId
   const current = driven.find(({ id }) => id === rider.rideId)
-  const own = driven.filter(({ crew }) => crew[0]?.familyId === rider.familyId)
-  return current && (rider.seatedBy === 'hand' || own.includes(current)) ? current : own[0]
+  return current && (rider.seatedBy === 'hand' || isOwn(current)) ? current : driven.find(isOwn)
 }
 
 /** Those whose car has not left, largest party first. Siblings part only if they outnumber a car's seats. */
 export function partiesOf(occurrence: Occurrence, cars: Car[]): Party[] {
   const largestParty = Math.min(ORDINARY_SEATS, Math.max(...cars.map(({ seats }) => seats)))
-  const parties: Party[] = []
+  const driven = cars.map(({ ride }) => ride).filter(isDriven)
+  const byFamily = new Map<string, Party[]>()
   for (const rider of ridingOn(occurrence)) {
     if ((rideOf(occurrence, rider)?.status ?? 'scheduled') !== 'scheduled') continue
-    const pinnedTo = pinOf(rider, cars)
+    const pinnedTo = pinOf(rider, driven)
+    const parties = byFamily.get(rider.familyId) ?? []
     const siblings = parties.find(
-      ({ riders, ...party }) =>
-        riders[0].familyId === rider.familyId &&
-        party.pinnedTo === pinnedTo &&
-        riders.length < largestParty,
+      (it) => it.pinnedTo === pinnedTo && it.riders.length < largestParty,
     )
     if (siblings) siblings.riders.push(rider)
-    else parties.push({ riders: [rider], pinnedTo })
+    else byFamily.set(rider.familyId, [...parties, { riders: [rider], pinnedTo }])
   }
-  return parties.sort((a, b) => b.riders.length - a.riders.length)
+  return [...byFamily.values()].flat().sort((a, b) => b.riders.length - a.riders.length)
 }
 
 export const headCount = (parties: Party[]): number =>

@@ -13,39 +13,50 @@ interface OlderMessages {
 /** The messages from before those that the group's scope holds, a page at a time. */
 export function useOlderMessages(group: GroupState): OlderMessages {
   const recent = messagesOf(group)
-  const [oldestRecent] = recent
-  const [pages, setPages] = useState({
-    anchorId: oldestRecent?.id,
-    messages: [] as Message[],
-    exhausted: false,
-  })
+  const [pages, setPages] = useState({ recent, messages: [] as Message[], exhausted: false })
   const loading = useRef(false)
 
-  // A new message pushes the oldest out of the scope. The pages would then have a hole, so they start again.
-  const current =
-    pages.anchorId === oldestRecent?.id
-      ? pages
-      : { anchorId: oldestRecent?.id, messages: [], exhausted: false }
-  const before = (current.messages[0] ?? oldestRecent)?.sentAt
+  const [oldest] = recent
+  if (pages.recent[0]?.id !== oldest?.id || pages.recent.at(-1)?.id !== recent.at(-1)?.id) {
+    // New messages push old ones out of the scope. They join the pages, unless that would leave a hole.
+    const joins = pages.recent.some(({ id }) => id === oldest?.id)
+    const pushedOut = pages.recent.filter(
+      ({ sentAt }) => recent.length === CHAT_PAGE_SIZE && sentAt < (oldest?.sentAt ?? 0),
+    )
+    setPages({
+      recent,
+      messages: joins ? [...pages.messages, ...pushedOut] : [],
+      exhausted: joins && pages.exhausted,
+    })
+  }
+  const before = (pages.messages[0] ?? oldest)?.sentAt
 
   async function load(): Promise<void> {
-    if (loading.current || current.exhausted || before === undefined) return
+    if (loading.current || pages.exhausted || before === undefined) return
     loading.current = true
     const page = await client.call(HISTORY.messages, { groupId: group.id, before })
     loading.current = false
-    if (page.ok)
-      setPages({
-        ...current,
-        messages: [...page.value.reverse(), ...current.messages],
-        exhausted: page.value.length < CHAT_PAGE_SIZE,
-      })
+    if (!page.ok) return
+    const earlier = page.value.reverse()
+    setPages((now) =>
+      (now.messages[0] ?? now.recent[0])?.sentAt === before
+        ? {
+            ...now,
+            messages: [...earlier, ...now.messages],
+            exhausted: earlier.length < CHAT_PAGE_SIZE,
+          }
+        : now,
+    )
   }
 
   return {
     load,
-    messages: current.messages,
-    mayHaveMore: !current.exhausted && recent.length > CHAT_PAGE_SIZE / 2,
+    messages: pages.messages,
+    mayHaveMore: !pages.exhausted && recent.length > CHAT_PAGE_SIZE / 2,
     forget: (id) =>
-      setPages({ ...current, messages: current.messages.filter((message) => message.id !== id) }),
+      setPages((now) => ({
+        ...now,
+        messages: now.messages.filter((message) => message.id !== id),
+      })),
   }
 }
