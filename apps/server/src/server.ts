@@ -22,7 +22,7 @@ export async function startServer(
   overrides: Overrides = {},
 ): Promise<RunningServer> {
   const database = await openDatabase(config)
-  await migrate(database, () => keepBackup(config, 'before-migration', Date.now()))
+  await migrate(database, (next) => keepBackup(config, `before-${next}`, Date.now()))
   let url = localUrl(config)
   const services = await createServices(config, database, overrides, () => config.PUBLIC_URL ?? url)
 

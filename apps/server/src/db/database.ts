@@ -3,6 +3,7 @@ import { join } from 'node:path'
 import { type Dialect, Kysely, PostgresDialect } from 'kysely'
 import type { Pool } from 'pg'
 import { type Config, OperatorError } from '../config'
+import { isBackup } from './backup-mark'
 import { CamelColumns } from './camel-columns'
 import type { Db, Schema } from './schema'
 import { openSqliteFile, SqliteFileDialect } from './sqlite'
@@ -38,7 +39,13 @@ export async function openDatabase(
 ): Promise<Database> {
   mkdirSync(config.DATA_DIR, { recursive: true, mode: 0o700 })
   if (config.DATABASE_URL) return openPostgres(config.DATABASE_URL)
-  return openSqlite(sqliteFileIn(config))
+  const file = sqliteFileIn(config)
+  // Served as it is, a backup would revive old sign-ins, and phones could miss that it went back.
+  if (isBackup(file))
+    throw new OperatorError(
+      `${file} is a backup. Move it away, and give it to \`carpool restore\`.`,
+    )
+  return openSqlite(file)
 }
 
 /** For commands, which would otherwise make an empty database out of a wrong setting. */

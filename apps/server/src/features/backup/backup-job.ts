@@ -1,24 +1,37 @@
-import { existsSync, readdirSync, rmSync } from 'node:fs'
+import { existsSync, readdirSync, rmSync, statSync } from 'node:fs'
 import { join } from 'node:path'
-import { addDays, dayAt } from '@carpool/domain'
+import { addDays, DAY_MS, dayAt } from '@carpool/domain'
 import type { Config } from '../../config'
 import type { Router } from '../../http/router'
 import type { Services } from '../../services'
-import { backUp } from './backup'
+import { backUp, SCRATCH_PREFIX } from './backup'
 
-/** Makes today's backup of this kind if there is none, and then deletes those that have expired. */
+const KEPT_NAME = /^(\d{4}-\d\d-\d\d)-(daily|before-.+)\.db$/
+
+/** What a backup that was killed half way left behind. It may be all that fills the disk. */
+function removeAbandoned(folder: string): void {
+  for (const name of readdirSync(folder).filter((it) => it.startsWith(SCRATCH_PREFIX))) {
+    const path = join(folder, name)
+    if (Date.now() - statSync(path).mtimeMs > DAY_MS) rmSync(path, { recursive: true })
+  }
+}
+
+/** Makes a backup of this kind for today, and then deletes those that have expired. */
 export async function keepBackup(
   config: Config,
-  kind: 'daily' | 'before-migration',
+  kind: 'daily' | `before-${string}`,
   now: number,
 ): Promise<void> {
   if (config.DATABASE_URL || config.BACKUP_DAYS === 0) return
   const folder = join(config.DATA_DIR, 'backups')
   const today = dayAt(now, 'UTC')
   const file = join(folder, `${today}-${kind}.db`)
+  if (existsSync(folder)) removeAbandoned(folder)
+  // After an upgrade that failed, the old release may have served for hours before this next try.
+  if (kind !== 'daily') rmSync(file, { force: true })
   if (!existsSync(file)) await backUp(config, file)
   for (const name of readdirSync(folder)) {
-    const [, day] = name.match(/^(\d{4}-\d\d-\d\d)-(daily|before-migration)\.db$/) ?? []
+    const [, day] = name.match(KEPT_NAME) ?? []
     if (day && day <= addDays(today, -config.BACKUP_DAYS)) rmSync(join(folder, name))
   }
 }

@@ -1,4 +1,13 @@
-import { mkdtempSync, readdirSync, rmSync, statSync, writeFileSync } from 'node:fs'
+import {
+  copyFileSync,
+  mkdirSync,
+  mkdtempSync,
+  readdirSync,
+  rmSync,
+  statSync,
+  utimesSync,
+  writeFileSync,
+} from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { DEVICES } from '@carpool/contract'
@@ -6,7 +15,7 @@ import { DAY_MS, messagesOf } from '@carpool/domain'
 import { expect, onTestFinished, test } from 'vitest'
 import { readConfig } from '../../config'
 import { openDatabase } from '../../db/database'
-import { MIGRATIONS, migrate } from '../../db/migrate'
+import { appliedMigrations, MIGRATIONS, migrate } from '../../db/migrate'
 import { startServer } from '../../server'
 import { dumpDatabase, succeeded } from '../../testing'
 import { eventually, mondayRide, serverForTest } from '../../testing/stories'
@@ -19,6 +28,11 @@ function scratch(name = '') {
   const folder = mkdtempSync(join(tmpdir(), 'carpool-backup-'))
   onTestFinished(() => rmSync(folder, { recursive: true }))
   return join(folder, name)
+}
+
+function newRelease(migration) {
+  MIGRATIONS[migration] = { up: async () => {} }
+  onTestFinished(() => void delete MIGRATIONS[migration])
 }
 
 async function backedUp(options) {
@@ -120,8 +134,33 @@ test('on SQLite there is a backup for each day and before each migration, and ol
     await keepBackup(config, 'daily', Date.UTC(2020, 0, 1) + day * DAY_MS)
   expect(backups()).toEqual(['2020-01-02-daily.db', '2020-01-03-daily.db'])
 
-  MIGRATIONS['0002-next'] = { up: async () => {} }
-  onTestFinished(() => void delete MIGRATIONS['0002-next'])
-  await (await startServer(config)).stop()
-  expect(backups()).toContainEqual(expect.stringMatching(/before-migration\.db$/))
+  const abandoned = join(config.DATA_DIR, 'backups', '.partial-killed')
+  mkdirSync(abandoned)
+  utimesSync(abandoned, 0, 0)
+  for (const name of ['0002-next', '0003-same-day']) {
+    newRelease(name)
+    await (await startServer(config)).stop()
+  }
+  expect(backups().filter((name) => !name.endsWith('daily.db'))).toEqual([
+    expect.stringMatching(/before-0002-next\.db$/),
+    expect.stringMatching(/before-0003-same-day\.db$/),
+  ])
+})
+
+test('a newer release backs up older data without changing it, and can restore that backup', async () => {
+  const { server } = await mondayRide(1)
+  const { config, db } = server.services
+  newRelease('0002-next')
+  const file = scratch('backup.db')
+  await backUp(config, file)
+  expect(await appliedMigrations(db)).toEqual(['0001-initial'])
+  const restored = await restoredServer(file)
+  expect((await restored.phoneOf('Sam Lee').signIn()).groups).toHaveLength(1)
+})
+
+test('a backup that is copied into place is not served, and says what to do', async () => {
+  const { file } = await backedUp()
+  const config = readConfig({ DATA_DIR: scratch(), PORT: '0' })
+  copyFileSync(file, join(config.DATA_DIR, 'carpool.db'))
+  await expect(startServer(config)).rejects.toThrow('give it to `carpool restore`')
 })

@@ -1,13 +1,16 @@
 import { chmodSync, existsSync, mkdirSync, mkdtempSync, renameSync, rmSync } from 'node:fs'
 import { dirname, join } from 'node:path'
 import { type Config, OperatorError } from '../../config'
-import { type Database, openDatabase, openSqlite, sqliteFileIn } from '../../db/database'
-import { appliedMigrations, migrate } from '../../db/migrate'
+import { markAsBackup } from '../../db/backup-mark'
+import { type Database, mustExist, openDatabase, openSqlite, sqliteFileIn } from '../../db/database'
+import { appliedMigrations, applyMigrations, migrate, pendingMigrations } from '../../db/migrate'
 import { vacuumInto } from '../../db/vacuum-into'
 import { copyTables, holdsData } from './copy-store'
 import { endAllAccess, startNewEpoch } from './restore-store'
 
 // A backup is a SQLite file, whichever database it came from and whichever it goes into.
+
+export const SCRATCH_PREFIX = '.partial-'
 
 async function using<Result>(
   database: Database,
@@ -21,15 +24,17 @@ async function withScratchFile(
   work: (file: string) => Promise<void>,
 ): Promise<void> {
   mkdirSync(folder, { recursive: true, mode: 0o700 })
-  const scratch = mkdtempSync(join(folder, '.partial-'))
+  const scratch = mkdtempSync(join(folder, SCRATCH_PREFIX))
   await work(join(scratch, 'backup.db')).finally(() => rmSync(scratch, { recursive: true }))
 }
 
 async function copyFromPostgres(config: Config, file: string): Promise<void> {
   await using(await openDatabase(config), async (source) => {
-    await migrate(source)
+    if ((await appliedMigrations(source.db)).length === 0)
+      throw new OperatorError('That database is empty. Set DATABASE_URL as the server has it.')
     await using(openSqlite(file), async (target) => {
-      await migrate(target)
+      // The copy takes the source's schema, so a backup made before an upgrade changes nothing.
+      await applyMigrations(target, await pendingMigrations(source.db))
       const atOneMoment = source.db.transaction().setIsolationLevel('repeatable read')
       await atOneMoment.execute((from) =>
         target.db.transaction().execute((to) => copyTables(from, to, true)),
@@ -41,15 +46,12 @@ async function copyFromPostgres(config: Config, file: string): Promise<void> {
 /** The file appears only once it is whole. */
 export async function backUp(config: Config, file: string): Promise<void> {
   if (existsSync(file)) throw new OperatorError(`${file} exists already. Choose another name.`)
-  if (!config.DATABASE_URL && !existsSync(sqliteFileIn(config))) {
-    throw new OperatorError(
-      `There is no database in ${config.DATA_DIR}. Set DATA_DIR as the server has it.`,
-    )
-  }
+  mustExist(config)
   await withScratchFile(dirname(file), async (draft) => {
     await (config.DATABASE_URL
       ? copyFromPostgres(config, draft)
       : vacuumInto(sqliteFileIn(config), draft))
+    markAsBackup(draft)
     chmodSync(draft, 0o600)
     renameSync(draft, file)
   })
