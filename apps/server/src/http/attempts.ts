@@ -23,7 +23,8 @@ const ALLOWANCES = {
   passwordByAccount: { ...QUARTER_HOUR, count: 50 },
   passwordByAddress: { ...QUARTER_HOUR, count: 300 },
   codeByAccount: { ...QUARTER_HOUR, count: 10 },
-  codeByAddress: { ...QUARTER_HOUR, count: 150 },
+  // Room for a typo each, and for all their right codes, which count while they are being checked.
+  codeByAddress: { ...QUARTER_HOUR, count: 250 },
   signUpByAddress: { ...QUARTER_HOUR, count: 300 },
   calendarByAccount: { ...QUARTER_HOUR, count: 100 },
   resetByAccount: { ...QUARTER_HOUR, count: 3 },

@@ -96,12 +96,12 @@ test('previews and joins share one limit on wrong codes, and a replaced code is 
 test('wrong codes are limited by address too, however many accounts make them', async () => {
   const server = await serverForTest()
   const codes = []
-  for (let account = 0; account < 16; account++) {
+  for (let account = 0; account < 26; account++) {
     const { client } = await server.signUp(`Guesser ${account}`)
     const answers = await Promise.all(
       Array.from({ length: 10 }, () => client.view('previewCode', { code: 'AAAAAA' })),
     )
     codes.push(...answers.map(({ failure }) => failure.code))
   }
-  expect(codes.filter((code) => code === 'unknown_code')).toHaveLength(150)
+  expect(codes.filter((code) => code === 'unknown_code')).toHaveLength(250)
 })

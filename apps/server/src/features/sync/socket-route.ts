@@ -89,6 +89,10 @@ export function socketRoute(router: Router, services: Services): void {
     const count = { frames: 0 }
     const deadline = setTimeout(() => socket.close(CLOSE.badFrame), HELLO_TIMEOUT_MS)
     socket.once('close', () => clearTimeout(deadline))
+    // Each is answered, so a sender that never reads could otherwise fill the memory.
+    socket.on('ping', () => {
+      if (++count.frames > MAX_FRAMES_PER_HEARTBEAT) socket.terminate()
+    })
     socket.on('message', async (data) => {
       if (++count.frames > MAX_FRAMES_PER_HEARTBEAT) return socket.close(CLOSE.tooMany)
       const frame = parseFrame(data)
