@@ -2,10 +2,18 @@ services:
   carpool:
     build: .
     restart: unless-stopped
+    init: true
+    stop_grace_period: 20s
+    # Unlike Docker's default, this driver rotates its files.
+    logging:
+      driver: local
     env_file: .env
     environment:
       PUBLIC_URL: https://${DOMAIN:?Put DOMAIN=carpool.example.org in a file called .env}
       TRUST_PROXY: "1"
+      HOST: 0.0.0.0
+      PORT: "3000"
+      DATA_DIR: /data
     volumes:
       - data:/data
 
@@ -13,6 +21,8 @@ services:
   caddy:
     image: caddy:2
     restart: unless-stopped
+    logging:
+      driver: local
     command: caddy reverse-proxy --from ${DOMAIN} --to carpool:3000
     ports:
       - "80:80"
