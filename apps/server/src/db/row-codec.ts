@@ -21,6 +21,14 @@ const COLUMNS = new Map(
   ]),
 )
 
+// A wide object that is built a field at a time becomes a hash table: larger, and slower to read.
+const BLANK_ROWS = new Map(
+  [...COLUMNS].map(([table, columns]) => [
+    table,
+    Object.fromEntries(columns.map(({ name }) => [name, null])),
+  ]),
+)
+
 /** With `before`, only the columns that may have changed. */
 export function encodeRow(
   table: Table,
@@ -39,7 +47,7 @@ export function encodeRow(
 }
 
 export function decodeRow<T extends Table>(table: T, stored: StoredRow): Row<T> {
-  const row: Record<string, unknown> = {}
+  const row: Record<string, unknown> = { ...BLANK_ROWS.get(table) }
   for (const { name, storage } of COLUMNS.get(table) ?? []) {
     const value = stored[name]
     if (value === null || storage === 'plain') row[name] = value

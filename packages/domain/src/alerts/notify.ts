@@ -51,7 +51,11 @@ export function notify(
       deliverAt: urgent || !nightZone ? world.now : outsideNight(world.now, nightZone),
       readAt: null,
     })
-    const newestFirst = Object.values(user.notifications).sort((a, b) => b.createdAt - a.createdAt)
-    for (const old of newestFirst.slice(INBOX_SIZE)) world.remove('notifications', old)
+    const inbox = Object.values(user.notifications)
+    if (inbox.length <= INBOX_SIZE) continue
+    world.remove(
+      'notifications',
+      inbox.reduce((oldest, it) => (it.createdAt <= oldest.createdAt ? it : oldest)),
+    )
   }
 }

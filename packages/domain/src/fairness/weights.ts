@@ -25,11 +25,12 @@ export function weightsFor(group: GroupState, occurrence: Occurrence): Record<st
           .filter((it) => it.regular)
           .map((child) => ({ familyId: dayHomeOf(occurrence, child) }))
       : []
-  // If nobody else owes it, a drive is its own driver's share, which keeps the books balanced.
-  const drivers = occurrence.rides.flatMap((ride) => ride.crew).map(({ familyId }) => [familyId, 1])
   return (
     countByFamily(group, regulars) ??
     countByFamily(group, ridingOn(occurrence)) ??
-    Object.fromEntries(drivers)
+    // If nobody else owes it, a drive is its own driver's share, which keeps the books balanced.
+    Object.fromEntries(
+      occurrence.rides.flatMap(({ crew }) => crew).map(({ familyId }) => [familyId, 1]),
+    )
   )
 }

@@ -26,12 +26,12 @@ function bookingsFor(occurrence: Occurrence | null): Booking[] {
     .filter((ride) => ride.status !== 'completed')
     .flatMap((ride) =>
       ride.crew.map(({ userId }) => ({
-        ...spanOf(occurrence),
         id: linkId(ride.id, userId),
         userId,
         groupId: occurrence.groupId,
         occurrenceId: occurrence.id,
         rideId: ride.id,
+        ...spanOf(occurrence),
       })),
     )
 }

@@ -96,10 +96,9 @@ function tripOf(
   now: number,
 ): RotationTrip {
   const { rides } = occurrence
+  const indexes = households.map((_, index) => index)
   const indexesOf = (members: { familyId: string | undefined }[]): number[] =>
-    households.flatMap(({ familyId }, index) =>
-      members.some((it) => it.familyId === familyId) ? [index] : [],
-    )
+    indexes.filter((index) => members.some((it) => it.familyId === households[index]?.familyId))
   const settled = rides.flatMap((ride) => settledOn(group, occurrence, ride, now))
   const places = rides
     .map((ride) =>
@@ -199,8 +198,8 @@ export function rotate(world: World, group: GroupState): void {
   const plan = planRotation(
     households.map(({ deficit, tally }) => ({ deficit, lastDroveAt: tally.lastDroveAt })),
     occurrences.map((occurrence, index) => ({
-      ...tripOf(group, occurrence, households, world.now),
       clashes: clashes[index],
+      ...tripOf(group, occurrence, households, world.now),
     })),
   )
 

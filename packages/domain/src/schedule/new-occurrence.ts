@@ -31,7 +31,6 @@ export function newOccurrence(
   date: Day,
 ): Occurrence {
   return {
-    ...detailsOf(trip),
     id: world.newId(),
     groupId,
     seriesId: null,
@@ -48,5 +47,7 @@ export function newOccurrence(
     weights: null,
     raised: [],
     notice: null,
+    // Last, because fields added after a spread give each object a class of its own, which is slow.
+    ...detailsOf(trip),
   }
 }

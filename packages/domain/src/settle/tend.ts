@@ -1,6 +1,7 @@
 import type { World } from '../engine'
 import { addToHistory } from '../fairness/standings'
 import type { GroupState, Occurrence } from '../model'
+import { reachOfChanges } from '../schedule/reach'
 import { addDays, DAY_MS, dayAt } from '../time'
 import { dutiesOf, keepWatch } from '../watch/keep-watch'
 import { settleGroups } from './settle'
@@ -45,11 +46,25 @@ export function tendGroup(world: World, groupId: string): void {
 }
 
 /** When a group next needs tending: for a duty, or because a ride's time passes and its series moves on. */
-export function nextTendAt(group: GroupState, now: number): number {
+export function nextTendAt(
+  group: GroupState,
+  now: number,
+  occurrences = Object.values(group.occurrences),
+): number {
   let soonest = now + DAY_MS
-  for (const occurrence of Object.values(group.occurrences)) {
+  for (const occurrence of occurrences) {
     if (occurrence.at > now) soonest = Math.min(soonest, occurrence.at)
     for (const duty of dutiesOf(group, occurrence, now)) soonest = Math.min(soonest, duty.at)
   }
   return soonest
+}
+
+/** The soonest tending that a command's changes call for. A duty looks no further than its own day. */
+export function tendAtAfterChanges(world: World, group: GroupState): number {
+  const former = world.changed('occurrences').flatMap(({ before }) => before ?? [])
+  const dates = new Set(
+    [...former, ...reachOfChanges(world, group).occurrences()].map(({ date }) => date),
+  )
+  const sameDay = Object.values(group.occurrences).filter(({ date }) => dates.has(date))
+  return nextTendAt(group, world.now, sameDay)
 }

@@ -56,7 +56,7 @@ export function filterFix(
 ): Trace {
   const age = ageOf(report.fix, report.sentAt, now)
   if (isStale(age)) return trace
-  const fix = { ...report.fix, at: now - Math.max(0, age) }
+  const fix = { at: now - Math.max(0, age), standing: false, ...report.fix }
   const { last, doubted } = trace
   if (last && isOutOfOrder(fix, last)) return trace
   if (isInaccurate(fix)) return { ...trace, weakAt: now }

@@ -111,9 +111,9 @@ export function advanceTrack(
   const trace = filterFix(before.trace, report, now, ride.mode)
   if (trace === before.trace) return undefined
   const { position, baseline } = positionOf(ride, { ...before, trace })
-  const result = { track: { trace, baseline }, position }
+  const track = { trace, baseline }
   const { car, arrivals } = position
-  if (!car || trace.last === before.trace.last) return { ...result, progress: null }
+  if (!car || trace.last === before.trace.last) return { track, position, progress: null }
 
   const isNear = ({ id, point }: LiveStop): boolean =>
     (arrivals[id] ?? Number.POSITIVE_INFINITY) - now <= APPROACH_MS ||
@@ -128,7 +128,8 @@ export function advanceTrack(
     !ride.toldLate && behind >= LATE_MS && next !== undefined && (arrivals[next.id] ?? 0) > car.at
   const worthTelling = approachingChildIds.length > 0 || isLate
   return {
-    ...result,
+    track,
+    position,
     progress: worthTelling ? { approachingChildIds, lateMs: isLate ? behind : null } : null,
   }
 }

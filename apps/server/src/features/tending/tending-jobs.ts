@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS, nextTendAt, tendGroup } from '@carpool/domain'
+import { DAY_MS, MINUTE_MS, nextTendAt, tendAtAfterChanges, tendGroup } from '@carpool/domain'
 import { JOB } from '../../engine/engine'
 import { deleteReceiptsBefore } from '../../engine/receipt-store'
 import { groupsToTend, setTendAt, tendBy } from '../../engine/scope-store'
@@ -19,7 +19,7 @@ export function tendingJobs(_router: Router, { engine, db, clock, jobs, log }: S
     ])
     for (const groupId of groupIds) {
       const group = world.findGroup(groupId)
-      if (group) await tendBy(trx, groupId, nextTendAt(group, world.now))
+      if (group) await tendBy(trx, groupId, tendAtAfterChanges(world, group))
     }
   })
 
