@@ -15,6 +15,10 @@ const MAX_FRAME_BYTES = 2 * 1024
 const REQUEST_TIMEOUT_MS = 30_000
 /** For a client that stops reading its answer. A WebSocket has its heartbeat instead. */
 const STALL_TIMEOUT_MS = 60_000
+const BARE_HEADERS = {
+  'strict-transport-security': 'max-age=31536000; includeSubDomains',
+  'x-content-type-options': 'nosniff',
+}
 const LOCAL_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/
 
 /** For faults that no form of ours can make, and that so have no words of their own. */
@@ -46,7 +50,9 @@ export async function createApp(config: Config, log: FastifyBaseLogger): Promise
     requestTimeout: REQUEST_TIMEOUT_MS,
     connectionTimeout: STALL_TIMEOUT_MS,
     trustProxy: (_address, hop) => hop < config.TRUST_PROXY,
-    frameworkErrors: sendError,
+    // A URL that cannot be decoded is answered before any hook has run.
+    frameworkErrors: (error, request, reply) =>
+      sendError(error, request, reply.headers(BARE_HEADERS)),
   })
   app.setValidatorCompiler<z.ZodType>(({ schema }) => (data) => {
     const parsed = schema.safeParse(data, { error: unworded })

@@ -125,7 +125,16 @@ test.each([
   const server = await serverForTest({ settings })
   const { headers } = await fetch(`${server.url}/api/server`, { headers: { origin } })
   expect(headers.get('access-control-allow-origin')).toBe(allowed)
-  expect(headers.get('strict-transport-security')).toContain('max-age=31536000')
+})
+
+test('every kind of answer insists on HTTPS', async () => {
+  const server = await serverForTest()
+  for (const path of ['/', '/healthz', '/auth/me', '/api/nothing', '/api/%zz']) {
+    const { headers } = await fetch(server.url + path)
+    expect(headers.get('strict-transport-security'), path).toBe(
+      'max-age=31536000; includeSubDomains',
+    )
+  }
 })
 
 test("what people type stays text in a calendar's feed", async () => {
