@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright'
 import { groupInput, HOUSEHOLDS, occurrenceOn, rideIds, schoolRun } from '@carpool/domain/testing'
 import type { Page } from '@playwright/test'
 import {
@@ -15,22 +14,7 @@ import {
   tapAtStop,
   test,
 } from './fixtures'
-
-/** Checks a screen in both looks, and keeps a picture of each. */
-async function looksRight(page: Page, name: string) {
-  for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme })
-    await page.waitForTimeout(400)
-    await page.screenshot({ path: test.info().outputPath(`${name}-${colorScheme}.png`) })
-    const { violations } = await new AxeBuilder({ page }).analyze()
-    expect
-      .soft(
-        violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
-        name,
-      )
-      .toEqual([])
-  }
-}
+import { looksRight } from './looks'
 
 const stops = (page: Page) => page.getByRole('list', { name: 'Stops' })
 const inDialog = (page: Page, name: string | RegExp) =>

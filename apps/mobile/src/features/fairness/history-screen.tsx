@@ -1,8 +1,8 @@
 import { HISTORY } from '@carpool/contract'
-import { counted, familyIn, type HistoryEntry, listed } from '@carpool/domain'
+import { counted, familyIn, type GroupState, type HistoryEntry, listed } from '@carpool/domain'
 import { useInfiniteQuery } from '@tanstack/react-query'
 import { useLocalSearchParams } from 'expo-router'
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { FlatList } from 'react-native'
 import { client } from '@/data/client'
 import { shown } from '@/data/commands'
@@ -15,6 +15,27 @@ import { COLUMN, Screen } from '@/ui/screen'
 import { Empty, Failed, Loading } from '@/ui/states'
 import { Detail } from '@/ui/text'
 import { inGroup } from '../shell/subjects'
+
+interface EntryProps {
+  group: GroupState
+  entry: HistoryEntry
+  /** The family whose fair share is being explained, if any. */
+  sharerId: string | undefined
+}
+
+const Entry = memo(function Entry({ group, entry, sharerId }: EntryProps): ReactElement {
+  const { title, date, time, drives, shares } = entry
+  return (
+    <List>
+      <ListRow
+        title={`${dayWithYear(date)}, ${wallClock(time)}`}
+        detail={`${title} · ${listed(drives.map((it) => familyIn(group, it.familyId)?.name ?? ''))} · ${counted(drives[0]?.ridersCarried ?? 0, 'rider')}`}
+      >
+        {sharerId && <Detail>Adds {shares[sharerId]?.toFixed(2)} to their fair share</Detail>}
+      </ListRow>
+    </List>
+  )
+})
 
 export const HistoryScreen = inGroup(function History({ group }): ReactElement {
   const groupId = group.id
@@ -64,17 +85,10 @@ export const HistoryScreen = inGroup(function History({ group }): ReactElement {
         contentContainerStyle={[COLUMN, { padding: 16, gap: 8 }]}
         onEndReached={() => history.hasNextPage && !history.isFetching && history.fetchNextPage()}
         ListFooterComponent={footer}
-        renderItem={({ item: { title, date, time, drives, shares } }) => (
-          <List>
-            <ListRow
-              title={`${dayWithYear(date)}, ${wallClock(time)}`}
-              detail={`${title} · ${listed(drives.map((it) => familyIn(group, it.familyId)?.name ?? ''))} · ${counted(drives[0]?.ridersCarried ?? 0, 'rider')}`}
-            >
-              {ofShares && (
-                <Detail>Adds {shares[family.familyId]?.toFixed(2)} to their fair share</Detail>
-              )}
-            </ListRow>
-          </List>
+        maxToRenderPerBatch={6}
+        windowSize={7}
+        renderItem={({ item }) => (
+          <Entry group={group} entry={item} sharerId={ofShares ? family.familyId : undefined} />
         )}
       />
     </Screen>

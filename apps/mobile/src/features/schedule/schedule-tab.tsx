@@ -7,7 +7,7 @@ import {
   skipRangeOn,
 } from '@carpool/domain'
 import { router } from 'expo-router'
-import { type ReactElement, useState } from 'react'
+import { memo, type ReactElement, useState } from 'react'
 import { FlatList } from 'react-native'
 import { act, can } from '@/data/commands'
 import { useNow } from '@/data/state'
@@ -30,6 +30,26 @@ function byDay(items: AgendaItem[]): [string, AgendaItem[]][] {
     days.set(item.occurrence.date, [...(days.get(item.occurrence.date) ?? []), item])
   return [...days]
 }
+
+interface DayProps extends Pick<InGroup, 'group'> {
+  day: string
+  rides: AgendaItem[]
+  today: string
+  now: number
+}
+
+const Day = memo(function Day({ group, day, rides, today, now }: DayProps): ReactElement {
+  const title = [relativeDay(day, today), skipRangeOn(group, day)?.label].filter(Boolean)
+  return (
+    <Section title={title.join(' · ')}>
+      <List>
+        {rides.map((item) => (
+          <RideRow key={item.occurrence.id} item={item} now={now} />
+        ))}
+      </List>
+    </Section>
+  )
+})
 
 function organiserMenu({ group }: InGroup, today: string, now: number): Promise<void> {
   const path = `/groups/${group.id}`
@@ -88,6 +108,8 @@ export function ScheduleTab({ group, viewer }: InGroup): ReactElement {
         data={byDay(items)}
         keyExtractor={([day]) => day}
         initialNumToRender={8}
+        maxToRenderPerBatch={4}
+        windowSize={7}
         contentContainerStyle={[COLUMN, { padding: 16, gap: 16 }]}
         ListHeaderComponent={
           <Stack>
@@ -116,19 +138,7 @@ export function ScheduleTab({ group, viewer }: InGroup): ReactElement {
             }
           />
         }
-        renderItem={({ item: [day, rides] }) => (
-          <Section
-            title={[relativeDay(day, today), skipRangeOn(group, day)?.label]
-              .filter(Boolean)
-              .join(' · ')}
-          >
-            <List>
-              {rides.map((item) => (
-                <RideRow key={item.occurrence.id} item={item} now={now} />
-              ))}
-            </List>
-          </Section>
-        )}
+        renderItem={({ item: [day, rides] }) => <Day {...{ group, day, rides, today, now }} />}
       />
       {organises && (
         <Footer>
