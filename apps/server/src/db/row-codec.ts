@@ -1,6 +1,7 @@
 import { type Row, specOf, TABLE_NAMES, type Table } from '@carpool/domain'
+import { type AliasedRawBuilder, SqliteAdapter, sql } from 'kysely'
 import { z } from 'zod'
-import type { StoredRow } from './schema'
+import type { Db, StoredRow } from './schema'
 
 type Storage = 'plain' | 'boolean' | 'json'
 
@@ -21,14 +22,6 @@ const COLUMNS = new Map(
   ]),
 )
 
-// A wide object that is built a field at a time becomes a hash table: larger, and slower to read.
-const BLANK_ROWS = new Map(
-  [...COLUMNS].map(([table, columns]) => [
-    table,
-    Object.fromEntries(columns.map(({ name }) => [name, null])),
-  ]),
-)
-
 /** With `before`, only the columns that may have changed. */
 export function encodeRow(
   table: Table,
@@ -46,12 +39,24 @@ export function encodeRow(
   return stored
 }
 
-export function decodeRow<T extends Table>(table: T, stored: StoredRow): Row<T> {
-  const row: Record<string, unknown> = { ...BLANK_ROWS.get(table) }
-  for (const { name, storage } of COLUMNS.get(table) ?? []) {
-    const value = stored[name]
-    if (value === null || storage === 'plain') row[name] = value
-    else row[name] = storage === 'json' ? JSON.parse(String(value)) : value === 1
-  }
-  return row as Row<T>
+/**
+ * Selects a table's row as one JSON text. Parsing that is several times quicker than taking its
+ * columns from the driver one by one, and makes a smaller object.
+ */
+export function rowText(db: Db, table: Table): AliasedRawBuilder<string, 'rowText'> {
+  const isSqlite = db.getExecutor().adapter instanceof SqliteAdapter
+  const fields = (COLUMNS.get(table) ?? []).flatMap(({ name, storage }, index) => {
+    const column = sql.ref(name)
+    const value = {
+      json: column,
+      boolean: sql`case ${column} when 1 then 'true' when 0 then 'false' end`,
+      plain: isSqlite ? sql`json_quote(${column})` : sql`to_json(${column})::text`,
+    }[storage]
+    return [sql.lit(`${index === 0 ? '{' : ','}"${name}":`), sql`coalesce(${value}, 'null')`]
+  })
+  return sql<string>`concat(${sql.join(fields)}, '}')`.as('rowText')
+}
+
+export function decodeRow<T extends Table>(stored: { rowText: string }): Row<T> {
+  return JSON.parse(stored.rowText)
 }

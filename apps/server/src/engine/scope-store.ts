@@ -10,7 +10,7 @@ import {
 } from '@carpool/domain'
 import { chunksOf } from '../db/chunks'
 import { keptQuery } from '../db/kept-query'
-import { decodeRow } from '../db/row-codec'
+import { decodeRow, rowText } from '../db/row-codec'
 import { type Db, untyped } from '../db/schema'
 
 /** Each number of keys is a statement of its own, so this bounds how many there are to keep. */
@@ -48,19 +48,21 @@ async function fill(
   ids: string[],
   scopes: Map<ScopeKey, Scope>,
 ): Promise<void> {
+  const states = new Map<unknown, ScopeState | undefined>(
+    ids.map((id) => [id, scopes.get(scopeKey(kind, id))?.state]),
+  )
   for (const table of tablesIn(kind)) {
     const spec = specOf(table)
     for (const column of spec.in[kind] ?? []) {
       const stored = await keptQuery(db, `fill ${table} ${column}`, ids, (slots) =>
         untyped(db)
           .selectFrom(table)
-          .selectAll()
+          .select(rowText(db, table))
           .where(column, 'in', slots)
           .$if(spec.archives === true, (query) => query.where('archived', '=', 0)),
       )
-      for (const values of stored) {
-        const row = decodeRow(table, values)
-        const state = scopes.get(scopeKey(kind, String(values[column])))?.state
+      for (const row of stored.map(decodeRow)) {
+        const state = states.get((row as Record<string, unknown>)[column])
         const rows = state?.[table]
         if (rows) rows[row.id] = row
         else if (state) state.info = row

@@ -13,6 +13,11 @@ import { DESTINATION_STOP, sitesOf, startOf } from './sites'
 /** The digest of a plan whose order the driver has just changed or reset. */
 export const RESET = ''
 
+/** Whether no better travel times are to be had for it. */
+export function isFinal(world: World, { times }: Plan): boolean {
+  return world.server.hasRoads ? times === 'roads' : times !== 'awaited'
+}
+
 function questionFor(
   world: World,
   group: GroupState,
@@ -88,8 +93,7 @@ export function planRides(world: World, group: GroupState, reach: Reach): void {
     const text = JSON.stringify(question)
     const digest = digests(text, () => world.server.digest(text).slice(0, 16))
     const { plan } = ride
-    const isFinal = world.server.hasRoads ? plan?.times === 'roads' : plan?.times !== 'awaited'
-    const holds = plan?.digest === digest && isFinal
+    const holds = plan?.digest === digest && isFinal(world, plan)
     const legs = holds
       ? legsIn(plan, question)
       : routes(digest, () =>

@@ -6,7 +6,7 @@ import { MINUTE_MS } from '../time'
 import { occurrencesOf } from './occurrences'
 
 test.each([4, 7])(
-  'among %i families, settling in full finds nothing that a command left undone',
+  'among %i families, settling in full finds nothing that a command or tending left undone',
   (size) => {
     const { town, groupId, parents, childIds } = carpool(size, TEAM.slice(0, size))
     const random = seededRandom(size)
@@ -41,6 +41,7 @@ test.each([4, 7])(
       }
       const trip = coming().find(({ cancelledBy }) => cancelledBy === null)
       town.advanceTo(trip.at + MINUTE_MS)
+      expectSettled('tending')
       const today = town.group(groupId).occurrences[trip.id]
       const [driver, ids] = [driverOf(today), rideIds(today)]
       town.try(driver, 'startRide', ids)

@@ -1,12 +1,15 @@
 import type { World } from '../engine'
 import { addToHistory } from '../fairness/standings'
-import type { GroupState, Occurrence } from '../model'
-import { reachOfChanges } from '../schedule/reach'
+import { type GroupState, type Occurrence, scopeKey } from '../model'
+import { isFinal } from '../rides/plan-rides'
+import { type Reach, reachOfChanges } from '../schedule/reach'
 import { addDays, DAY_MS, dayAt } from '../time'
 import { dutiesOf, keepWatch } from '../watch/keep-watch'
 import { settleGroups } from './settle'
 
 const RECENT_DAYS = 14
+/** Time changes nothing about a ride that is further off than this. */
+const NEAR_MS = 8 * DAY_MS
 
 function isOld(occurrence: Occurrence, cutoff: string): boolean {
   return (
@@ -36,12 +39,21 @@ function archiveOld(world: World, group: GroupState): void {
   }
 }
 
+function reachOfTime(world: World, group: GroupState): Reach {
+  const before = world.stateBefore(scopeKey('group', group.id)).occurrences
+  const isDue = (it: Occurrence): boolean =>
+    it.at < world.now + NEAR_MS ||
+    it !== before?.[it.id] ||
+    it.rides.some(({ plan }) => !plan || !isFinal(world, plan))
+  return { occurrences: () => Object.values(group.occurrences).filter(isDue), rotation: () => true }
+}
+
 /** All that the passing of time does to a group. Running it twice changes nothing. */
 export function tendGroup(world: World, groupId: string): void {
   const group = world.findGroup(groupId)
   if (!group) return
   archiveOld(world, group)
-  settleGroups(world, [groupId])
+  settleGroups(world, [groupId], () => reachOfTime(world, group))
   keepWatch(world, group)
 }
 

@@ -1,7 +1,7 @@
 import type { Notification } from '@carpool/domain'
 import { insertRows } from '../../db/insert-rows'
 import { keptQuery } from '../../db/kept-query'
-import { decodeRow } from '../../db/row-codec'
+import { decodeRow, rowText } from '../../db/row-codec'
 import { type Db, type Schema, untyped } from '../../db/schema'
 
 export type Delivery = Schema['deliveries']
@@ -60,10 +60,10 @@ export async function settleDeliveries(
 export async function notificationsById(db: Db, ids: string[]): Promise<Map<string, Notification>> {
   const rows = await untyped(db)
     .selectFrom('notifications')
-    .selectAll()
+    .select(rowText(db, 'notifications'))
     .where('id', 'in', ids)
     .execute()
-  return new Map(rows.map((row) => [String(row.id), decodeRow('notifications', row)]))
+  return new Map(rows.map(decodeRow<'notifications'>).map((alert) => [alert.id, alert]))
 }
 
 export async function emailsById(db: Db, userIds: string[]): Promise<Map<string, string>> {

@@ -1,5 +1,5 @@
 import { organiserIdsIn, restoreNotice, specOf, TABLE_NAMES } from '@carpool/domain'
-import { decodeRow, encodeRow } from '../../db/row-codec'
+import { decodeRow, encodeRow, rowText } from '../../db/row-codec'
 import { type Db, untyped } from '../../db/schema'
 import { newRecordId, newToken } from '../auth/tokens'
 
@@ -15,8 +15,11 @@ export async function endAllAccess(db: Db, now: number): Promise<void> {
   for (const table of ['devices', 'resetTokens', 'calendarFeeds', 'deliveries', ...codesAndLinks]) {
     await untyped(db).deleteFrom(table).execute()
   }
-  for (const stored of await untyped(db).selectFrom('groups').selectAll().execute()) {
-    const group = decodeRow('groups', stored)
+  for (const stored of await untyped(db)
+    .selectFrom('groups')
+    .select(rowText(db, 'groups'))
+    .execute()) {
+    const group = decodeRow<'groups'>(stored)
     const notices = organiserIdsIn(group).map((userId) =>
       encodeRow('notifications', restoreNotice(group, { id: newRecordId(), userId, now })),
     )

@@ -1,5 +1,5 @@
 import type { Message, Occurrence } from '@carpool/domain'
-import { decodeRow } from '../../db/row-codec'
+import { decodeRow, rowText } from '../../db/row-codec'
 import { type Db, untyped } from '../../db/schema'
 
 const PAGE_SIZE = 200
@@ -12,13 +12,13 @@ export async function archivedMessages(
 ): Promise<Message[]> {
   const rows = await untyped(db)
     .selectFrom('messages')
-    .selectAll()
+    .select(rowText(db, 'messages'))
     .where((is) => is.and({ groupId, archived: 1 }))
     .where('sentAt', '<', before)
     .orderBy('sentAt', 'desc')
     .limit(limit)
     .execute()
-  return rows.map((row) => decodeRow('messages', row))
+  return rows.map(decodeRow<'messages'>)
 }
 
 export interface TripQuery {
@@ -35,7 +35,7 @@ export async function completedTrips(
   const page = async (archived: number): Promise<Occurrence[]> => {
     let query = untyped(db)
       .selectFrom('occurrences')
-      .selectAll()
+      .select(rowText(db, 'occurrences'))
       .where((is) => is.and({ groupId, archived }))
       .where('weights', 'is not', null)
     if (before) {
@@ -48,7 +48,7 @@ export async function completedTrips(
       .orderBy('id', 'desc')
       .limit(PAGE_SIZE + 1)
       .execute()
-    return rows.map((row) => decodeRow('occurrences', row))
+    return rows.map(decodeRow<'occurrences'>)
   }
   const recent = archivedOnly ? [] : await page(0)
   const unique = new Map([...recent, ...(await page(1))].map((trip) => [trip.id, trip]))
@@ -70,9 +70,9 @@ export async function allGroupIds(db: Db): Promise<string[]> {
 export async function messagesFrom(db: Db, senderId: string): Promise<Message[]> {
   const rows = await untyped(db)
     .selectFrom('messages')
-    .selectAll()
+    .select(rowText(db, 'messages'))
     .where('senderId', '=', senderId)
     .orderBy('sentAt')
     .execute()
-  return rows.map((row) => decodeRow('messages', row))
+  return rows.map(decodeRow<'messages'>)
 }
