@@ -9,6 +9,7 @@ import type { Database } from './db/database'
 import { PostgresBus } from './db/postgres-bus'
 import type { Db } from './db/schema'
 import { Engine } from './engine/engine'
+import { ScopeCache } from './engine/scope-cache'
 import { Sessions } from './features/auth/sessions'
 import { LiveRides } from './features/live/live-rides'
 import { TravelTimesCache } from './features/places/travel-times'
@@ -70,7 +71,7 @@ export async function createServices(
   const { digest } = instance
   const routing = overrides.routing ?? createRoutingProvider(config)
   const travel = new TravelTimesCache(routing)
-  const engine = new Engine(database, bus, clock, {
+  const engine = new Engine(database, new ScopeCache(config.CACHE_MB), bus, clock, {
     digest,
     travel: (points, mode, groupId) => travel.lookUp(points, mode, groupId),
     get hasRoads(): boolean {

@@ -16,7 +16,7 @@ import type { Database } from '../db/database'
 import { pauses } from '../jobs/pauses'
 import type { Bus } from '../realtime/bus'
 import { type Committed, type Outcome, runBatch, type Write, type WriteHook } from './batch'
-import { ScopeCache } from './scope-cache'
+import type { ScopeCache } from './scope-cache'
 import { readVersions } from './scope-store'
 import { WorkingSet } from './working-set'
 
@@ -47,12 +47,12 @@ interface Queued {
  */
 export class Engine {
   readonly hooks: WriteHook[] = []
-  private readonly cache = new ScopeCache()
   private readonly queue: Queued[] = []
   private draining: Promise<void> | undefined
 
   constructor(
     private readonly database: Database,
+    private readonly cache: ScopeCache,
     private readonly bus: Bus,
     private readonly clock: Clock,
     private readonly server: ServerServices,

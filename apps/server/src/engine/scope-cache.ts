@@ -3,21 +3,22 @@ import { LRUCache } from 'lru-cache'
 import type { CommittedUpdate } from '../realtime/bus'
 import type { Scope } from './scope-store'
 
-/** An occurrence takes about 2 KB, so this is roughly 120 MB. */
-const CAPACITY_OCCURRENCES = 60_000
+/** Roughly what each takes on the heap. */
+const BYTES = { scope: 2000, occurrence: 4400, smallRow: 450 }
 
-function sizeOf({ state }: Scope): number {
+function bytesOf({ state }: Scope): number {
   const count = (rows = {}): number => Object.keys(rows).length
   const small = count(state.notifications) + count(state.bookings) + count(state.messages)
-  return 1 + count(state.occurrences) + Math.ceil(small / 4)
+  return BYTES.scope + count(state.occurrences) * BYTES.occurrence + small * BYTES.smallRow
 }
 
 /** Recently used scopes. Nothing trusts one without checking its version against the database. */
 export class ScopeCache {
-  private readonly scopes = new LRUCache<ScopeKey, Scope>({
-    maxSize: CAPACITY_OCCURRENCES,
-    sizeCalculation: sizeOf,
-  })
+  private readonly scopes: LRUCache<ScopeKey, Scope>
+
+  constructor(megabytes: number) {
+    this.scopes = new LRUCache({ maxSize: megabytes * 2 ** 20, sizeCalculation: bytesOf })
+  }
 
   get(key: ScopeKey): Scope | undefined {
     return this.scopes.get(key)
