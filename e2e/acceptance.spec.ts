@@ -278,7 +278,7 @@ test('Acceptance 10: a message sent in airplane mode survives a reload, and arri
   await page.evaluate(() => navigator.serviceWorker.ready)
   await page.reload()
   await signIn(page, sam.email)
-  await page.goto(`/groups/${groupId}?tab=chat`)
+  await page.goto(`/groups/${groupId}?tab=chat`, { waitUntil: 'networkidle' })
   await sees(page, 'No messages yet')
 
   airplane = true
