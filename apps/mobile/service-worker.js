@@ -10,8 +10,23 @@ registerRoute(
   }),
 )
 
-// A new release waits until no page of the old one is open, since such a page may yet ask for its own files.
+// Calls go round the worker. In Chrome, one that wakes it as it is being replaced delays the new release.
+self.addEventListener('install', (event) => {
+  const calls = ['/api/*', '/auth/*']
+  event.waitUntil(
+    event.addRoutes?.(
+      calls.map((urlPattern) => ({ condition: { urlPattern }, source: 'network' })),
+    ),
+  )
+})
+
 clientsClaim()
+
+// A page asks this of a new release when it can safely reload. Any other page would lose its files.
+self.addEventListener('message', (event) => {
+  const pages = self.clients.matchAll({ type: 'window', includeUncontrolled: true })
+  event.waitUntil(pages.then(({ length }) => length === 1 && self.skipWaiting()))
+})
 
 self.addEventListener('push', (event) => {
   const { title, body, data } = event.data.json()

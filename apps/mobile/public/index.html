@@ -25,7 +25,25 @@
       #root {
         display: flex;
       }
+      /* Shows while the app is being fetched. */
+      #root:empty::after {
+        content: "";
+        width: 28px;
+        height: 28px;
+        margin: auto;
+        border: 4px solid light-dark(#e4ebfd, #1c2b4a);
+        border-top-color: light-dark(#1d4ed8, #8fb4ff);
+        border-radius: 50%;
+        animation: spin 1s linear infinite;
+      }
+      @keyframes spin {
+        to {
+          rotate: 1turn;
+        }
+      }
+      /* Two rings, so that one of them stands out on any fill. */
       :focus-visible {
+        box-shadow: inset 0 0 0 5px light-dark(#f6f5f1, #101317);
         outline: 3px solid light-dark(#16191d, #f1f3f5);
         outline-offset: -3px;
       }

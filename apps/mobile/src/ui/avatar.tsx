@@ -22,10 +22,8 @@ export const Avatar = memo(function Avatar({
   size?: number
 }): ReactElement {
   const letters = [...name]
-  const backgroundColor =
-    COLOURS[
-      letters.reduce((sum, letter) => sum * 3 + (letter.codePointAt(0) ?? 0), 0) % COLOURS.length
-    ]
+  const hash = letters.reduce((sum, letter) => (sum * 31 + (letter.codePointAt(0) ?? 0)) % 997, 0)
+  const backgroundColor = COLOURS[hash % COLOURS.length]
   return (
     <View
       aria-hidden

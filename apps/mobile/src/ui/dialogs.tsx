@@ -68,7 +68,7 @@ export function choose<Value>(
     <List>
       {choices.map(({ value, label, ...looks }, index) => (
         // biome-ignore lint/suspicious/noArrayIndexKey: the list never changes, and labels can repeat
-        <ListRow key={index} title={label} {...looks} onPress={() => reply(value)} />
+        <ListRow key={index} isAnswer title={label} {...looks} onPress={() => reply(value)} />
       ))}
     </List>
   ))

@@ -69,6 +69,8 @@ interface RowProps {
   /** A control of its own, beside what is tapped. */
   trailing?: ReactNode
   tone?: Tone
+  /** It answers a question and leads nowhere, so it has no arrow. */
+  isAnswer?: boolean
   onPress?(): unknown
 }
 
@@ -80,6 +82,7 @@ export function ListRow({
   children,
   trailing,
   tone,
+  isAnswer,
   onPress,
 }: RowProps): ReactElement {
   const content = (
@@ -100,7 +103,7 @@ export function ListRow({
         {detail ? <Detail>{detail}</Detail> : null}
         {children}
       </Stack>
-      {onPress && !trailing && !tone && <Icon name="next" ink="secondary" />}
+      {onPress && !trailing && !tone && !isAnswer && <Icon name="next" ink="secondary" />}
     </Row>
   )
   return (

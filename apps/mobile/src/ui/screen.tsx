@@ -3,6 +3,7 @@ import { createContext, type ReactElement, type ReactNode, useContext, useEffect
 import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { IconButton } from './button'
+import { useIsCramped } from './cramped'
 import { Row, Stack } from './layout'
 import { Detail, Text } from './text'
 import { COLUMN_WIDTH, MARGIN, TARGET, useTheme } from './theme'
@@ -46,6 +47,7 @@ export function Screen({
   const theme = useTheme()
   const insets = useSafeAreaInsets()
   const navigation = useNavigation()
+  const subtitleScrolls = useIsCramped() && !fixed
   useEffect(() => navigation.setOptions({ title }), [navigation, title])
 
   return (
@@ -83,7 +85,7 @@ export function Screen({
           <Text variant={back ? 'title' : 'display'} heading={1} numberOfLines={1}>
             {title}
           </Text>
-          {subtitle ? <Detail numberOfLines={1}>{subtitle}</Detail> : null}
+          {subtitle && !subtitleScrolls ? <Detail numberOfLines={1}>{subtitle}</Detail> : null}
         </Stack>
         {actions}
       </Row>
@@ -102,6 +104,7 @@ export function Screen({
               { padding: MARGIN, paddingBottom: 32 + (footer || !back ? 0 : insets.bottom) },
             ]}
           >
+            {subtitle && subtitleScrolls ? <Detail>{subtitle}</Detail> : null}
             {children}
           </Stack>
         </ScrollView>

@@ -101,3 +101,16 @@ test('siblings at two doors are each given their time, and the agenda has the ea
   clock('01-11 18:00')
   expect(news(uma)).toEqual(['Pickup tomorrow for Eve', 'Pickup tomorrow for Dev'])
 })
+
+test('a date that comes into the window while a parent happens to act is told to nobody', () => {
+  const { town, parents, news, on, assign } = schoolWeek(2)
+  const [sam, priya] = parents
+  const { groupId } = on('01-11')
+  const rides = () => Object.keys(town.group(groupId).occurrences).length
+  const before = rides()
+  news(priya)
+  town.now = on('01-11').at + 60_000
+  assign('01-12', sam)
+  expect(rides()).toBe(before + 1)
+  expect(town.inbox(priya.userId).at(-1).title).not.toMatch(/added|rides changed/)
+})

@@ -23,6 +23,11 @@ const contactsOf = (occurrence: Occurrence | null): string[] =>
 const familiesOf = (group: GroupState, riders: Rider[]): string[] =>
   riders.flatMap((rider) => homesOf(group, rider))
 
+/** A series' next date comes into the window during whichever command runs next, and is no news. */
+const isAddedByHand = (world: World, { seriesId }: Occurrence): boolean =>
+  Boolean(world.userId) &&
+  (seriesId === null || world.changed('series').some(({ after }) => after?.id === seriesId))
+
 /** Whether it has a time that is new to everyone, from which all of its other times follow. */
 export function isRetimed(before: Occurrence | null, after: Occurrence): boolean {
   return before?.cancelledBy !== null || before.at !== after.at || before.timeIs !== after.timeIs
@@ -58,7 +63,7 @@ function tripNews(
     return {
       ...news('added', (ride) => `${ride} is on the schedule.`),
       major: undefined,
-      userIds: world.userId ? userIds : [],
+      userIds: isAddedByHand(world, after) ? userIds : [],
     }
   if (!wasOn) return news('back on', (ride) => `${ride} is going ahead after all.`)
   if (isRetimed(before, after)) {

@@ -12,11 +12,9 @@ import { Empty } from '@/ui/states'
 import { TextBox } from '@/ui/text-field'
 import { OutboxNotes } from '../shell/outbox-notes'
 import type { InGroup } from '../shell/subjects'
+import { drafts } from './drafts'
 import { MessageBubble } from './message-bubble'
 import { useOlderMessages } from './use-older-messages'
-
-/** What was typed and not sent, kept while the app is open. */
-const drafts = new Map<string, string>()
 
 function Composer({ groupId, userId }: { groupId: string; userId: string }): ReactElement {
   const key = `${userId} ${groupId}`

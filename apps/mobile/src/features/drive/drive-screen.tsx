@@ -15,6 +15,7 @@ import { useIsOffline, useNow } from '@/data/state'
 import { keepAwake } from '@/platform/driving-aids'
 import { location } from '@/platform/location'
 import { Button } from '@/ui/button'
+import { useIsCramped } from '@/ui/cramped'
 import { clockAt } from '@/ui/format'
 import { Card, Hero } from '@/ui/list'
 import { Notice } from '@/ui/notice'
@@ -70,6 +71,7 @@ function StartButton({ item }: { item: AgendaItem }): ReactElement {
 }
 
 function UndoButton({ item }: { item: AgendaItem }): ReactElement | null {
+  const cramped = useIsCramped()
   const last = lastMark(item)
   const rider = item.occurrence.riders.find(({ childId }) => childId === last?.childIds[0])
   if (!last || !rider) return null
@@ -78,7 +80,8 @@ function UndoButton({ item }: { item: AgendaItem }): ReactElement | null {
     <Button
       kind="quiet"
       icon="undo"
-      label={label}
+      label={cramped ? 'Undo' : label}
+      spoken={label}
       onPress={() => unlessDoubleTap(() => undo(item, last.childIds, last.mark))}
     />
   )
@@ -96,7 +99,7 @@ export function Drive({ item, greeting }: RidePage): ReactElement {
   const stop = running ? stopAtHand(occurrence, ride, position?.atStopId) : undefined
   const frame = {
     title: tripName(occurrence),
-    subtitle: group.info.name,
+    subtitle: running ? undefined : group.info.name,
     back: greeting ? undefined : pathOf(item),
   }
   useEffect(() => (sharing ? keepAwake() : undefined), [sharing])

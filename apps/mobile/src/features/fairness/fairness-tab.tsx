@@ -69,11 +69,9 @@ export function FairnessTab({ group }: InGroup): ReactElement {
     ({ former, tally, fairShare }) => !former || tally.drives > 0 || fairShare > 0,
   )
   const max = Math.max(...shown.flatMap(({ tally, fairShare }) => [tally.drives, fairShare])) * 1.08
-  const nextFamilies = listed(
-    next?.rides.flatMap(({ crew }) =>
-      crew.map(({ familyId }) => familyIn(group, familyId)?.name ?? ''),
-    ) ?? [],
-  )
+  const nextIds = new Set(next?.rides.flatMap(({ crew }) => crew.map(({ familyId }) => familyId)))
+  const nextNames = listed([...nextIds].map((id) => familyIn(group, id)?.name ?? ''))
+  const nextFamilies = `${nextNames} ${nextIds.size > 1 ? 'families' : 'family'}`
   const total = shown.reduce((sum, { tally }) => sum + tally.drives, 0)
 
   return (
@@ -85,9 +83,12 @@ export function FairnessTab({ group }: InGroup): ReactElement {
             {total > 0
               ? `Going by the ${counted(total, 'turn')} done so far.`
               : 'Nobody has taken a turn yet.'}
-            {next &&
-              ` On the schedule, the ${nextFamilies} family is next: ${relativeDay(next.date, dayAt(now, next.zone))}, ${wallClock(next.time)}.`}
           </Text>
+          {next && (
+            <Text variant="detail">
+              {`${relativeDay(next.date, dayAt(now, next.zone))} at ${wallClock(next.time)} is already with the ${nextFamilies}.`}
+            </Text>
+          )}
         </Hero>
       )}
       {cannotBeEven && (

@@ -19,7 +19,7 @@ import type { ReactElement, ReactNode } from 'react'
 import { act, can } from '@/data/commands'
 import { Button } from '@/ui/button'
 import { clockAt, relativeDay } from '@/ui/format'
-import { Row } from '@/ui/layout'
+import { Row, Stack } from '@/ui/layout'
 import { Hero } from '@/ui/list'
 import { Text } from '@/ui/text'
 import type { Tone } from '@/ui/theme'
@@ -188,11 +188,13 @@ export function LeadCard({ item, now }: { item: AgendaItem; now: number }): Reac
   const { occurrence } = item
   return (
     <Hero tone={tone}>
-      <Row style={{ minHeight: 48, marginVertical: -12, marginRight: -12 }}>
+      <Row style={{ alignItems: 'flex-start', marginBottom: -4 }}>
         <Text variant="label" style={{ flex: 1 }}>
           {`${relativeDay(occurrence.date, dayAt(now, occurrence.zone))}, ${clockAt(occurrence.at, occurrence.zone)} · ${tripName(occurrence)}`}
         </Text>
-        <RideMenu item={item} now={now} />
+        <Stack style={{ margin: -14, marginLeft: 0 }}>
+          <RideMenu item={item} now={now} />
+        </Stack>
       </Row>
       <Text variant="display" heading={2}>
         {title}

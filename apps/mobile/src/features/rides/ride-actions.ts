@@ -5,10 +5,10 @@ import {
   asksForCover,
   type CommandInput,
   canDoWithout,
-  childName,
   familyIn,
   idsOf,
   isOpen,
+  isOrAre,
   type Rider,
   wordsFor,
 } from '@carpool/domain'
@@ -17,6 +17,7 @@ import { act, can, shown } from '@/data/commands'
 import { type Choice, choose, confirm } from '@/ui/dialogs'
 import { dayRange } from '@/ui/format'
 import { toast } from '@/ui/toast'
+import { namesOf } from './ride-words'
 
 export type Action = Choice<() => unknown>
 
@@ -64,49 +65,51 @@ export async function askForCover({ group, viewer, occurrence, ride }: AgendaIte
     })
 }
 
-async function withdraw(
-  { group, occurrence }: AgendaItem,
-  { childId, familyId }: Rider,
-  wholeDay: boolean,
-): Promise<void> {
-  const { id, date } = occurrence
-  const sent = await act('markNotRiding', {
-    familyId,
-    childId,
-    firstDate: date,
-    lastDate: date,
-    occurrenceId: wholeDay ? null : id,
-  })
-  const absenceId = sent?.id
-  if (absenceId)
-    toast(`${childName(group, childId)} is not riding.`, {
-      action: { label: 'Undo', run: () => act('undoNotRiding', { familyId, absenceId }) },
-    })
+/** "Ann is", "Ben and Isha are". */
+function theyAre(item: AgendaItem, riders: Rider[]): string {
+  const childIds = riders.map(({ childId }) => childId)
+  return `${namesOf(item, childIds)} ${isOrAre(childIds)}`
 }
+
+async function withdraw(item: AgendaItem, riders: Rider[], wholeDay: boolean): Promise<void> {
+  const { id, date } = item.occurrence
+  const when = { firstDate: date, lastDate: date, occurrenceId: wholeDay ? null : id }
+  const absences = await Promise.all(
+    riders.map(async ({ familyId, childId }) => {
+      const sent = await act('markNotRiding', { familyId, childId, ...when })
+      return sent?.id ? [{ familyId, absenceId: sent.id }] : []
+    }),
+  )
+  // A refusal has a toast of its own, which must not be covered.
+  if (absences.flat().length < riders.length) return
+  const run = (): unknown => Promise.all(absences.flat().map((it) => act('undoNotRiding', it)))
+  toast(`${theyAre(item, riders)} not riding.`, { action: { label: 'Undo', run } })
+}
+
+const notRiding = (item: AgendaItem, riders: Rider[]): Action => ({
+  label: `${theyAre(item, riders)} not riding`,
+  detail: 'This ride only',
+  icon: 'absent',
+  value: () => withdraw(item, riders, false),
+})
 
 /** Taking one of my children off a ride, or putting them back. */
 export function absenceActions(item: AgendaItem, rider: Rider, now: number): Action[] {
-  const { group, occurrence } = item
+  const { occurrence } = item
   const { childId, familyId } = rider
   // For a child with two homes, only the home whose time it is can say.
   const family = selectFamilies(client.store.getState()).find(({ id }) => id === familyId)
   if (!family) return []
   if (rider.state !== 'expected' || occurrence.cancelledBy !== null || !isOpen(occurrence, now))
     return []
-  const name = childName(group, childId)
   if (!rider.withdrawn) {
     return [
+      notRiding(item, [rider]),
       {
-        label: `${name} is not riding`,
-        detail: 'This ride only',
-        icon: 'absent',
-        value: () => withdraw(item, rider, false),
-      },
-      {
-        label: `${name} is off all day`,
+        label: `${theyAre(item, [rider])} off all day`,
         detail: 'Every ride that day, in all groups',
         icon: 'dayOff',
-        value: () => withdraw(item, rider, true),
+        value: () => withdraw(item, [rider], true),
       },
     ]
   }
@@ -114,7 +117,7 @@ export function absenceActions(item: AgendaItem, rider: Rider, now: number): Act
   const span = absences.find(({ occurrenceId }) => occurrenceId === null)
   return [
     {
-      label: `${name} is riding after all`,
+      label: `${theyAre(item, [rider])} riding after all`,
       detail: span && `On every ride, ${dayRange(span.firstDate, span.lastDate)}`,
       icon: 'undo',
       value: () =>
@@ -129,6 +132,8 @@ export function quickActions(item: AgendaItem, now: number): Action[] {
   const ids = idsOf(occurrence, ride)
   const { drive } = wordsFor(group)
   const actions = ownRiders.flatMap((rider) => absenceActions(item, rider, now))
+  const riding = ownRiders.filter((it) => !it.withdrawn && absenceActions(item, it, now).length > 0)
+  if (riding.length > 1) actions.unshift({ ...notRiding(item, riding), icon: 'groups' })
   if (can('takeRide', ids))
     actions.unshift({ label: `I'll ${drive}`, icon: 'check', value: () => takeRide(item) })
   if (can('askForCover', ids))

@@ -3,15 +3,16 @@ import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { IconButton } from '@/ui/button'
 import { Chip } from '@/ui/chip'
+import { useIsCramped } from '@/ui/cramped'
 import { offer } from '@/ui/dialogs'
 import { clockAt, shortDay } from '@/ui/format'
 import { Row, Stack } from '@/ui/layout'
 import { ListRow } from '@/ui/list'
 import { Text } from '@/ui/text'
 import { doorLine } from '../homes/door-line'
-import { SeatedChip } from '../seating/seated-chip'
+import { seatingStatus } from '../seating/seating-status'
 import { quickActions } from './ride-actions'
-import { carPath, plannedClock, rideStatus, roleLine } from './ride-words'
+import { carPath, plannedClock, rideStatus, roleLine, SCHEDULED } from './ride-words'
 
 /** A time as in a timetable: the figures large, and any "AM" under them. */
 function Time({ at, zone }: { at: number; zone: string }): ReactElement {
@@ -60,12 +61,20 @@ export function RideRow({
     at !== occurrence.at &&
     ride.status === 'scheduled' &&
     `${role === 'driving' ? 'leave' : 'pickup'} at ${plannedClock(item, at)}`
+  const cramped = useIsCramped()
+  const statuses = [rideStatus(item, now), seatingStatus(item, now)]
+    .filter((status) => status !== undefined)
+    .filter((status) => status !== SCHEDULED)
   return (
     <ListRow
-      leading={<Time at={occurrence.at} zone={occurrence.zone} />}
-      title={
-        dated ? `${shortDay(occurrence.date)} · ${tripName(occurrence)}` : tripName(occurrence)
-      }
+      leading={cramped ? undefined : <Time at={occurrence.at} zone={occurrence.zone} />}
+      title={[
+        dated && shortDay(occurrence.date),
+        cramped && clockAt(occurrence.at, occurrence.zone),
+        tripName(occurrence),
+      ]
+        .filter(Boolean)
+        .join(cramped ? '\n' : ' · ')}
       detail={[
         roleLine(item),
         occurrence.cancelledBy === null && ownTime,
@@ -76,10 +85,13 @@ export function RideRow({
       trailing={<RideMenu item={item} now={now} />}
       onPress={() => router.push(carPath(item))}
     >
-      <Row wrap style={{ paddingTop: 2 }}>
-        <Chip {...rideStatus(item, now)} />
-        <SeatedChip item={item} now={now} />
-      </Row>
+      {statuses.length > 0 && (
+        <Row wrap style={{ paddingTop: 2 }}>
+          {statuses.map((status) => (
+            <Chip key={status.label} {...status} />
+          ))}
+        </Row>
+      )}
     </ListRow>
   )
 }

@@ -47,6 +47,9 @@ export function isUncovered({ group, occurrence, ride }: AgendaItem, now: number
   )
 }
 
+/** The status of most rides, which a list therefore leaves out. */
+export const SCHEDULED: Status = { label: 'Scheduled', icon: 'clock', tone: 'secondary' }
+
 export function rideStatus(item: AgendaItem, now: number): Status {
   const { group, occurrence, ride } = item
   if (occurrence.cancelledBy !== null)
@@ -71,7 +74,7 @@ export function rideStatus(item: AgendaItem, now: number): Status {
     return { label: 'Not started yet', icon: 'warning', tone: 'attention' }
   return ride.crew.every(({ confirmedAt }) => confirmedAt)
     ? { label: 'Confirmed', icon: 'check', tone: 'done' }
-    : { label: 'Scheduled', icon: 'clock', tone: 'secondary' }
+    : SCHEDULED
 }
 
 export function riderStatus({ group }: AgendaItem, { state, withdrawn }: Rider): Status {

@@ -7,7 +7,7 @@ import { List, ListRow, Section } from '@/ui/list'
 import { Notice } from '@/ui/notice'
 import { crewNames, namesOf, rideStatus } from '../rides/ride-words'
 import { CarsMap } from './cars-map'
-import { seatedLine } from './seated-chip'
+import { seatedLine } from './seating-status'
 
 /** The cars of a trip that has several. The rest of the screen is about the one chosen here. */
 export function CarsSection({ item, now }: { item: AgendaItem; now: number }): ReactElement | null {

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react'
 import { client } from '@/data/client'
 import { useClient, useIsOffline } from '@/data/state'
 import { Button } from '@/ui/button'
+import { useIsCramped } from '@/ui/cramped'
 import { Stack } from '@/ui/layout'
 import { Notice } from '@/ui/notice'
 
@@ -31,14 +32,17 @@ function useEntries(): Entry[] {
 export function OfflineBanner(): ReactElement | null {
   const offline = useIsOffline()
   const waiting = useEntries().filter((entry) => entry.waiting && !entry.failure).length
+  const cramped = useIsCramped()
   if (!offline && waiting === 0) return null
+  // It is pinned above every screen, so in large text it must leave room for the screen itself.
+  const brief = cramped && waiting > 0
   return (
     <Stack role="status" style={{ marginTop: 4 }}>
       <Notice
         icon="offline"
-        title={offline ? "You're offline" : 'Still sending'}
+        title={brief ? `${waiting} not sent` : offline ? "You're offline" : 'Still sending'}
         body={
-          waiting > 0
+          waiting > 0 && !brief
             ? `${counted(waiting, 'change')} not sent. The others have not been told yet.`
             : undefined
         }

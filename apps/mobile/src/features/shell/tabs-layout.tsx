@@ -1,13 +1,26 @@
 import { unreadMessages } from '@carpool/domain'
-import { Redirect } from 'expo-router'
+import { Redirect, useIsFocused } from 'expo-router'
 import { Tabs } from 'expo-router/js-tabs'
-import type { ReactElement } from 'react'
+import type { ReactElement, ReactNode } from 'react'
+import { View } from 'react-native'
 import { useGroups, useUser } from '@/data/state'
 import { TabBar } from '@/ui/tabs'
+import { useNewRelease } from './use-new-release'
+
+/** On the web, the other tabs lie under the one that shows, where the keyboard would reach them. */
+function Scene({ children }: { children: ReactNode }): ReactElement {
+  const webOnly = { inert: !useIsFocused() }
+  return (
+    <View style={{ flex: 1 }} {...webOnly}>
+      {children}
+    </View>
+  )
+}
 
 export function TabsLayout(): ReactElement {
   const user = useUser()
   const groups = useGroups()
+  useNewRelease()
   if (Object.keys(user.familyMembers).length === 0) return <Redirect href="/setup" />
 
   const unreadAlerts = Object.values(user.notifications).filter(
@@ -17,6 +30,7 @@ export function TabsLayout(): ReactElement {
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <Scene>{children}</Scene>}
       tabBar={({ state, navigation }) => (
         <TabBar
           selected={state.routes[state.index]?.name ?? ''}
