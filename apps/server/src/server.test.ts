@@ -85,6 +85,12 @@ test('a family can download its own data, with nothing of the others', async () 
     rides: [{ date: '2027-01-11', events: { length: 2 } }],
   })
   expect(JSON.stringify(data)).not.toMatch(/Alder|Ann|Theirs/)
+
+  const familyId = priya.family.id
+  await priya.do('leaveGroup', { groupId, familyId })
+  expect(succeeded(await priya.client.call(HISTORY.familyData, { familyId })).rides).toEqual(
+    data.rides,
+  )
 })
 
 test('archived rides stay in the history, its CSV holds no formula, and the stats job mends a wrong total', async () => {

@@ -195,14 +195,29 @@ export class CarpoolClient {
 
   /** The server ended the sign-in. What is queued waits for the same person to sign in again. */
   private expire(): void {
-    if (this.session) this.ending = this.end(true)
+    if (this.session) this.ending = this.lapse()
+  }
+
+  private async lapse(): Promise<void> {
+    await this.leave({})
+    await this.credentials.expire()
+    // Another tab of this browser may have signed in since, or renewed the token.
+    await ((await this.credentials.token()) ? this.start() : this.forget(true))
   }
 
   private async end(keepOutbox: boolean): Promise<void> {
-    const stopping = this.stop()
-    this.store.setState({ ...NO_DATA, phase: 'signed_out', ...(!keepOutbox && { account: null }) })
-    await stopping
+    await this.leave(keepOutbox ? {} : { account: null })
     await this.credentials.discard()
+    await this.forget(keepOutbox)
+  }
+
+  private leave(also: Partial<ClientState>): Promise<void> {
+    const stopping = this.stop()
+    this.store.setState({ ...NO_DATA, phase: 'signed_out', ...also })
+    return stopping
+  }
+
+  private async forget(keepOutbox: boolean): Promise<void> {
     const isKept = (key: string): boolean =>
       key === CLOCK_OFFSET || (keepOutbox && (key === ACCOUNT_KEY || key.startsWith(OUTBOX_PREFIX)))
     await removeAll(this.host.storage, (key) => !isKept(key))

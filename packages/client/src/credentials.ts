@@ -4,6 +4,7 @@ import type { Host } from './host'
 
 export const ACCOUNT_KEY = 'account'
 const TOKEN = 'token'
+const EXPIRED = 'expired-token'
 const UNREVOKED = 'unrevoked-tokens'
 
 /** Who is signed in on this device. The background location task uses it with no client around it. */
@@ -19,7 +20,7 @@ export class Credentials {
   /** Undefined if it cannot be read just now, as on a locked phone. That is not being signed out. */
   async token(): Promise<string | null | undefined> {
     try {
-      this.cached ??= await this.host.secrets.get(TOKEN)
+      this.cached ??= await this.stored()
       return this.cached
     } catch {
       return undefined
@@ -32,8 +33,16 @@ export class Credentials {
     this.cached = token
   }
 
+  /** Marks this token as dead. Removing it could take the new one that another tab is storing. */
+  async expire(): Promise<void> {
+    const token = await this.token()
+    if (token) await this.host.secrets.set(EXPIRED, token)
+    this.cached = null
+  }
+
   /** Forgets the token at once, and keeps it aside until the server has been told. */
   async discard(): Promise<void> {
+    this.cached = await this.stored().catch(() => this.cached)
     const token = await this.token()
     if (token)
       await this.host.secrets.set(UNREVOKED, JSON.stringify([...(await this.unrevoked()), token]))
@@ -50,6 +59,12 @@ export class Credentials {
         JSON.stringify((await this.unrevoked()).filter((it) => it !== token)),
       )
     }
+  }
+
+  private async stored(): Promise<string | null> {
+    const { secrets } = this.host
+    const [token, expired] = await Promise.all([secrets.get(TOKEN), secrets.get(EXPIRED)])
+    return token === expired ? null : token
   }
 
   private async unrevoked(): Promise<string[]> {

@@ -27,7 +27,7 @@ export function openSqlite(file: string): Database {
 async function openPostgres(connectionString: string): Promise<Database> {
   const { default: pg } = await import('pg')
   pg.types.setTypeParser(pg.types.builtins.INT8, Number)
-  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 5000 })
+  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 5000, keepAlive: true })
   // A connection that breaks is replaced, and a query that was on it fails by itself.
   pool.on('error', () => {})
   pool.on('connect', (client) => client.on('error', () => {}))

@@ -6,6 +6,8 @@ import { Bus, type BusEvents, type BusTopic } from '../realtime/bus'
 const CHANNEL = 'carpool'
 const BATCH_MS = 10
 const RECONNECT_MS = 1000
+/** A listener sends nothing, so it would never learn that a failover or a router had cut it off. */
+const PING = { text: 'select 1', query_timeout: 4000 }
 /** NOTIFY carries under 8,000 bytes, so a batch travels in pieces. */
 const PIECE_LENGTH = 7800
 
@@ -16,6 +18,7 @@ export class PostgresBus extends Bus {
   private outgoing: [BusTopic, unknown][] = []
   private flushing: Promise<void> | undefined
   private listener: PoolClient | undefined
+  private pings: NodeJS.Timeout | undefined
   private closed = false
 
   constructor(
@@ -34,7 +37,9 @@ export class PostgresBus extends Bus {
     if (this.closed) return client.release(true)
     this.listener = client
     client.on('notification', ({ payload = '' }) => this.receive(payload))
-    client.once('error', () => void this.reconnect())
+    const lost = (): unknown => client === this.listener && this.reconnect()
+    client.once('error', lost)
+    this.pings = setInterval(() => client.query(PING).catch(lost), PING.query_timeout)
   }
 
   override publishElsewhere<Topic extends BusTopic>(topic: Topic, event: BusEvents[Topic]): void {
@@ -49,6 +54,7 @@ export class PostgresBus extends Bus {
   }
 
   private stopListening(): void {
+    clearInterval(this.pings)
     this.listener?.release(true)
     this.listener = undefined
   }

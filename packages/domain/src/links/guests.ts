@@ -1,6 +1,7 @@
 import type { World } from '../engine'
 import { adultIn } from '../groups/members'
 import type { CrewMember, GroupState } from '../model'
+import { editRide, isAhead } from '../rides/ride-state'
 import { DAY_MS } from '../time'
 
 /** Whether one of a crew still has a place in the group. A guest has it through whoever sent them. */
@@ -12,6 +13,21 @@ export function isPresent(group: GroupState, member: CrewMember): boolean {
 /** Whom to tell what a driver must know. A guest has no inbox, so their sender hears instead. */
 export function contactFor(member: CrewMember): string {
   return member.guest?.senderId ?? member.userId
+}
+
+/** A restore deletes every link, and a guest who has none cannot drive. */
+export function revokeLinklessGuests(world: World, group: GroupState): void {
+  const isLinkless = ({ guest, familyId, userId }: CrewMember): boolean =>
+    guest?.revoked === false &&
+    !Object.values(world.findFamily(familyId)?.rideLinks ?? {}).some((it) => it.guestId === userId)
+  for (const occurrence of Object.values(group.occurrences)) {
+    for (const ride of occurrence.rides) {
+      if (!ride.crew.some(isLinkless) || !isAhead(occurrence, ride, world.now)) continue
+      editRide(world, occurrence, ride, ({ crew }) => {
+        for (const { guest } of crew.filter(isLinkless)) if (guest) guest.revoked = true
+      })
+    }
+  }
 }
 
 const UNNAMED_GUEST = 'A guest'

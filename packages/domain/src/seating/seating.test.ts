@@ -224,3 +224,23 @@ test('a family still hears of a new time at its door after another car has set o
   expect(titles(10)).toContain('New pickup time')
   expect(town.inbox(parents[9].userId).at(-1).title).toBe('New time to leave')
 })
+
+test.each([[[2, null, null]], [[3, 2, 4, null]], [[2, 6, 3, null, 4]], [[3, 3, 2, 4, 6, null, 4]]])(
+  'with seats of %j, rotation comes to rest with a driver in every car',
+  (seats) => {
+    const { town, groupId, parents, childIds } = carpool(seats.length, TEAM)
+    parents.forEach(({ userId }, index) => {
+      if (seats[index]) town.do(userId, 'setUsualSeats', { seats: seats[index] })
+    })
+    town.do(parents[0].userId, 'addTrip', { ...schoolRun(groupId, childIds), rotation: true })
+    const drivers = () =>
+      occurrencesOf(town.group(groupId)).map(({ rides }) =>
+        rides.map(({ crew }) => crew[0]?.userId),
+      )
+    const planned = drivers()
+    expect(planned.flat()).not.toContain(undefined)
+    town.advanceTo(town.now)
+    town.do(parents[1].userId, 'editProfile', { phone: '555 0100' })
+    expect(drivers()).toEqual(planned)
+  },
+)

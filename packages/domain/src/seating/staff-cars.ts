@@ -9,7 +9,7 @@ import { type Car, pack, partiesOf } from './parties'
 import { isDriven, ORDINARY_SEATS, seatsIn } from './seats'
 
 /** Each round fits the number of cars to the seats of the last round's drivers. */
-const MAX_ROUNDS = 4
+const MAX_ROUNDS = 24
 
 /** The rides that have not left. */
 export function carsOf(group: GroupState, occurrence: Occurrence, rides = occurrence.rides): Car[] {
@@ -32,6 +32,9 @@ function isSpare(group: GroupState, occurrence: Occurrence, ride: Ride, now: num
   if (ride.crew.some((member) => isSettled(occurrence, member, now))) return false
   if (isDriven(ride) && ridersIn(occurrence, ride).some(({ seatedBy }) => seatedBy === 'hand'))
     return false
+  // Dropped, a small car would owe its turn again, and rotation would give it back without end.
+  const isSmall = isDriven(ride) && seatsIn(group, occurrence, ride) < ORDINARY_SEATS
+  if (isSmall && !holdsEveryone(occurrence, carsOf(group, occurrence, [ride]))) return false
   const rest = carsOf(group, occurrence).filter((car) => car.ride !== ride)
   // Rotation may yet swap a minivan for an ordinary car, so a driver is not let go on its strength.
   const most = isDriven(ride) ? ORDINARY_SEATS : Number.POSITIVE_INFINITY

@@ -1,5 +1,6 @@
 import type { World } from '../engine'
 import { addToHistory } from '../fairness/standings'
+import { revokeLinklessGuests } from '../links/guests'
 import { type GroupState, type Occurrence, scopeKey } from '../model'
 import { isFinal } from '../rides/plan-rides'
 import { type Reach, reachOfChanges } from '../schedule/reach'
@@ -53,6 +54,7 @@ export function tendGroup(world: World, groupId: string): void {
   const group = world.findGroup(groupId)
   if (!group) return
   archiveOld(world, group)
+  revokeLinklessGuests(world, group)
   settleGroups(world, [groupId], () => reachOfTime(world, group))
   keepWatch(world, group)
 }

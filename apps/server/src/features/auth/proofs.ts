@@ -7,6 +7,7 @@ import { deviceName } from './device-name'
 import { hashRecoveryCode, isRecoveryCode, stepOf } from './one-time-codes'
 import { passwordMatches } from './passwords'
 import { spendRecoveryCode, spendStep } from './second-factor-store'
+import { hashToken } from './tokens'
 
 const WRONG_SIGN_IN: Refusal = {
   refused: 'unknown',
@@ -60,7 +61,8 @@ export class Proofs {
       const isSpent = await spendRecoveryCode(db, user.id, hashRecoveryCode(code))
       return isSpent ? undefined : WRONG_RECOVERY_CODE
     }
-    return attempts.limit({ secondFactorByAccount: user.id }, async () => {
+    // A new key starts afresh, since guesses at the old one say nothing about it.
+    return attempts.limit({ secondFactorByAccount: `${user.id} ${hashToken(key)}` }, async () => {
       const step = stepOf(code, key, clock.now())
       if (step === undefined) return WRONG_CODE
       return (await spendStep(db, user.id, step)) ? undefined : SPENT_CODE

@@ -1,8 +1,10 @@
 import { SIGN_INS } from '@carpool/contract/sign-ins'
-import { isRefusal } from '@carpool/domain'
+import { conflict, isRefusal } from '@carpool/domain'
 import type { Router } from '../../http/router'
 import type { Services } from '../../services'
 import { Proofs } from './proofs'
+
+const GONE = conflict('sign_in_gone', 'That sign-in has ended or changed. Look at the list again.')
 
 export function signInRoutes(router: Router, services: Services): void {
   const { sessions } = services
@@ -24,6 +26,7 @@ export function signInRoutes(router: Router, services: Services): void {
     const account = await proofs.checkPassword({ id: userId }, password, address)
     if (isRefusal(account)) return account
     if (which === 'others') return { token: await sessions.keepOnly(caller) }
+    if (!(await sessions.of(userId)).some(({ id }) => id === which)) return GONE
     if (which !== deviceId) await sessions.end(userId, [which])
     return { token: await sessions.renew(caller) }
   })

@@ -40,7 +40,7 @@ test('a parent sees their own sign-ins, and ends one or all the others with thei
 
   const { id } = (await list()).find(({ device }) => device === 'Firefox on Windows')
   expect((await end(sam, id, 'wrong')).failure.field).toBe('password')
-  await end(priya, id)
+  expect((await end(priya, id)).failure.code).toBe('sign_in_gone')
   expect(await list()).toHaveLength(3)
 
   succeeded(await end(sam, id))
@@ -100,4 +100,22 @@ test('a sign-in that has reached its age limit gets no more alerts', async () =>
     left.push((await devicesOf(db, [id])).length)
   }
   expect(left).toEqual([1, 1, 1, 1, 0])
+})
+
+test('a tab with an old token takes up the new one, and signs no other tab out', async () => {
+  const server = await serverForTest()
+  const sam = await server.signUp('Sam Lee')
+  const [awake, asleep] = [0, 1].map(() => server.phoneOf(sam.name, sam.host))
+  for (const tab of [awake, asleep]) await tab.client.start()
+  await eventually(() => expect(state(awake).connection).toBe('live'))
+  await asleep.client.stop()
+  const passwords = { password: PASSWORD, newPassword: 'quiet otter parade' }
+  succeeded(await sam.client.callAndRenew(AUTH.changePassword, passwords))
+
+  await asleep.client.start()
+  await eventually(async () => succeeded(await asleep.client.call(AUTH.me)))
+  for (const tab of [sam, awake]) {
+    await tab.reopen()
+    succeeded(await tab.client.call(AUTH.me))
+  }
 })

@@ -1,4 +1,4 @@
-import { existsSync, readdirSync, rmSync, statSync } from 'node:fs'
+import { existsSync, mkdirSync, readdirSync, rmSync, statSync } from 'node:fs'
 import { join } from 'node:path'
 import { addDays, DAY_MS, dayAt } from '@carpool/domain'
 import type { Config } from '../../config'
@@ -6,7 +6,7 @@ import type { Router } from '../../http/router'
 import type { Services } from '../../services'
 import { backUp, SCRATCH_PREFIX } from './backup'
 
-const KEPT_NAME = /^(\d{4}-\d\d-\d\d)-(daily|before-.+)\.db$/
+const KEPT_NAME = /^\d{4}-\d\d-\d\d-(daily|before-.+)\.db$/
 
 /** What a backup that was killed half way left behind. It may be all that fills the disk. */
 function removeAbandoned(folder: string): void {
@@ -16,7 +16,15 @@ function removeAbandoned(folder: string): void {
   }
 }
 
-/** Makes a backup of this kind for today, and then deletes those that have expired. */
+/** The newest stays, whatever its age, until there is another. */
+function removeExpired(folder: string, lastExpiredDay: string): void {
+  const kept = readdirSync(folder).filter((name) => KEPT_NAME.test(name))
+  for (const name of kept.sort().slice(0, -1)) {
+    if (name.slice(0, lastExpiredDay.length) <= lastExpiredDay) rmSync(join(folder, name))
+  }
+}
+
+/** Makes a backup of this kind for today. Expired ones go even if it fails, as it may for want of room. */
 export async function keepBackup(
   config: Config,
   kind: 'daily' | `before-${string}`,
@@ -26,13 +34,14 @@ export async function keepBackup(
   const folder = join(config.DATA_DIR, 'backups')
   const today = dayAt(now, 'UTC')
   const file = join(folder, `${today}-${kind}.db`)
-  if (existsSync(folder)) removeAbandoned(folder)
+  mkdirSync(folder, { recursive: true, mode: 0o700 })
+  removeAbandoned(folder)
   // After an upgrade that failed, the old release may have served for hours before this next try.
   if (kind !== 'daily') rmSync(file, { force: true })
-  if (!existsSync(file)) await backUp(config, file)
-  for (const name of readdirSync(folder)) {
-    const [, day] = name.match(KEPT_NAME) ?? []
-    if (day && day <= addDays(today, -config.BACKUP_DAYS)) rmSync(join(folder, name))
+  try {
+    if (!existsSync(file)) await backUp(config, file)
+  } finally {
+    removeExpired(folder, addDays(today, -config.BACKUP_DAYS))
   }
 }
 

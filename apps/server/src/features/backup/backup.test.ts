@@ -12,6 +12,7 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { DEVICES } from '@carpool/contract'
 import { DAY_MS, messagesOf } from '@carpool/domain'
+import { sql } from 'kysely'
 import { expect, onTestFinished, test } from 'vitest'
 import { readConfig } from '../../config'
 import { openDatabase } from '../../db/database'
@@ -163,4 +164,35 @@ test('a backup that is copied into place is not served, and says what to do', as
   const config = readConfig({ DATA_DIR: scratch(), PORT: '0' })
   copyFileSync(file, join(config.DATA_DIR, 'carpool.db'))
   await expect(startServer(config)).rejects.toThrow('give it to `carpool restore`')
+})
+
+test('after a restore, a ride that a guest was to drive is open again', async () => {
+  const { server, parents, ride } = await mondayRide()
+  const [sam, priya] = parents
+  const link = { familyId: priya.family.id, tokenHash: 'a'.repeat(64), guestName: 'Grandma June' }
+  await priya.do('sendDriverLink', { ...ride, ...link })
+  const file = scratch('backup.db')
+  await backUp(server.services.config, file)
+  const restored = await restoredServer(file)
+  await restored.runJobs()
+  const { group } = await restored.phoneOf(sam.name).signIn()
+  expect(group.occurrences[ride.occurrenceId].rides[0].crew).toEqual([])
+})
+
+test("a restore leaves alone another program's tables and views", async () => {
+  const { file } = await backedUp()
+  const { db, config } = (await serverForTest()).services
+  await sql`create table notes as select 1 as kept`.execute(db)
+  await sql`create view note_counts as select count(*) from notes`.execute(db)
+  await restore(config, file)
+  expect((await sql`select * from notes`.execute(db)).rows).toEqual([{ kept: 1 }])
+})
+
+test('expired backups go even when a new one cannot be made, all but the newest', async () => {
+  const config = readConfig({ DATA_DIR: scratch(), BACKUP_DAYS: '2' })
+  const folder = join(config.DATA_DIR, 'backups')
+  mkdirSync(folder)
+  for (const day of ['01', '02']) writeFileSync(join(folder, `2020-01-${day}-daily.db`), '')
+  await expect(keepBackup(config, 'daily', Date.UTC(2020, 1, 1))).rejects.toThrow()
+  expect(readdirSync(folder)).toEqual(['2020-01-02-daily.db'])
 })

@@ -23,7 +23,8 @@ async function* pagesOf(db: Db, table: string, isPostgres: boolean): AsyncGenera
 
 /** Replaces the contents of every table of `to` with that of `from`. Both are transactions. */
 export async function copyTables(from: Db, to: Db, fromPostgres: boolean): Promise<void> {
-  const tables = (await to.introspection.getTables())
+  // The SQLite side lists them, since a PostgreSQL may hold other programs' tables and views too.
+  const tables = (await (fromPostgres ? to : from).introspection.getTables())
     .map(({ name }) => name)
     .filter((name) => !PASSING_TABLES.includes(name))
   for (const table of tables) await untyped(to).deleteFrom(table).execute()

@@ -1,6 +1,5 @@
 import { HISTORY } from '@carpool/contract'
 import {
-  groupIdsOf,
   isRefusal,
   mustBeGuardian,
   onFamily,
@@ -24,7 +23,7 @@ export function exportRoute(router: Router, { db, engine }: Services): void {
         mustBeGuardian(subject) ?? {
           family,
           account: subject.user,
-          groupIds: groupIdsOf(subject.family),
+          groupIds: new Set(Object.values(subject.family.groupFamilies).map((it) => it.groupId)),
         }
       )
     })

@@ -1,8 +1,8 @@
 import { AUTH, DEVICES, POSITIONS } from '@carpool/contract'
-import { HOUSEHOLDS } from '@carpool/domain/testing'
+import { at, HOUSEHOLDS } from '@carpool/domain/testing'
 import { expect, test } from 'vitest'
 import { nodeHost, succeeded } from '../../testing'
-import { eventually, rideUnderWay, serverForTest } from '../../testing/stories'
+import { eventually, mondayRide, rideUnderWay, serverForTest } from '../../testing/stories'
 import { createResetLink } from '../auth/reset-link'
 
 const WAYS = {
@@ -104,4 +104,24 @@ test('wrong codes are limited by address too, however many accounts make them', 
     codes.push(...answers.map(({ failure }) => failure.code))
   }
   expect(codes.filter((code) => code === 'unknown_code')).toHaveLength(250)
+})
+
+test('when a driver is unlinked on the way, the families are told at once', async () => {
+  const { server, parents, ride } = await mondayRide()
+  const [sam, priya] = parents
+  const familyId = priya.family.id
+  const nanny = await server.signUp('Nia Cole')
+  await nanny.do('joinFamily', { code: await priya.do('inviteAdult', { familyId, role: 'carer' }) })
+  await sam.do('setDriver', { ...ride, driver: { userId: nanny.id, familyId } })
+  await server.advanceTo(at('2027-01-11 07:25'))
+  await nanny.do('startRide', ride)
+  await nanny.do('markRiders', {
+    ...ride,
+    childIds: [...sam.childIds, ...priya.childIds],
+    mark: 'picked_up',
+  })
+  await server.advanceTo(at('2027-01-11 07:45'))
+  await priya.do('unlinkAdult', { familyId, userId: nanny.id })
+  await server.advanceTo(at('2027-01-11 07:46'))
+  expect(sam.inbox.map(({ title }) => title)).toContain('This ride can no longer be followed')
 })

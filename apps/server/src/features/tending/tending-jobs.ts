@@ -15,6 +15,7 @@ export function tendingJobs(_router: Router, { engine, db, clock, jobs, log }: S
   engine.hooks.push(async (trx, world) => {
     const groupIds = new Set([
       ...world.changed('groups').map(({ id }) => id),
+      ...world.changed('groupAdults').flatMap(({ before }) => before?.groupId ?? []),
       ...world.changed('occurrences').flatMap(({ after }) => after?.groupId ?? []),
     ])
     for (const groupId of groupIds) {
