@@ -62,7 +62,7 @@ test('a parent with only a keyboard signs in, changes plans, adds a trip, chats 
     await type('Trip name', 'Swimming')
     await press(choice(page, 'checkbox', 'Monday'), 'Space')
     await press(choice(page, 'radio', 'Must arrive'), 'Space')
-    await type('Arrival time', '0500P')
+    await type('Arrive by', '0500P')
     await press(button(page, /^Destination:/))
     await type('Address, place or town', 'bloomington il')
     await press(page.getByRole('dialog').getByRole('button', { name: /Bloomington, IL/ }))

@@ -179,6 +179,21 @@ test('with no mail, the operator makes a reset link; and an organiser hands over
   await seesNo(page, 'Lee family')
 })
 
+test('a tap beside a sheet closes it, and presses nothing that it covered', async ({
+  server,
+  phone,
+}) => {
+  const { parents } = await schoolWeek(server)
+  const page = await phone(parents[0])
+  const { x, y } = await button(page, /^Week/).boundingBox()
+  await tap(page, /^Change plans for/)
+  await expect(page.getByRole('dialog')).toBeVisible()
+  await page.touchscreen.tap(x + 10, y + 10)
+  await expect(page.getByRole('dialog')).toBeHidden()
+  await page.waitForTimeout(400)
+  expect(new URL(page.url()).pathname).toBe('/')
+})
+
 test('earlier messages stay in view, with none missing, when a new one arrives', async ({
   server,
   phone,

@@ -2,9 +2,10 @@ import { ridersIn } from '@carpool/domain'
 import { at, occurrenceOn, rideIds, TEAM } from '@carpool/domain/testing'
 import { FEED_URL, icsOf } from '@carpool/server/testing'
 import { choice, expect, fill, ridePath, sees, seesNo, tap } from './fixtures'
+import { looksRight } from './looks'
 import { openImport, pin, test } from './team-site'
 
-test('Journey: away game', async ({ server, site, phone }, info) => {
+test('Journey: away game', async ({ server, site, phone }) => {
   test.slow()
   const team = await server.carpool(TEAM.length, TEAM)
   const parents = [...team.parents]
@@ -54,11 +55,12 @@ test('Journey: away game', async ({ server, site, phone }, info) => {
     }
     await sees(sam, '11 of 14 seated')
     await sees(sam, /^No seat yet for \w+, \w+,? and \w+$/)
-    await sam.screenshot({ path: info.outputPath('short.png') })
+    await looksRight(sam, 'short-of-seats')
   })
 
   await test.step('Flo takes the last car, and Sam moves Ben into it', async () => {
     await flo.goto(ridePath(rideIds(game())))
+    await sees(flo, '11 of 14 seated')
     await tap(flo, /^Car \d: nobody yet/)
     await tap(flo, "I'll drive")
     await sees(sam, '14 of 14 seated')
@@ -96,6 +98,6 @@ test('Journey: away game', async ({ server, site, phone }, info) => {
     const map = sam.getByLabel(/^A map of the cars of \w+ \w+, \w+ \w+, \w+ \w+,? and \w+ \w+/)
     await expect(map).toBeVisible()
     await expect(priya.getByLabel('A map of the cars of Flo Ruiz.')).toBeVisible()
-    await sam.screenshot({ path: info.outputPath('on-the-road.png') })
+    await looksRight(sam, 'on-the-road')
   })
 })

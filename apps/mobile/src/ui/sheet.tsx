@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react'
 import {
   KeyboardAvoidingView,
   Modal,
-  Pressable,
   ScrollView,
   StyleSheet,
   useWindowDimensions,
@@ -45,7 +44,17 @@ export function Sheet({ title, tall, onClose, children }: Props): ReactElement {
           paddingTop: top + 24,
         }}
       >
-        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+        {/* Not a Pressable, which the web's focus trap would stop at. */}
+        <View
+          aria-hidden
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={(event) => {
+            // Or else the browser's click would land on what the sheet covered.
+            event.preventDefault()
+            onClose()
+          }}
+        />
         <View
           style={[
             COLUMN,
