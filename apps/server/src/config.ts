@@ -27,7 +27,7 @@ const settings = z.object({
     .refine((value) => !URL.canParse(value) || new URL(value).pathname === '/', 'must have no path')
     .transform((value) => new URL(value).origin)
     .optional(),
-  CACHE_MB: z.coerce.number('must be a number of megabytes').int().min(1).default(200),
+  CACHE_MB: z.coerce.number('must be a number of megabytes').int().min(1).default(128),
   TRUST_PROXY: z.coerce
     .number('must be the number of proxies in front')
     .int()

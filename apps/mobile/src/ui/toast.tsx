@@ -3,6 +3,7 @@ import { AccessibilityInfo, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { create } from 'zustand'
 import { Button, IconButton } from './button'
+import { useIsCramped } from './cramped'
 import { Row, Stack } from './layout'
 import { COLUMN } from './screen'
 import { OnSolid, Text } from './text'
@@ -29,6 +30,7 @@ export function toast(message: string, more: Omit<Toast, 'message'> = {}): void 
 export function Toasts(): ReactElement {
   const { shown } = useToast()
   const theme = useTheme()
+  const cramped = useIsCramped()
   const { top } = useSafeAreaInsets()
   useEffect(() => {
     const timer = shown && setTimeout(hide, shown.failed ? 2 * SHOWN_MS : SHOWN_MS)
@@ -51,7 +53,9 @@ export function Toasts(): ReactElement {
       {shown && (
         <Row
           gap={0}
+          wrap={cramped}
           style={{
+            justifyContent: 'flex-end',
             backgroundColor: shown.failed ? theme.danger : theme.text,
             borderRadius: RADIUS,
             paddingLeft: MARGIN,
@@ -59,7 +63,7 @@ export function Toasts(): ReactElement {
           }}
         >
           <OnSolid value>
-            <Stack gap={0} grow style={{ paddingVertical: 12 }}>
+            <Stack gap={0} grow style={{ paddingVertical: 12, minWidth: cramped ? '95%' : 0 }}>
               <Text variant="label">{shown.message}</Text>
               {shown.detail ? (
                 <Text variant="detail" numberOfLines={2}>
