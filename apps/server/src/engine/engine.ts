@@ -88,9 +88,10 @@ export class Engine {
     }
   }
 
-  async isCurrent(reading: Reading<unknown>): Promise<boolean> {
-    const keys = reading.versions.map(([key]) => key)
-    return isStill(reading, await readVersions(this.database.db, keys))
+  /** The stored version of each scope that these came from. */
+  versionsFor(readings: Reading<unknown>[]): Promise<Map<string, number>> {
+    const keys = readings.flatMap(({ versions }) => versions.map(([key]) => key))
+    return readVersions(this.database.db, [...new Set(keys)])
   }
 
   async write(write: Write): Promise<Committed | Refusal> {

@@ -16,7 +16,8 @@ import {
   type Track,
 } from '@carpool/domain'
 import type { Clock } from '../../clock'
-import { type Engine, JOB, type Reading } from '../../engine/engine'
+import { chunksOf } from '../../db/chunks'
+import { type Engine, isStill, JOB, type Reading } from '../../engine/engine'
 import { pauses } from '../../jobs/pauses'
 import type { Bus } from '../../realtime/bus'
 import type { Hub } from '../../realtime/hub'
@@ -25,6 +26,7 @@ import type { Hub } from '../../realtime/hub'
 const RECHECK_MS = 25 * SECOND_MS
 /** The sweep checks a ride before its time is up, so that no fix waits for the database. */
 const CHECK_EARLY_MS = 12 * SECOND_MS
+const RIDES_A_CHECK = 100
 const NOT_SHARING = conflict('not_sharing', 'This ride is not sharing its location.')
 
 interface Entry {
@@ -89,14 +91,18 @@ export class LiveRides {
   /** Forgets the rides whose time for sharing is up, and checks that the others are as they were read. */
   async sweep(): Promise<void> {
     const pause = pauses()
-    for (const entry of [...this.byGroup.values()].flatMap((entries) => [...entries.values()])) {
-      const { ride, source } = entry
+    const all = [...this.byGroup.values()].flatMap((entries) => [...entries.values()])
+    for (const entries of chunksOf(all, RIDES_A_CHECK)) {
       const now = this.clock.now()
-      if (!ride || !source) continue
-      if (now >= ride.endsAt) this.forget(entry)
-      else if (now - entry.readAt < CHECK_EARLY_MS) continue
-      else if (await this.engine.isCurrent(source)) entry.readAt = now
-      else await this.reread(entry)
+      for (const entry of entries) if (entry.ride && now >= entry.ride.endsAt) this.forget(entry)
+      const due = entries.filter(
+        ({ ride, readAt }) => ride && now < ride.endsAt && now - readAt >= CHECK_EARLY_MS,
+      )
+      const stored = await this.engine.versionsFor(due.flatMap(({ source }) => source ?? []))
+      for (const entry of due) {
+        if (entry.source && isStill(entry.source, stored)) entry.readAt = now
+        else await this.reread(entry)
+      }
       await pause()
     }
   }
