@@ -12,11 +12,11 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { DEVICES } from '@carpool/contract'
 import { DAY_MS, messagesOf } from '@carpool/domain'
-import { sql } from 'kysely'
 import { expect, onTestFinished, test } from 'vitest'
 import { readConfig } from '../../config'
 import { openDatabase } from '../../db/database'
 import { appliedMigrations, MIGRATIONS, migrate } from '../../db/migrate'
+import { untyped } from '../../db/schema'
 import { startServer } from '../../server'
 import { dumpDatabase, succeeded } from '../../testing'
 import { eventually, mondayRide, serverForTest } from '../../testing/stories'
@@ -182,10 +182,12 @@ test('after a restore, a ride that a guest was to drive is open again', async ()
 test("a restore leaves alone another program's tables and views", async () => {
   const { file } = await backedUp()
   const { db, config } = (await serverForTest()).services
-  await sql`create table notes as select 1 as kept`.execute(db)
-  await sql`create view note_counts as select count(*) from notes`.execute(db)
+  const notes = untyped(db).selectFrom('notes').selectAll()
+  await db.schema.createTable('notes').addColumn('kept', 'integer').execute()
+  await db.schema.createView('all_notes').as(notes).execute()
+  await untyped(db).insertInto('notes').values({ kept: 1 }).execute()
   await restore(config, file)
-  expect((await sql`select * from notes`.execute(db)).rows).toEqual([{ kept: 1 }])
+  expect(await notes.execute()).toEqual([{ kept: 1 }])
 })
 
 test('expired backups go even when a new one cannot be made, all but the newest', async () => {
