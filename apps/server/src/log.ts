@@ -7,6 +7,10 @@ function withoutMessage(error: Error & { code?: unknown }): object {
   return { type: error?.name, code: error?.code, frames: frames?.map((line) => line.trim()) }
 }
 
-export function createLog(level: Config['LOG_LEVEL'], destination?: DestinationStream): Logger {
+/** Pino's own stream is not used, since on a full disk it hangs the process. */
+export function createLog(
+  level: Config['LOG_LEVEL'],
+  destination: DestinationStream = process.stdout,
+): Logger {
   return pino({ level, base: undefined, serializers: { err: withoutMessage } }, destination)
 }
