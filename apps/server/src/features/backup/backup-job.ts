@@ -8,7 +8,7 @@ import { backUp, SCRATCH_PREFIX } from './backup'
 
 const KEPT_NAME = /^\d{4}-\d\d-\d\d-(daily|before-.+)\.db$/
 
-/** What a backup that was killed half way left behind. It may be all that fills the disk. */
+/** What a backup or restore that was killed half way left behind. It may be all that fills the disk. */
 function removeAbandoned(folder: string): void {
   for (const name of readdirSync(folder).filter((it) => it.startsWith(SCRATCH_PREFIX))) {
     const path = join(folder, name)
@@ -35,7 +35,7 @@ export async function keepBackup(
   const today = dayAt(now, 'UTC')
   const file = join(folder, `${today}-${kind}.db`)
   mkdirSync(folder, { recursive: true, mode: 0o700 })
-  removeAbandoned(folder)
+  for (const it of [folder, config.DATA_DIR]) removeAbandoned(it)
   // After an upgrade that failed, the old release may have served for hours before this next try.
   if (kind !== 'daily') rmSync(file, { force: true })
   try {

@@ -3,6 +3,7 @@ import {
   mkdirSync,
   mkdtempSync,
   readdirSync,
+  readFileSync,
   rmSync,
   statSync,
   utimesSync,
@@ -109,13 +110,15 @@ test('any other restore ends sign-ins, codes and links, and asks organisers to c
   expect(again.inbox.map(({ title }) => title)).toContain('Check who is in Hillside run')
 })
 
-test('restore refuses a database with data and a file that is no backup, and backup overwrites nothing', async () => {
+test('restore refuses a database with data and a damaged file, and backup overwrites nothing', async () => {
   const { server, file } = await backedUp()
   const { config } = server.services
   await expect(restore(config, file)).rejects.toThrow('holds data already')
   await expect(backUp(config, file)).rejects.toThrow('exists already')
-  for (const text of ['', 'Not a database at all']) {
-    writeFileSync(file, text)
+  const whole = readFileSync(file)
+  const altered = Buffer.from(whole.toString('latin1').replace('2 Birch', '3 Birch'), 'latin1')
+  for (const content of ['', 'Not a database at all', whole.subarray(0, -4096), altered]) {
+    writeFileSync(file, content)
     await expect(restore(config, file)).rejects.toThrow('not a Carpool Organizer backup')
   }
 })
@@ -154,9 +157,21 @@ test('a newer release backs up older data without changing it, and can restore t
   newRelease('0002-next')
   const file = scratch('backup.db')
   await backUp(config, file)
+  await expect(restore(config, file)).rejects.toThrow('holds data already')
   expect(await appliedMigrations(db)).toEqual(['0001-initial'])
   const restored = await restoredServer(file)
   expect((await restored.phoneOf('Sam Lee').signIn()).groups).toHaveLength(1)
+})
+
+test('an older release neither serves nor restores what a newer one wrote', async () => {
+  const config = readConfig({ DATA_DIR: scratch(), PORT: '0', LOG_LEVEL: 'error' })
+  newRelease('0002-next')
+  await (await startServer(config)).stop()
+  const file = scratch('backup.db')
+  await backUp(config, file)
+  delete MIGRATIONS['0002-next']
+  await expect(startServer(config)).rejects.toThrow('written by a newer release')
+  await expect(restore({ ...config, DATA_DIR: scratch() }, file)).rejects.toThrow('newer release')
 })
 
 test('a backup that is copied into place is not served, and says what to do', async () => {

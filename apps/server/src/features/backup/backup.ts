@@ -1,9 +1,20 @@
-import { chmodSync, existsSync, mkdirSync, mkdtempSync, renameSync, rmSync } from 'node:fs'
+import {
+  accessSync,
+  chmodSync,
+  constants,
+  existsSync,
+  mkdirSync,
+  mkdtempSync,
+  renameSync,
+  rmSync,
+  statSync,
+} from 'node:fs'
 import { dirname, join } from 'node:path'
 import { type Config, OperatorError } from '../../config'
-import { markAsBackup } from '../../db/backup-mark'
+import { hasChanged, markAsBackup } from '../../db/backup-mark'
 import { type Database, mustExist, openDatabase, openSqlite, sqliteFileIn } from '../../db/database'
 import { appliedMigrations, applyMigrations, migrate, pendingMigrations } from '../../db/migrate'
+import type { Db } from '../../db/schema'
 import { vacuumInto } from '../../db/vacuum-into'
 import { copyTables, holdsData } from './copy-store'
 import { endAllAccess, startNewEpoch } from './restore-store'
@@ -11,6 +22,7 @@ import { endAllAccess, startNewEpoch } from './restore-store'
 // A backup is a SQLite file, whichever database it came from and whichever it goes into.
 
 export const SCRATCH_PREFIX = '.partial-'
+const DAMAGED_FILE = /^SQLITE_(NOTADB|CORRUPT)/
 
 async function using<Result>(
   database: Database,
@@ -36,9 +48,9 @@ async function copyFromPostgres(config: Config, file: string): Promise<void> {
       // The copy takes the source's schema, so a backup made before an upgrade changes nothing.
       await applyMigrations(target, await pendingMigrations(source.db))
       const atOneMoment = source.db.transaction().setIsolationLevel('repeatable read')
-      await atOneMoment.execute((from) =>
-        target.db.transaction().execute((to) => copyTables(from, to, true)),
-      )
+      await target.db
+        .transaction()
+        .execute((to) => atOneMoment.execute((from) => copyTables(from, to, true)))
     })
   })
 }
@@ -51,10 +63,32 @@ export async function backUp(config: Config, file: string): Promise<void> {
     await (config.DATABASE_URL
       ? copyFromPostgres(config, draft)
       : vacuumInto(sqliteFileIn(config), draft))
-    markAsBackup(draft)
+    await markAsBackup(draft)
     chmodSync(draft, 0o600)
     renameSync(draft, file)
   })
+}
+
+const unreadable = (file: string): Error =>
+  new OperatorError(`${file} is not a Carpool Organizer backup, or is damaged.`)
+
+/** Any other fault, such as a full disk, must not be blamed on what may be the only good backup. */
+async function copySound(file: string, copy: string): Promise<void> {
+  if (!statSync(file, { throwIfNoEntry: false })?.isFile())
+    throw new OperatorError(`There is no file called ${file}.`)
+  accessSync(file, constants.R_OK)
+  try {
+    if (await hasChanged(file)) throw unreadable(file)
+    await vacuumInto(file, copy)
+  } catch (error) {
+    const { code = '' } = error as { code?: string }
+    throw DAMAGED_FILE.test(code) ? unreadable(file) : error
+  }
+}
+
+async function mustBeEmpty(db: Db): Promise<void> {
+  if (await holdsData(db))
+    throw new OperatorError('The database holds data already. Restore into an empty one.')
 }
 
 export async function restore(
@@ -62,19 +96,16 @@ export async function restore(
   file: string,
   { plannedMove = false } = {},
 ): Promise<void> {
-  const unreadable = new OperatorError(`${file} is not a Carpool Organizer backup, or is damaged.`)
-  if (!existsSync(file)) throw new OperatorError(`There is no file called ${file}.`)
   // An older backup is migrated as a copy, and so is never itself changed.
   await withScratchFile(config.DATA_DIR, async (copy) => {
-    await vacuumInto(file, copy).catch(() => Promise.reject(unreadable))
+    await copySound(file, copy)
     await using(openSqlite(copy), async (source) => {
-      if ((await appliedMigrations(source.db)).length === 0) throw unreadable
+      if ((await appliedMigrations(source.db)).length === 0) throw unreadable(file)
       await migrate(source)
       await using(await openDatabase(config), async (target) => {
-        await migrate(target)
+        await migrate(target, () => mustBeEmpty(target.db))
         await target.db.transaction().execute(async (to) => {
-          if (await holdsData(to))
-            throw new OperatorError('The database holds data already. Restore into an empty one.')
+          await mustBeEmpty(to)
           await copyTables(source.db, to, false)
           await startNewEpoch(to)
           if (!plannedMove) await endAllAccess(to, Date.now())
