@@ -1,14 +1,11 @@
 import { resolve } from 'node:path'
 import { z } from 'zod'
 
-const port = z.coerce
-  .number('must be a port number')
-  .int()
-  .min(0)
-  .max(65_535, 'must be a port number')
+const port = z.coerce.number('must be a port number').int().min(0).max(65_535)
 const url = (protocol: RegExp, example: string): z.ZodURL =>
   z.url({ protocol, error: `must be an address like ${example}` })
 const webUrl = url(/^https?$/, 'https://example.org')
+const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'] as const
 
 export const DEFAULT_MAP_STYLE = {
   light: 'https://tiles.openfreemap.org/styles/liberty',
@@ -35,16 +32,16 @@ const settings = z.object({
     .max(5)
     .default(0),
   SMTP_URL: url(/^smtps?$/, 'smtps://user:password@mail.example.org').optional(),
-  MAIL_FROM: z.string().optional(),
+  MAIL_FROM: z.string().regex(/\S@\S/, 'must be an e-mail address').optional(),
   MAP_STYLE_URL: z.union([z.literal('none'), webUrl]).default(DEFAULT_MAP_STYLE.light),
   MAP_DARK_STYLE_URL: webUrl.optional(),
   VALHALLA_URL: webUrl.optional(),
   PHOTON_URL: webUrl.optional(),
   EXPO_ACCESS_TOKEN: z.string().optional(),
   SENTRY_DSN: webUrl.optional(),
-  METRICS_PORT: port.optional(),
+  METRICS_PORT: port.min(1).optional(),
   BACKUP_DAYS: z.coerce.number('must be a number of days').int().min(0).max(3650).default(14),
-  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`).default('info'),
 })
 
 export type Config = z.output<typeof settings>
@@ -53,7 +50,7 @@ export type Config = z.output<typeof settings>
 export class OperatorError extends Error {}
 
 export function readConfig(environment: Record<string, string | undefined> = process.env): Config {
-  const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== ''))
+  const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value?.trim()))
   const parsed = settings
     .refine((all) => !all.SMTP_URL || all.MAIL_FROM, {
       path: ['MAIL_FROM'],

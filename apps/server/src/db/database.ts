@@ -27,10 +27,22 @@ export function openSqlite(file: string): Database {
 async function openPostgres(connectionString: string): Promise<Database> {
   const { default: pg } = await import('pg')
   pg.types.setTypeParser(pg.types.builtins.INT8, Number)
-  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 5000, keepAlive: true })
+  const pool = new pg.Pool({
+    connectionString,
+    connectionTimeoutMillis: 5000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+    // A process that froze or lost its network mid-write would otherwise hold its locks for hours.
+    onConnect: (client) => client.query("set idle_in_transaction_session_timeout = '15s'"),
+  })
   // A connection that breaks is replaced, and a query that was on it fails by itself.
   pool.on('error', () => {})
   pool.on('connect', (client) => client.on('error', () => {}))
+  const { rows } = await pool.query('show server_encoding').catch(({ message, code }) => {
+    throw new OperatorError(`Setting DATABASE_URL: could not connect: ${message || code}`)
+  })
+  if (!['UTF8', 'SQL_ASCII'].includes(rows[0].server_encoding))
+    throw new OperatorError('Setting DATABASE_URL: the database must use UTF8, to hold any name.')
   return { db: kysely(new PostgresDialect({ pool })), pool }
 }
 
