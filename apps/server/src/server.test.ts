@@ -26,6 +26,7 @@ test.each([
   [{ PORT: 'eighty' }, 'Setting PORT: must be a port number'],
   [{ DATABASE_URL: 'mysql://db' }, 'Setting DATABASE_URL: must be an address like postgres://'],
   [{ PUBLIC_URL: 'https://example.org/carpool' }, 'Setting PUBLIC_URL: must have no path'],
+  [{ MAIL_FROM: 'The PTA' }, 'Setting MAIL_FROM: must be an e-mail address'],
   [{ SMTP_URL: 'smtp://mail' }, 'Setting MAIL_FROM: is needed with SMTP_URL'],
 ])('the setting %j stops the start with a plain message', (settings, message) => {
   expect(() => readConfig(settings)).toThrow(message)
@@ -58,14 +59,16 @@ test('pages have a content security policy, and metrics are only on their own po
   await once(probe, 'listening')
   const { port } = probe.address()
   await once(probe.close(), 'close')
-  const server = await serverForTest({ settings: { METRICS_PORT: `${port}` } })
+  const server = await serverForTest({ settings: { METRICS_PORT: `${port}`, LOG_LEVEL: 'silent' } })
   const page = await fetch(`${server.url}/metrics`)
   expect(await page.text()).not.toContain('carpool_sockets')
   expect(page.headers.get('content-security-policy')).toContain("default-src 'self'")
   expect(page.headers.get('referrer-policy')).toBe('no-referrer')
   await fetch(`${server.url}/healthz`)
+  server.services.jobs.add('doomed', '0 0 1 1 *', () => Promise.reject(new Error('No room')))
+  await server.services.jobs.run('doomed')
   expect(await (await fetch(`http://127.0.0.1:${port}`)).text()).toMatch(
-    /carpool_sockets 0[\s\S]*route="\/healthz"/,
+    /carpool_sockets 0[\s\S]*name="doomed"} 1[\s\S]*route="\/healthz"/,
   )
 })
 

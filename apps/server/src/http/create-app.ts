@@ -15,6 +15,8 @@ const MAX_FRAME_BYTES = 2 * 1024
 const REQUEST_TIMEOUT_MS = 30_000
 /** For a client that stops reading its answer. A WebSocket has its heartbeat instead. */
 const STALL_TIMEOUT_MS = 60_000
+/** Longer than a proxy keeps an idle connection, or it may send a request down one that is closing. */
+const KEEP_ALIVE_MS = 130_000
 const BARE_HEADERS = {
   'strict-transport-security': 'max-age=31536000; includeSubDomains',
   'x-content-type-options': 'nosniff',
@@ -49,6 +51,7 @@ export async function createApp(config: Config, log: FastifyBaseLogger): Promise
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     connectionTimeout: STALL_TIMEOUT_MS,
+    keepAliveTimeout: KEEP_ALIVE_MS,
     trustProxy: (_address, hop) => hop < config.TRUST_PROXY,
     // A URL that cannot be decoded is answered before any hook has run.
     frameworkErrors: (error, request, reply) =>

@@ -22,6 +22,8 @@ export class Scheduler {
   private readonly holder = randomUUID()
   private readonly jobs = new Map<string, Job>()
   private readonly crons: Cron[] = []
+  /** How often each job has failed in this process. */
+  readonly failures = new Map<string, number>()
   /** A long sweep checks this between steps. */
   stopping = false
 
@@ -37,6 +39,7 @@ export class Scheduler {
     { everyProcess = false } = {},
   ): void {
     this.jobs.set(name, { pattern, work, everyProcess })
+    this.failures.set(name, 0)
   }
 
   start(): void {
@@ -66,7 +69,10 @@ export class Scheduler {
     }
     job.running = job
       .work()
-      .catch((err) => this.log.error({ err, job: name }, 'job failed'))
+      .catch((err) => {
+        this.failures.set(name, (this.failures.get(name) ?? 0) + 1)
+        this.log.error({ err, job: name }, 'job failed')
+      })
       .finally(() => {
         job.running = undefined
       })

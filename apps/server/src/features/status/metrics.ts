@@ -4,11 +4,11 @@ import type { Router } from '../../http/router'
 import type { Services } from '../../services'
 
 /** Prometheus metrics, on a port of their own that listens only on this machine. */
-export function metrics({ app }: Router, { config, hub, live }: Services): void {
+export function metrics({ app }: Router, { config, hub, live, jobs }: Services): void {
   const port = config.METRICS_PORT
   if (port === undefined) return
   const loading = import('prom-client').then(({ default: prometheus }) => {
-    const { Registry, Gauge, Histogram, collectDefaultMetrics } = prometheus
+    const { Registry, Counter, Gauge, Histogram, collectDefaultMetrics } = prometheus
     const register = new Registry()
     const registers = [register]
     collectDefaultMetrics({ register })
@@ -23,6 +23,16 @@ export function metrics({ app }: Router, { config, hub, live }: Services): void 
       })
     gauge('carpool_sockets', 'Open sockets', () => hub.all().length)
     gauge('carpool_live_rides', 'Rides that are sharing a position', () => live.size)
+    new Counter({
+      name: 'carpool_job_failures_total',
+      help: 'Runs of a job that failed, such as the daily backup',
+      labelNames: ['name'],
+      registers,
+      collect(): void {
+        this.reset()
+        for (const [name, count] of jobs.failures) this.inc({ name }, count)
+      },
+    })
     const seconds = new Histogram({
       name: 'carpool_request_seconds',
       help: 'HTTP requests',
