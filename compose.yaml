@@ -23,12 +23,28 @@ services:
     restart: unless-stopped
     logging:
       driver: local
-    command: caddy reverse-proxy --from ${DOMAIN} --to carpool:3000
+    configs:
+      - source: caddyfile
+        target: /etc/caddy/Caddyfile
     ports:
       - "80:80"
       - "443:443"
     volumes:
       - certificates:/data
+
+configs:
+  caddyfile:
+    content: |
+      {
+        # Caddy's errors would otherwise quote clients' addresses and calendar links.
+        log {
+          format filter {
+            request delete
+          }
+        }
+      }
+      ${DOMAIN}
+      reverse_proxy carpool:3000
 
 volumes:
   data:
