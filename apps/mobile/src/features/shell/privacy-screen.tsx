@@ -10,7 +10,7 @@ const SECTIONS: Record<string, string[]> = {
   ],
   'Who sees what': [
     'Everyone in a group sees its families, first names, schedule, chat and driving history.',
-    "A home address goes to the families on the same ride and the organisers. A child's notes go to their own family and that ride's adults. Phone numbers go to welcomed families.",
+    "A home address goes to the families on the same ride and the organisers. A child's notes go to their own family and that ride's adults. Phone numbers, meeting points and a walking route's stops go to welcomed families.",
     "A guardian can send a link to one ride. A driver link shows that ride's stops and notes, and a follow link shows the sender's own children and the car. Both end with the ride.",
     "A child's two homes share their family names and which nights are whose. In a group that both have joined, each is a family on that child's rides.",
   ],
@@ -23,6 +23,8 @@ const SECTIONS: Record<string, string[]> = {
   'Other companies': [
     'Whoever serves the map sees the area you look at: Apple or Google on a phone, and by default OpenFreeMap on the web.',
     "Alerts pass through Expo and Apple or Google, through your browser's push service, or by e-mail. They name children, but hold no address.",
+    'If you put rides in your calendar, whoever holds that calendar gets their times and destinations, and the names of your children and their drivers.',
+    'Apple or Google gets an address only when you tap to look it up on your phone, or when a driver opens that stop in their maps app.',
     'Address search and road times stay on this server, unless whoever runs it names a service for them. If crash reports are on, they say where the code failed and nothing else.',
   ],
   Credits: [
