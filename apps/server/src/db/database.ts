@@ -1,4 +1,4 @@
-import { existsSync, mkdirSync } from 'node:fs'
+import { mkdirSync, statSync } from 'node:fs'
 import { join } from 'node:path'
 import { type Dialect, Kysely, PostgresDialect } from 'kysely'
 import type { Pool } from 'pg'
@@ -62,7 +62,7 @@ export async function openDatabase(
 
 /** For commands, which would otherwise make an empty database out of a wrong setting. */
 export function mustExist(config: Pick<Config, 'DATABASE_URL' | 'DATA_DIR'>): void {
-  if (config.DATABASE_URL || existsSync(sqliteFileIn(config))) return
+  if (config.DATABASE_URL || statSync(sqliteFileIn(config), { throwIfNoEntry: false })) return
   throw new OperatorError(
     `There is no database in ${config.DATA_DIR}. Set DATA_DIR as the server has it.`,
   )
