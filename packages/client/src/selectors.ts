@@ -3,6 +3,8 @@ import {
   familyIdsOf,
   type GroupState,
   groupIdsOf,
+  type InboxState,
+  type Notification,
   scopeKey,
   type UserState,
 } from '@carpool/domain'
@@ -12,6 +14,14 @@ import type { ClientState } from './state'
 export function selectUser({ scopes, account }: ClientState): UserState | undefined {
   const user = account ? scopes[scopeKey('user', account.id)] : undefined
   return user?.info ? (user as UserState) : undefined
+}
+
+/** The newest come first. */
+export function selectAlerts({ scopes, account }: ClientState): Notification[] {
+  const inbox = account && (scopes[scopeKey('inbox', account.id)] as InboxState | undefined)
+  return Object.values(inbox?.notifications ?? {})
+    .reverse()
+    .sort((a, b) => b.createdAt - a.createdAt)
 }
 
 export function selectFamilies(state: ClientState): FamilyState[] {

@@ -36,7 +36,7 @@ export const SYNC = endpoint({
   method: 'POST',
   path: '/api/sync',
   summary:
-    'The state of each user, family and group scope that has changed since the given versions',
+    'The state of each user, inbox, family and group scope that has changed since the given versions',
   input: z.object({
     epoch: z.string().max(100).nullable().default(null),
     versions: versions.refine((all) => Object.keys(all).length <= MAX_SCOPES).default({}),

@@ -1,5 +1,11 @@
-import { type ClientState, selectFamilies, selectGroups, selectUser } from '@carpool/client'
-import type { FamilyState, GroupState, UserState } from '@carpool/domain'
+import {
+  type ClientState,
+  selectAlerts,
+  selectFamilies,
+  selectGroups,
+  selectUser,
+} from '@carpool/client'
+import type { FamilyState, GroupState, Notification, UserState } from '@carpool/domain'
 import { useEffect, useReducer } from 'react'
 import { useStore } from 'zustand'
 import { useShallow } from 'zustand/react/shallow'
@@ -16,6 +22,8 @@ export function useUser(): UserState {
   lastUser = useClient(selectUser) ?? lastUser
   return lastUser as UserState
 }
+
+export const useAlerts = (): Notification[] => useClient(selectAlerts)
 
 export const useFamilies = (): FamilyState[] => useClient(selectFamilies)
 

@@ -22,6 +22,8 @@ export interface Write {
   commandId: string
   /** Whether to remember the id, so that sending it again does nothing twice. */
   receipt: boolean
+  /** A sweep's write. What it loads stays out of the cache, where it would push out what is in use. */
+  passing?: boolean
   rule(world: World): Done | Refusal
   /** Stores something outside the domain's tables, in the same transaction. */
   alongside?(trx: Db, world: World): Promise<void>
@@ -97,7 +99,7 @@ async function decide(
       continue
     }
     const ran = await tools.scopes
-      .run(tools.contextOf(write), write.rule)
+      .run(tools.contextOf(write), write.rule, write.passing)
       .catch((error: Error) => error)
     if (ran instanceof Error) steps.push({ write, outcome: ran })
     else if (isRefusal(ran.result)) steps.push({ write, outcome: ran.result })

@@ -109,6 +109,7 @@ export class Engine {
     // biome-ignore lint/suspicious/noConfusingVoidType: most rules have nothing to answer
     rule: (world: World) => Done | Refusal | void,
     alongside?: Write['alongside'],
+    { passing }: Pick<Write, 'passing'> = {},
   ): Promise<Committed | Refusal> {
     const withReactions = (world: World): Done | Refusal => {
       const outcome = rule(world) ?? {}
@@ -121,6 +122,7 @@ export class Engine {
       receipt: false,
       rule: withReactions,
       alongside,
+      passing,
     })
   }
 
@@ -145,7 +147,7 @@ export class Engine {
       else batch[0]?.finish(done)
       return
     }
-    for (const [key, scope] of done.scopes.written) this.cache.keep(key, scope)
+    done.scopes.cacheWritten()
     done.outcomes.forEach((outcome, index) => {
       const { write, finish } = batch[index] as Queued
       if ('updates' in outcome && outcome.updates?.length) {

@@ -8,6 +8,7 @@ export class WorkingSet {
   private readonly seen = new Map<ScopeKey, Scope>()
   /** The scopes as the batch's commands so far have left them. */
   readonly written = new Map<ScopeKey, Scope>()
+  private readonly passedThrough = new Set<ScopeKey>()
 
   constructor(
     private readonly db: Db,
@@ -26,19 +27,27 @@ export class WorkingSet {
   async run<Result>(
     context: Context,
     rule: (world: World) => Result,
+    passing = false,
   ): Promise<{ world: World; result: Result }> {
     for (;;) {
       const world = new World((key) => this.scope(key)?.state, context)
       try {
-        return { world, result: rule(world) }
+        const result = rule(world)
+        const awaited = world.awaited()
+        if (awaited.length > 0) await this.load(awaited, passing)
+        world.finish()
+        return { world, result }
       } catch (error) {
         if (!(error instanceof NotAtHand)) throw error
-        for (const [key, scope] of await loadScopes(this.db, error.scopes)) {
-          this.seen.set(key, scope)
-          this.cache.keep(key, scope)
-        }
+        await this.load(error.scopes, passing)
       }
     }
+  }
+
+  /** For after the commit. */
+  cacheWritten(): void {
+    for (const [key, scope] of this.written)
+      if (!this.passedThrough.has(key)) this.cache.keep(key, scope)
   }
 
   versionsSeen(): [ScopeKey, number][] {
@@ -57,5 +66,13 @@ export class WorkingSet {
     }
     if (stale.length > 0) this.written.clear()
     return stale.length === 0
+  }
+
+  private async load(keys: ScopeKey[], passing: boolean): Promise<void> {
+    for (const [key, scope] of await loadScopes(this.db, keys)) {
+      this.seen.set(key, scope)
+      if (passing) this.passedThrough.add(key)
+      else this.cache.keep(key, scope)
+    }
   }
 }

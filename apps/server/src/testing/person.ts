@@ -2,9 +2,9 @@ import {
   CarpoolClient,
   type Host,
   type Result,
+  selectAlerts,
   selectFamilies,
   selectGroups,
-  selectUser,
 } from '@carpool/client'
 import { AUTH } from '@carpool/contract'
 import type {
@@ -60,8 +60,7 @@ export class Person {
   }
 
   get inbox(): Notification[] {
-    const alerts = Object.values(selectUser(this.client.store.getState())?.notifications ?? {})
-    return alerts.sort((a, b) => a.createdAt - b.createdAt)
+    return selectAlerts(this.client.store.getState()).reverse()
   }
 
   async signIn(how: 'signUp' | 'signIn' = 'signIn'): Promise<this> {

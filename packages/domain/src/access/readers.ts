@@ -30,6 +30,7 @@ export function scopesReadBy(world: World, userId: string): ScopeKey[] {
   const groupIds = new Set(familyIds.flatMap((familyId) => groupIdsOf(world.family(familyId))))
   return [
     scopeKey('user', userId),
+    scopeKey('inbox', userId),
     ...familyIds.map((familyId) => scopeKey('family', familyId)),
     ...[...groupIds].map((groupId) => scopeKey('group', groupId)),
   ]
@@ -37,8 +38,9 @@ export function scopesReadBy(world: World, userId: string): ScopeKey[] {
 
 /** The adults who hold a scope: `scopesReadBy` from the other side. */
 export function readersOf(key: ScopeKey, state: ScopeState): string[] {
-  if (!state.info) return []
   const { kind, id } = parseScopeKey(key)
+  if (kind === 'inbox') return [id]
+  if (!state.info) return []
   if (kind === 'user') return [id]
   const adults =
     kind === 'group' ? (state as GroupState).groupAdults : (state as FamilyState).familyMembers

@@ -1,5 +1,5 @@
 import type { World } from '../engine'
-import type { AlertTopic, User } from '../model'
+import { type AlertTopic, type Notification, rowsOf, type User } from '../model'
 import { addDays, instantOf, wallTimeAt } from '../time'
 
 const INBOX_SIZE = 100
@@ -21,6 +21,14 @@ export interface Alert {
   urgent?: boolean
 }
 
+function putInInbox(world: World, alert: Notification): void {
+  const earlier = rowsOf(world.inbox(alert.userId).notifications)
+  world.add('notifications', alert)
+  if (earlier.length < INBOX_SIZE) return
+  const oldest = earlier.reduce((oldest, it) => (it.createdAt < oldest.createdAt ? it : oldest))
+  world.remove('notifications', oldest)
+}
+
 /** Puts an alert in each adult's inbox, but never that of the person who acted. */
 export function notify(
   world: World,
@@ -38,7 +46,7 @@ export function notify(
     const { topic, title, body, groupId, occurrenceId, urgent } =
       typeof alert === 'function' ? alert(user.info) : alert
     const nightZone = groupId && world.group(groupId).info.zone
-    world.add('notifications', {
+    const row = {
       id: world.newId(),
       userId,
       topic,
@@ -50,12 +58,7 @@ export function notify(
       createdAt: world.now,
       deliverAt: urgent || !nightZone ? world.now : outsideNight(world.now, nightZone),
       readAt: null,
-    })
-    const inbox = Object.values(user.notifications)
-    if (inbox.length <= INBOX_SIZE) continue
-    world.remove(
-      'notifications',
-      inbox.reduce((oldest, it) => (it.createdAt <= oldest.createdAt ? it : oldest)),
-    )
+    }
+    world.whenAtHand('inbox', userId, () => putInInbox(world, row))
   }
 }

@@ -1,22 +1,28 @@
 import type { GroupState, TripDetails } from '../model'
+import { remembering } from '../remembering'
+import { MINUTE_MS } from '../time'
 
-const formatters = new Map<string, Intl.DateTimeFormat>()
-const MAX_FORMATTERS = 500
+const REMEMBERED_FORMATTERS = 250
+const REMEMBERED_TEXTS = 5000
 
-function format(instant: number, locale: string, options: Intl.DateTimeFormatOptions): string {
-  const key = `${locale} ${JSON.stringify(options)}`
-  const formatter = formatters.get(key) ?? new Intl.DateTimeFormat(locale, options)
-  if (formatters.size < MAX_FORMATTERS) formatters.set(key, formatter)
-  return formatter.format(instant)
+/** Intl is slow, and each alert is worded for many people alike. */
+function formatAs(
+  options: Intl.DateTimeFormatOptions,
+): (instant: number, timeZone: string, locale: string) => string {
+  const formatters = remembering<Intl.DateTimeFormat>(REMEMBERED_FORMATTERS)
+  const texts = remembering<string>(REMEMBERED_TEXTS)
+  return (instant, timeZone, locale) =>
+    texts(`${locale} ${timeZone} ${Math.floor(instant / MINUTE_MS)}`, () =>
+      formatters(
+        `${locale} ${timeZone}`,
+        () => new Intl.DateTimeFormat(locale, { ...options, timeZone }),
+      ).format(instant),
+    )
 }
 
-export function clock(instant: number, timeZone: string, locale: string): string {
-  return format(instant, locale, { timeZone, hour: 'numeric', minute: '2-digit' })
-}
+export const clock = formatAs({ hour: 'numeric', minute: '2-digit' })
 
-export function shortDay(instant: number, timeZone: string, locale: string): string {
-  return format(instant, locale, { timeZone, weekday: 'short', day: 'numeric', month: 'short' })
-}
+export const shortDay = formatAs({ weekday: 'short', day: 'numeric', month: 'short' })
 
 export function dayAndClock(instant: number, zone: string, locale: string): string {
   return `${shortDay(instant, zone, locale)} at ${clock(instant, zone, locale)}`

@@ -6,6 +6,7 @@ import {
   type FamilyState,
   type GroupState,
   holdersOf,
+  type InboxState,
   type KeyState,
   type Row,
   type Rows,
@@ -47,11 +48,16 @@ export class World {
   readonly now: number
   readonly actor: Actor
   readonly purges: Purge[] = []
+  /** The tables that it has written to, even if only to put a row back as it was. */
+  readonly tablesWritten: Table[] = []
   private readonly opened = new Map<ScopeKey, { original: ScopeState; copy: ScopeState }>()
+  /** A row that is put back as it was leaves this again. */
   private readonly log = new Map<string, Change>()
+  private readonly waiting: { key: ScopeKey; step(): void }[] = []
   /** The same states by their own ids, which is much quicker than making a key to look for. */
   private readonly byId = {
     user: new Map<string, ScopeState>(),
+    inbox: new Map<string, ScopeState>(),
     family: new Map<string, ScopeState>(),
     group: new Map<string, ScopeState>(),
     key: new Map<string, ScopeState>(),
@@ -105,6 +111,9 @@ export class World {
   group(id: string): GroupState {
     return existing(this.findGroup(id), 'group')
   }
+  inbox(userId: string): InboxState {
+    return this.stateOf('inbox', userId) as InboxState
+  }
   key(key: string): KeyState {
     return this.state(scopeKey('key', key)) as KeyState
   }
@@ -118,6 +127,22 @@ export class World {
   need(kind: ScopeKind, ids: string[]): void {
     const absent = ids.map((id) => scopeKey(kind, id)).filter((key) => !this.source(key))
     if (absent.length > 0) throw new NotAtHand(absent)
+  }
+
+  /** For a step that needs one scope, and that no other depends on. The rule need not run again for it. */
+  whenAtHand(kind: ScopeKind, id: string, step: () => void): void {
+    const key = scopeKey(kind, id)
+    if (this.source(key)) step()
+    else this.waiting.push({ key, step })
+  }
+
+  /** The scopes to load before `finish`. */
+  awaited(): ScopeKey[] {
+    return [...new Set(this.waiting.map(({ key }) => key))]
+  }
+
+  finish(): void {
+    for (const { step } of this.waiting.splice(0)) step()
   }
 
   /** Adds a row that must be new. */
@@ -172,21 +197,16 @@ export class World {
   /** Takes a row out of its scope, and leaves it in the database as history. */
   archive<T extends Table>(table: T, row: Row<T>): void {
     const archived = existing(this.current(table, row), `row of ${table}`)
-    this.write(table, row, null).archived = archived
+    this.write(table, row, null, archived)
   }
 
   changes(): Change[] {
-    return [...this.log.values()].filter(isReal)
+    return [...this.log.values()]
   }
 
   changed<T extends Table>(table: T): Change<T>[] {
-    const changes = [...this.log.values()].filter((change) => change.table === table)
-    return changes.filter(isReal) as Change<T>[]
-  }
-
-  /** The tables that it has written to, even if only to put a row back as it was. */
-  tablesWritten(): Table[] {
-    return [...new Set([...this.log.values()].map(({ table }) => table))]
+    if (!this.tablesWritten.includes(table)) return []
+    return this.changes().filter((change) => change.table === table) as Change<T>[]
   }
 
   /** A scope as it stood before this command. */
@@ -228,7 +248,12 @@ export class World {
     return ((specOf(table).root ? state.info : state[table]?.[row.id]) ?? undefined) as Row<T>
   }
 
-  private write<T extends Table>(table: T, row: Row<T>, after: Row<T> | null): Change {
+  private write<T extends Table>(
+    table: T,
+    row: Row<T>,
+    after: Row<T> | null,
+    archived?: Row<T>,
+  ): void {
     const key = `${table}/${row.id}`
     const earlier = this.log.get(key)
     const before = earlier ? earlier.before : (this.current(table, row) ?? null)
@@ -236,14 +261,10 @@ export class World {
       const { copy, original } = this.open(scope)
       writeRow(copy, original, { table, id: row.id, row: after })
     }
-    const change = { table, id: row.id, before, after }
-    this.log.set(key, change)
-    return change
+    if (!this.tablesWritten.includes(table)) this.tablesWritten.push(table)
+    if (!archived && dequal(before, after)) this.log.delete(key)
+    else this.log.set(key, { table, id: row.id, before, after, archived })
   }
-}
-
-function isReal(change: Change): boolean {
-  return change.archived !== undefined || !dequal(change.before, change.after)
 }
 
 function existing<T>(value: T | undefined, what: string): T {

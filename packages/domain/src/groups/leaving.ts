@@ -99,8 +99,10 @@ export function forgetLostGroups(world: World): void {
     if (!before || after) continue
     const group = world.findGroup(before.groupId)
     if (group && viewerOf(group, before.userId)) continue
-    for (const alert of Object.values(world.findUser(before.userId)?.notifications ?? {})) {
-      if (alert.groupId === before.groupId) world.remove('notifications', alert)
-    }
+    world.whenAtHand('inbox', before.userId, () => {
+      for (const alert of Object.values(world.inbox(before.userId).notifications)) {
+        if (alert.groupId === before.groupId) world.remove('notifications', alert)
+      }
+    })
   }
 }

@@ -31,10 +31,10 @@ export function revokeLinklessGuests(world: World, group: GroupState): void {
 }
 
 const UNNAMED_GUEST = 'A guest'
-/** Well before a ride is archived, so that history names nobody. */
-const NAME_KEPT_MS = 7 * DAY_MS
+/** Less than until a ride is archived, so that history names nobody. */
+const NAME_KEPT_MS = 5 * DAY_MS
 
-/** A guest has no account to delete, so their name goes by itself: with its sender, or after a week. */
+/** A guest has no account to delete, so their name goes by itself: with its sender, or within a week. */
 export function forgetGuests(world: World, group: GroupState): void {
   for (const occurrence of Object.values(group.occurrences)) {
     if (!occurrence.rides.some(({ crew }) => crew.some(({ guest }) => guest))) continue

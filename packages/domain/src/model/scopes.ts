@@ -1,6 +1,7 @@
+import { remembering } from '../remembering'
 import { type Row, type ScopeKind, specOf, TABLE_NAMES, type TABLES, type Table } from './tables'
 
-/** A scope is the unit of locking, versioning and sync: one user, family or group. */
+/** A scope is the unit of locking, versioning and sync: one user, inbox, family or group. */
 export type ScopeKey = `${ScopeKind}:${string}`
 
 export type Rows<T extends Table> = Readonly<Record<string, Row<T>>>
@@ -20,6 +21,7 @@ type StateOf<Kind extends ScopeKind> = { readonly id: string } & {
 export type UserState = StateOf<'user'> & { readonly info: Row<'users'> }
 export type FamilyState = StateOf<'family'> & { readonly info: Row<'families'> }
 export type GroupState = StateOf<'group'> & { readonly info: Row<'groups'> }
+export type InboxState = StateOf<'inbox'>
 export type KeyState = StateOf<'key'>
 
 /** Any scope's state. `info` is null before the scope is made and after it is deleted. */
@@ -41,8 +43,10 @@ export function parseScopeKey(key: ScopeKey): { kind: ScopeKind; id: string } {
   return { kind: key.slice(0, colon) as ScopeKind, id: key.slice(colon + 1) }
 }
 
-export function tablesIn(kind: ScopeKind): Table[] {
-  return TABLE_NAMES.filter((table) => kind in specOf(table).in)
+const tablesByKind = remembering<Table[]>()
+
+export function tablesIn(kind: ScopeKind): readonly Table[] {
+  return tablesByKind(kind, () => TABLE_NAMES.filter((table) => kind in specOf(table).in))
 }
 
 const HOLDING_COLUMNS = new Map(
@@ -66,6 +70,18 @@ export function holdersOf(table: Table, row: Row): { kind: ScopeKind; id: string
 
 export function scopesHolding(table: Table, row: Row): ScopeKey[] {
   return holdersOf(table, row).map(({ kind, id }) => scopeKey(kind, id))
+}
+
+const lists = new WeakMap<object, readonly unknown[]>()
+
+/** `Object.values`, kept until the table changes. Listing a large one afresh at each step is slow. */
+export function rowsOf<Value>(rows: Readonly<Record<string, Value>>): readonly Value[] {
+  let list = lists.get(rows)
+  if (!list) {
+    list = Object.values(rows)
+    lists.set(rows, list)
+  }
+  return list as readonly Value[]
 }
 
 // With no prototype it is a hash table from the start. A spread would make a class for each set of ids.
@@ -100,5 +116,6 @@ export function writeRow(copy: ScopeState, original: ScopeState, change: RowChan
     (copy[table] === original[table] ? undefined : copy[table]) ?? copyOf(original[table])
   if (row) rows[id] = row
   else delete rows[id]
+  lists.delete(rows)
   copy[table] = rows
 }

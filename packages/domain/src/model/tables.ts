@@ -14,8 +14,11 @@ import { rideLinkRow } from './ride-link-row'
 import { occurrenceRow, seriesRow } from './schedule-rows'
 import { bookingRow, notificationRow, readMarkRow, unavailabilityRow, userRow } from './user-rows'
 
-/** A `key` scope holds whatever one code or link token opens. No device ever receives one. */
-export type ScopeKind = 'user' | 'family' | 'group' | 'key'
+/**
+ * An `inbox` has its user's id, and stands apart because few rules need it. A `key` scope holds
+ * whatever one code or link token opens, and no device ever receives one.
+ */
+export type ScopeKind = 'user' | 'inbox' | 'family' | 'group' | 'key'
 
 export interface TableSpec {
   row: z.ZodObject
@@ -36,8 +39,8 @@ export const TABLES = {
   users: { row: userRow, in: { user: ['id'] }, root: true },
   unavailability: { row: unavailabilityRow, in: { user: ['userId'] } },
   bookings: { row: bookingRow, in: { user: ['userId'] } },
-  notifications: { row: notificationRow, in: { user: ['userId'] } },
   readMarks: { row: readMarkRow, in: { user: ['userId'] } },
+  notifications: { row: notificationRow, in: { inbox: ['userId'] } },
 
   families: { row: familyRow, in: { family: ['id'] }, root: true },
   familyMembers: { row: familyMemberRow, in: { family: ['familyId'], user: ['userId'] } },

@@ -35,5 +35,6 @@ export function deleteAccount(world: World, userId: string): Refusal | undefined
   }
   world.purges.push({ table: 'messages', where: { senderId: userId } })
   world.removeScope('user', userId)
+  world.removeScope('inbox', userId)
   return void settle(world)
 }

@@ -47,7 +47,7 @@ export const readAlerts = onAccount.command({
   settles: false,
   guard: anyMember,
   run({ world, user }, { through }) {
-    for (const alert of Object.values(user.notifications)) {
+    for (const alert of Object.values(world.inbox(user.id).notifications)) {
       if (alert.readAt === null && alert.createdAt <= through)
         world.edit('notifications', alert, { readAt: world.now })
     }

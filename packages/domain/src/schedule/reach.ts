@@ -1,11 +1,11 @@
 import { dequal } from 'dequal/lite'
 import type { Change, World } from '../engine'
-import { type Absence, type GroupState, type Occurrence, scopeKey, type Table } from '../model'
+import { type Absence, type GroupState, type Occurrence, rowsOf, type Table } from '../model'
 import { statusOf } from './occurrences'
 
 /** How much of a group needs settling. Ask afresh each time: one stage's changes widen it for the next. */
 export interface Reach {
-  occurrences(): Occurrence[]
+  occurrences(): readonly Occurrence[]
   rotation(): boolean
 }
 
@@ -39,23 +39,23 @@ function movesTurns({ before, after }: Change<'occurrences'>): boolean {
 }
 
 export function wholeOf(group: GroupState): Reach {
-  return { occurrences: () => Object.values(group.occurrences), rotation: () => true }
+  return { occurrences: () => rowsOf(group.occurrences), rotation: () => true }
 }
 
 /** What this command's changes can bear on, in a group that was settled before it. */
 export function reachOfChanges(world: World, group: GroupState): Reach {
-  const isWide = (): boolean => world.tablesWritten().some((it) => !NARROW_TABLES.includes(it))
+  const isWide = (): boolean => world.tablesWritten.some((it) => !NARROW_TABLES.includes(it))
   const absences = (): Absence[] =>
     world.changed('absences').flatMap(({ before, after }) => [before ?? [], after ?? []].flat())
   return {
-    occurrences(): Occurrence[] {
-      const all = Object.values(group.occurrences)
+    occurrences(): readonly Occurrence[] {
+      const all = rowsOf(group.occurrences)
       if (isWide()) return all
-      const before = world.stateBefore(scopeKey('group', group.id)).occurrences
+      const changed = new Set(world.changed('occurrences').map(({ after }) => after))
       const away = absences()
       return all.filter(
         (it) =>
-          it !== before?.[it.id] ||
+          changed.has(it) ||
           // Its marks are made without settling.
           statusOf(it) === 'in_progress' ||
           away.some((absence) => absenceCovers(absence, it)),

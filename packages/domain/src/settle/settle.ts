@@ -58,8 +58,7 @@ function affectedGroupIds(world: World): string[] {
     const family = world.findFamily(familyId)
     return family ? groupIdsOf(family) : []
   }
-  const changes = world.changes().filter(({ table }) => table !== 'notifications')
-  return [...changesByScope(changes).keys()].map(parseScopeKey).flatMap(({ kind, id }) => {
+  return [...changesByScope(world.changes()).keys()].map(parseScopeKey).flatMap(({ kind, id }) => {
     if (kind === 'group') return [id]
     if (kind === 'family') return groupsOf(id)
     const user = kind === 'user' ? world.findUser(id) : undefined

@@ -1,14 +1,15 @@
 import type { World } from '../engine'
 import { addToHistory } from '../fairness/standings'
-import { revokeLinklessGuests } from '../links/guests'
-import { type GroupState, type Occurrence, scopeKey } from '../model'
+import { syncRoster } from '../groups/roster'
+import { forgetGuests, revokeLinklessGuests } from '../links/guests'
+import { type GroupState, type Occurrence, rowsOf, scopeKey } from '../model'
 import { isFinal } from '../rides/plan-rides'
 import { type Reach, reachOfChanges } from '../schedule/reach'
 import { addDays, DAY_MS, dayAt } from '../time'
 import { dutiesOf, keepWatch } from '../watch/keep-watch'
 import { settleGroups } from './settle'
 
-const RECENT_DAYS = 14
+const RECENT_DAYS = 7
 /** Time changes nothing about a ride that is further off than this. */
 const NEAR_MS = 8 * DAY_MS
 
@@ -23,11 +24,11 @@ function isOld(occurrence: Occurrence, cutoff: string): boolean {
 /** Moves what is old out of the group's scope, so that nothing daily grows with history. */
 function archiveOld(world: World, group: GroupState): void {
   const cutoff = addDays(dayAt(world.now, group.info.zone), -RECENT_DAYS)
-  const old = Object.values(group.occurrences).filter((occurrence) => isOld(occurrence, cutoff))
+  const old = rowsOf(group.occurrences).filter((occurrence) => isOld(occurrence, cutoff))
   addToHistory(world, group, old)
   for (const occurrence of old) world.archive('occurrences', occurrence)
 
-  const inUse = new Set(Object.values(group.occurrences).map(({ seriesId }) => seriesId))
+  const inUse = new Set(rowsOf(group.occurrences).map(({ seriesId }) => seriesId))
   for (const series of Object.values(group.series)) {
     if (series.endDate !== null && series.endDate < cutoff && !inUse.has(series.id))
       world.remove('series', series)
@@ -46,13 +47,16 @@ function reachOfTime(world: World, group: GroupState): Reach {
     it.at < world.now + NEAR_MS ||
     it !== before?.[it.id] ||
     it.rides.some(({ plan }) => !plan || !isFinal(world, plan))
-  return { occurrences: () => Object.values(group.occurrences).filter(isDue), rotation: () => true }
+  return { occurrences: () => rowsOf(group.occurrences).filter(isDue), rotation: () => true }
 }
 
 /** All that the passing of time does to a group. Running it twice changes nothing. */
 export function tendGroup(world: World, groupId: string): void {
   const group = world.findGroup(groupId)
   if (!group) return
+  // This loads the families and adults, before any work that would then be done again.
+  syncRoster(world, group)
+  forgetGuests(world, group)
   archiveOld(world, group)
   revokeLinklessGuests(world, group)
   settleGroups(world, [groupId], () => reachOfTime(world, group))
@@ -63,7 +67,7 @@ export function tendGroup(world: World, groupId: string): void {
 export function nextTendAt(
   group: GroupState,
   now: number,
-  occurrences = Object.values(group.occurrences),
+  occurrences = rowsOf(group.occurrences),
 ): number {
   let soonest = now + DAY_MS
   for (const occurrence of occurrences) {
@@ -79,6 +83,6 @@ export function tendAtAfterChanges(world: World, group: GroupState): number {
   const dates = new Set(
     [...former, ...reachOfChanges(world, group).occurrences()].map(({ date }) => date),
   )
-  const sameDay = Object.values(group.occurrences).filter(({ date }) => dates.has(date))
+  const sameDay = rowsOf(group.occurrences).filter(({ date }) => dates.has(date))
   return nextTendAt(group, world.now, sameDay)
 }

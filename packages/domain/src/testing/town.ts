@@ -105,7 +105,7 @@ export class Town {
   }
 
   inbox(userId: string): Notification[] {
-    return Object.values(this.world().user(userId).notifications)
+    return Object.values(this.world().inbox(userId).notifications)
   }
 
   world(actor: Actor = { kind: 'job' }): World {

@@ -1,3 +1,5 @@
+import { remembering } from '../remembering'
+
 /** A calendar day, `YYYY-MM-DD`. Days compare as strings, and belong to no time zone. */
 export type Day = string
 
@@ -6,9 +8,17 @@ export const MINUTE_MS = 60 * SECOND_MS
 export const HOUR_MS = 60 * MINUTE_MS
 export const DAY_MS = 24 * HOUR_MS
 
+const REMEMBERED_DAYS = 5000
+
+// Dates are slow to read and write, and every group asks about the same few.
+const weekdays = remembering<number>(REMEMBERED_DAYS)
+const laterDays = remembering<Day>(REMEMBERED_DAYS)
+
 // A day parses as midnight in UTC, where every day is as long as the next.
 export function addDays(day: Day, count: number): Day {
-  return new Date(Date.parse(day) + count * DAY_MS).toISOString().slice(0, 10)
+  return laterDays(`${day} ${count}`, () =>
+    new Date(Date.parse(day) + count * DAY_MS).toISOString().slice(0, 10),
+  )
 }
 
 export function daysBetween(from: Day, to: Day): number {
@@ -17,7 +27,7 @@ export function daysBetween(from: Day, to: Day): number {
 
 /** 0 is Sunday. */
 export function weekdayOf(day: Day): number {
-  return new Date(day).getUTCDay()
+  return weekdays(day, () => new Date(day).getUTCDay())
 }
 
 export function daysFrom(first: Day, count: number): Day[] {

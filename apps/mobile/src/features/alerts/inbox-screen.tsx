@@ -3,7 +3,7 @@ import { router, useIsFocused } from 'expo-router'
 import { type ReactElement, useEffect } from 'react'
 import { FlatList } from 'react-native'
 import { client } from '@/data/client'
-import { useNow, useUser } from '@/data/state'
+import { useAlerts, useNow } from '@/data/state'
 import { IconButton } from '@/ui/button'
 import { age } from '@/ui/format'
 import { Icon, type IconName } from '@/ui/icon'
@@ -28,7 +28,7 @@ const ICONS: Record<AlertTopic, IconName> = {
 
 export function InboxScreen(): ReactElement {
   const now = useNow()
-  const alerts = Object.values(useUser().notifications).sort((a, b) => b.createdAt - a.createdAt)
+  const alerts = useAlerts()
   const through = useIsFocused()
     ? alerts.find(({ readAt }) => readAt === null)?.createdAt
     : undefined

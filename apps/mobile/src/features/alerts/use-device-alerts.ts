@@ -12,7 +12,7 @@ import {
 import { router } from 'expo-router'
 import { useEffect, useRef } from 'react'
 import { client } from '@/data/client'
-import { useClient, useGroups, useUser } from '@/data/state'
+import { useAlerts, useClient, useGroups, useUser } from '@/data/state'
 import { isForeground, onForeground } from '@/platform/connectivity'
 import { reportError } from '@/platform/monitoring'
 import type { LocalAlert } from '@/platform/notification-types'
@@ -60,11 +60,10 @@ export function scheduleReminders(groups: GroupState[], user: UserState): Promis
 
 /** Shows each alert that arrives by socket: in the app if it is open, or on the device if no push will. */
 function useSocketAlerts(user: UserState): void {
-  const known = useRef(new Set(Object.keys(user.notifications)))
+  const alerts = useAlerts()
+  const known = useRef(new Set(alerts.map(({ id }) => id)))
   useEffect(() => {
-    for (const alert of Object.values(user.notifications).sort(
-      (a, b) => a.createdAt - b.createdAt,
-    )) {
+    for (const alert of [...alerts].reverse()) {
       if (known.current.has(alert.id)) continue
       known.current.add(alert.id)
       if (client.now() - alert.createdAt > FRESH_MS || !wantsAlert(user.info, alert)) continue
@@ -78,7 +77,7 @@ function useSocketAlerts(user: UserState): void {
       else if (access === 'granted' && !registered && alert.deliverAt <= client.now())
         notifications.show({ ...alert, url }).catch(reportError)
     }
-  }, [user.notifications, user.info])
+  }, [alerts, user.info])
 }
 
 export function useDeviceAlerts(): void {

@@ -3,7 +3,7 @@ import { Redirect, useIsFocused } from 'expo-router'
 import { Tabs } from 'expo-router/js-tabs'
 import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
-import { useGroups, useUser } from '@/data/state'
+import { useAlerts, useGroups, useUser } from '@/data/state'
 import { TabBar } from '@/ui/tabs'
 import { useNewRelease } from './use-new-release'
 
@@ -20,12 +20,10 @@ function Scene({ children }: { children: ReactNode }): ReactElement {
 export function TabsLayout(): ReactElement {
   const user = useUser()
   const groups = useGroups()
+  const unreadAlerts = useAlerts().filter(({ readAt }) => readAt === null).length
   useNewRelease()
   if (Object.keys(user.familyMembers).length === 0) return <Redirect href="/setup" />
 
-  const unreadAlerts = Object.values(user.notifications).filter(
-    ({ readAt }) => readAt === null,
-  ).length
   const unreadChat = groups.flatMap((group) => unreadMessages(group, user)).length
   return (
     <Tabs

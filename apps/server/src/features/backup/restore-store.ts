@@ -1,4 +1,4 @@
-import { organiserIdsIn, restoreNotice, specOf, TABLE_NAMES } from '@carpool/domain'
+import { organiserIdsIn, restoreNotice, scopeKey, specOf, TABLE_NAMES } from '@carpool/domain'
 import { decodeRow, encodeRow, rowText } from '../../db/row-codec'
 import { type Db, untyped } from '../../db/schema'
 import { newRecordId, newToken } from '../auth/tokens'
@@ -24,5 +24,10 @@ export async function endAllAccess(db: Db, now: number): Promise<void> {
       encodeRow('notifications', restoreNotice(group, { id: newRecordId(), userId, now })),
     )
     await untyped(db).insertInto('notifications').values(notices).execute()
+    await db
+      .insertInto('scopes')
+      .values(organiserIdsIn(group).map((id) => ({ key: scopeKey('inbox', id), version: 1 })))
+      .onConflict((it) => it.doNothing())
+      .execute()
   }
 }

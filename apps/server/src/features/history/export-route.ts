@@ -22,7 +22,7 @@ export function exportRoute(router: Router, { db, engine }: Services): void {
       return (
         mustBeGuardian(subject) ?? {
           family,
-          account: subject.user,
+          account: { ...subject.user, ...world.inbox(userId) },
           groupIds: new Set(Object.values(subject.family.groupFamilies).map((it) => it.groupId)),
         }
       )

@@ -1,9 +1,15 @@
-import { CLOSE, type ServerFrame } from '@carpool/contract'
+import { CLOSE, type ServerFrame, type Versions } from '@carpool/contract'
 import { type ScopeKey, scopesReadBy } from '@carpool/domain'
 import { isStill, type Reading } from '../../engine/engine'
 import { readVersions } from '../../engine/scope-store'
 import type { Connection } from '../../realtime/hub'
 import type { Services } from '../../services'
+
+function versionsOf(keys: ScopeKey[], stored: Map<string, number>): Versions {
+  const versions: Versions = Object.create(null)
+  for (const key of keys) versions[key] = stored.get(key) ?? 0
+  return versions
+}
 
 /** Checks sign-ins and reads versions, for many connections with two queries. */
 export class Heartbeats {
@@ -25,10 +31,10 @@ export class Heartbeats {
         continue
       }
       const listed = this.listed.get(connection)
-      const versions: Record<string, number> = {}
-      if (listed && listed.result.length > 0 && isStill(listed, stored)) {
-        for (const key of listed.result) versions[key] = stored.get(key) ?? 0
-      } else Object.assign(versions, await this.listAfresh(connection))
+      const versions =
+        listed && listed.result.length > 0 && isStill(listed, stored)
+          ? versionsOf(listed.result, stored)
+          : await this.listAfresh(connection)
       const frame: ServerFrame = {
         type: 'heartbeat',
         epoch: instance.epoch,
@@ -40,13 +46,13 @@ export class Heartbeats {
     return frames
   }
 
-  private async listAfresh(connection: Connection): Promise<Record<string, number>> {
+  private async listAfresh(connection: Connection): Promise<Versions> {
     const { engine, db } = this.services
     const { userId } = connection
     const listed = await engine.reading({ kind: 'user', userId }, (world) =>
       scopesReadBy(world, userId),
     )
     this.listed.set(connection, listed)
-    return Object.fromEntries(await readVersions(db, listed.result))
+    return versionsOf(listed.result, await readVersions(db, listed.result))
   }
 }

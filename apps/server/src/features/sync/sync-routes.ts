@@ -9,8 +9,8 @@ export function syncRoutes(router: Router, { engine, db, instance, clock, jobs }
 
   router.signedIn(SYNC, async (held, { actor, userId }) => {
     const { epoch } = instance
-    const has = (scope: string, version?: number): boolean =>
-      held.epoch === epoch && version !== undefined && held.versions[scope] === version
+    const has = (scope: string, version = 0): boolean =>
+      held.epoch === epoch && held.versions[scope] === version
 
     // A group that the device has already need not be loaded at all.
     const listed = await engine.read(actor, (world) => scopesReadBy(world, userId))

@@ -33,6 +33,7 @@ export function tendingJobs(_router: Router, { engine, db, clock, jobs, log }: S
           const group = world.findGroup(groupId)
           return setTendAt(trx, groupId, group ? nextTendAt(group, world.now) : null)
         },
+        { passing: true },
       )
     } catch (err) {
       log.error({ err, groupId }, 'tending failed')
