@@ -1,3 +1,5 @@
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval'
+import { formatISO } from 'date-fns/formatISO'
 import { remembering } from '../remembering'
 
 /** A calendar day, `YYYY-MM-DD`. Days compare as strings, and belong to no time zone. */
@@ -30,6 +32,9 @@ export function weekdayOf(day: Day): number {
   return weekdays(day, () => new Date(day).getUTCDay())
 }
 
+// date-fns works in the host's zone, so the days go in and come out as the host's own.
 export function daysFrom(first: Day, count: number): Day[] {
-  return Array.from({ length: count }, (_, index) => addDays(first, index))
+  return eachDayOfInterval({ start: `${first}T12:00`, end: `${addDays(first, count)}T12:00` })
+    .slice(0, count)
+    .map((date) => formatISO(date, { representation: 'date' }))
 }
