@@ -213,6 +213,12 @@ describe('with both homes in the group', () => {
     expect([withdrawn('to'), withdrawn('from')]).toEqual([false, true])
   })
 
+  test('either home moves her on one date without making it an exception', () => {
+    const { town, jo, ann, trip } = twoHomes()
+    town.do(jo.userId, 'setRider', { ...rideIds(trip('14')), childId: ann, riding: false })
+    expect(trip('14')).toMatchObject({ isException: false, riders: { length: 1 } })
+  })
+
   test('when the sharing ends, each keeps its record and its scheduled rides', () => {
     const { town, sam, jo, ann, josAnn, custodyId, family, annsDoors, titles, trip } = twoHomes()
     town.do(jo.userId, 'endSharing', { familyId: jo.familyId, custodyId })

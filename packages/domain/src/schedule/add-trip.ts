@@ -6,7 +6,7 @@ import { makeRegular, welcome } from '../groups/membership'
 import { field, type GroupState, LIMITS, type TripDetails } from '../model'
 import { addDays, type Day, dayAt, instantOf } from '../time'
 import { newOccurrence } from './new-occurrence'
-import { WINDOW_DAYS } from './recurrence'
+import { upcomingDates, WINDOW_DAYS } from './recurrence'
 
 export const HORIZON_DAYS = 366
 
@@ -62,8 +62,12 @@ export function welcomeRiders(
 function checkTrip(group: GroupState, input: TripInput, now: number): Refusal | undefined {
   const { date, repeat, time, homeTime, direction } = input
   const { zone } = group.info
-  if (repeat?.endDate && repeat.endDate < date) {
-    return END_BEFORE_START
+  if (repeat?.endDate && repeat.endDate < date) return END_BEFORE_START
+  if (repeat && upcomingDates({ ...repeat, startDate: date, time, zone }, now).length === 0) {
+    return (
+      checkTripDate(date, zone, now) ??
+      invalid('endDate', 'None of those weekdays comes before the end date.')
+    )
   }
   if (homeTime !== null && (direction === 'from' || homeTime <= time)) {
     return invalid('homeTime', 'The ride home must be later than the ride there.')

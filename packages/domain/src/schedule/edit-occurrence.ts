@@ -3,6 +3,7 @@ import { anyMember, mustOrganise, type OccurrenceSubject, onOccurrence } from '.
 import { conflict, invalid, isRefusal, type Refusal } from '../engine'
 import { welcome } from '../groups/membership'
 import { childToArrange } from '../groups/roles'
+import { belongsTo } from '../homes/homes-of'
 import { field, LIMITS, type Occurrence, type TripDetails } from '../model'
 import { isOpen } from '../rides/ride-state'
 import { instantOf } from '../time'
@@ -78,7 +79,7 @@ function changeRiders(
     const child = childToArrange(subject, childId)
     if (isRefusal(child)) return child
     if (viewer.organises && add.includes(childId)) welcome(world, group, child.familyId)
-    isException ||= occurrence.seriesId !== null && !viewer.familyIds.includes(child.familyId)
+    isException ||= occurrence.seriesId !== null && !belongsTo(group, child, viewer.familyIds)
   }
   if (occurrence.riders.some((it) => remove.includes(it.childId) && it.state !== 'expected')) {
     return conflict('already_marked', 'The driver has already marked that child.')

@@ -164,6 +164,10 @@ test.each([
   ],
   [{ date: '2027-01-10' }, 'That date has passed.'],
   [{ repeat: null, date: '2028-02-01' }, 'Choose a date within a year.'],
+  [
+    { repeat: { weekdays: [5], endDate: '2027-01-13' } },
+    'None of those weekdays comes before the end date.',
+  ],
   [{ homeTime: '07:00' }, 'The ride home must be later than the ride there.'],
 ])('a trip with %j is refused', (wrong, message) => {
   const { town, groupId, parents, childIds } = carpool()
@@ -182,6 +186,7 @@ test('any run of edits, splits, cancellations and top-ups doubles no date and lo
       'split',
       'weekdays',
       'riders',
+      'end date',
       'wait',
     ),
     which: fc.nat(25),
@@ -204,6 +209,7 @@ test('any run of edits, splits, cancellations and top-ups doubles no date and lo
       for (const { action, which, amount, weekdays } of steps) {
         const ahead = occurrencesOf(group()).filter((it) => it.at > town.now)
         const target = ahead[which % ahead.length]
+        if (!target) break
         const send = (name, input = {}) =>
           !isRefusal(town.try(sam.userId, name, { ...rideIds(target), ...input }))
         const edit = (input) =>
@@ -217,6 +223,8 @@ test('any run of edits, splits, cancellations and top-ups doubles no date and lo
         if (action === 'weekdays') send('editSeries', { weekdays })
         if (action === 'riders')
           send('editSeries', amount % 2 ? { addChildIds: [ben] } : { removeChildIds: [ben] })
+        if (action === 'end date')
+          send('editSeries', { endDate: amount % 2 ? null : addDays(target.originalDate, amount) })
         if (action === 'wait') town.advanceTo(town.now + (amount * DAY_MS) / 2)
 
         const all = [...Object.values(group().occurrences), ...town.archived.map(({ row }) => row)]
@@ -260,3 +268,54 @@ test('a ride that is put off at night is announced at once', () => {
   const moved = town.inbox(parents[1].userId).find(({ title }) => title.endsWith('moved'))
   expect([moved.deliverAt, on('01-12').notice?.at]).toEqual([town.now, town.now])
 })
+
+test('a trip that is cut short and then carried on keeps its cancelled and moved dates, each once', () => {
+  const { town, parents, ids, group } = schoolWeek()
+  const sam = parents[0].userId
+  town.do(sam, 'editSeries', { ...ids('02-01'), time: '07:45' })
+  town.do(sam, 'cancelOccurrence', ids('02-03'))
+  town.do(sam, 'editOccurrence', { ...ids('02-04'), time: '09:00' })
+  town.do(sam, 'editSeries', { ...ids('01-18'), endDate: '2027-01-22' })
+  town.do(sam, 'editSeries', { ...ids('01-18'), endDate: null })
+  expect(dated(group(), '02-03')).toMatchObject([{ cancelledBy: 'hand' }])
+  expect(dated(group(), '02-04')).toMatchObject([{ time: '09:00' }])
+})
+
+test.each([{ endDate: '2027-01-29' }, { weekdays: [1] }])(
+  'taking back days off revives no ride that %j has dropped meanwhile',
+  (change) => {
+    const { town, groupId, parents, ids, group } = schoolWeek()
+    const sam = parents[0].userId
+    const range = { groupId, label: 'Break', firstDate: '2027-02-15', lastDate: '2027-02-19' }
+    const skipRangeId = town.do(sam, 'addDaysOff', range)
+    town.do(sam, 'editSeries', { ...ids('01-18'), ...change })
+    town.do(sam, 'removeDaysOff', { groupId, skipRangeId })
+    expect(dated(group(), '02-16')).toEqual([])
+  },
+)
+
+test('a change of riders on the series leaves alone a car that is on its way', () => {
+  const { town, groupId, parents, childIds, ids, on, assign, clock } = schoolWeek(3)
+  const [sam, , tom] = parents
+  assign('01-11', sam)
+  clock('01-11 07:30')
+  town.do(sam.userId, 'startRide', ids('01-11'))
+  const seriesId = town.do(sam.userId, 'editSeries', {
+    ...ids('01-11'),
+    removeChildIds: [childIds[1]],
+  })
+  town.do(tom.userId, 'setSeriesRider', { groupId, seriesId, childId: childIds[2], weekdays: [] })
+  expect([on('01-11').riders.length, childrenOn(on('01-12'))]).toEqual([3, [childIds[0]]])
+})
+
+test.each(['endSeries', 'editSeries'] as const)(
+  '%s on a moved date that outlived its trip brings no ride back',
+  (command) => {
+    const { town, parents, ids, group } = schoolWeek()
+    const sam = parents[0].userId
+    town.do(sam, 'editOccurrence', { ...ids('02-04'), time: '09:00' })
+    town.do(sam, 'editSeries', { ...ids('01-11'), endDate: '2027-01-22' })
+    town.do(sam, command, { ...ids('02-04'), time: '08:00' })
+    expect(dated(group(), '01-25')).toEqual([])
+  },
+)

@@ -33,7 +33,7 @@ import {
   withDetails,
 } from './edit-occurrence'
 import { detailsOf } from './new-occurrence'
-import { hasStarted, occurrencesOf, seriesOf } from './occurrences'
+import { hasStarted, occurrencesOf, seriesOf, statusOf } from './occurrences'
 import { runsOn } from './recurrence'
 import { listedChildIds, seriesRidersOn, syncRiders } from './riders'
 
@@ -41,11 +41,10 @@ const NO_SUCH_SERIES = missing('no_such_series', 'That trip is no longer on the 
 
 const tripIdOf = (series: Series): string => series.firstPartId ?? series.id
 
-/** The parts that earlier edits split off the same trip, and that run after this one. */
+/** The parts that earlier edits split off the same trip, and that come after this one. */
 function laterParts(group: GroupState, series: Series): Series[] {
   return Object.values(group.series)
     .filter((it) => tripIdOf(it) === tripIdOf(series) && it.startDate > series.startDate)
-    .filter(({ startDate, endDate }) => endDate === null || endDate >= startDate)
     .sort((a, b) => a.startDate.localeCompare(b.startDate))
 }
 
@@ -58,10 +57,10 @@ export function thisAndFollowing(group: GroupState, first: Occurrence): Occurren
   )
 }
 
-/** A part of a trip stops where the next begins. */
-function endingBefore(part: Series, next: Series | undefined): Series {
-  if (!next || (part.endDate !== null && part.endDate < next.startDate)) return part
-  return { ...part, endDate: addDays(next.startDate, -1) }
+/** A part of a trip stops where the next begins, unless it has stopped already. */
+function endingBefore(part: Series, date: Day | undefined): Series {
+  if (!date || (part.endDate !== null && part.endDate < date)) return part
+  return { ...part, endDate: addDays(date, -1) }
 }
 
 function mayEditSeries(subject: OccurrenceSubject): Refusal | undefined {
@@ -83,7 +82,7 @@ function splitAt(world: World, group: GroupState, series: Series, from: Day): Se
     (it) => it.seriesId === series.id && it.originalDate < from,
   )
   if (!hasEarlier && !runsBefore(series, from)) return series
-  world.edit('series', series, { endDate: addDays(from, -1) })
+  world.put('series', endingBefore(series, from))
   return {
     ...series,
     id: world.newId(),
@@ -93,17 +92,22 @@ function splitAt(world: World, group: GroupState, series: Series, from: Day): Se
   }
 }
 
-function follow(world: World, occurrence: Occurrence, series: Series, childIds: string[]): void {
-  const moved = { ...occurrence, seriesId: series.id }
-  if (hasStarted(occurrence) || !isOpen(occurrence, world.now)) world.put('occurrences', moved)
-  else if (occurrence.isException) {
-    world.put('occurrences', {
-      ...moved,
-      ...ridersOverride(seriesRidersOn(series, occurrence.originalDate), childIds),
-    })
-  } else if (runsOn(series, occurrence.originalDate) || occurrence.cancelledBy !== null) {
-    world.put('occurrences', retimed({ ...moved, ...detailsOf(series) }))
-  } else world.remove('occurrences', occurrence)
+/** Puts an occurrence under a series with the riders that it has now. Call it before saving the series. */
+function leaveAlone(world: World, group: GroupState, occurrence: Occurrence, series: Series): void {
+  const regulars = seriesRidersOn(series, occurrence.originalDate)
+  world.edit('occurrences', occurrence, {
+    seriesId: series.id,
+    ...ridersOverride(regulars, listedChildIds(group, occurrence)),
+  })
+}
+
+function follow(world: World, group: GroupState, occurrence: Occurrence, series: Series): void {
+  if (occurrence.isException || hasStarted(occurrence) || !isOpen(occurrence, world.now))
+    leaveAlone(world, group, occurrence, series)
+  // A date cancelled by hand is kept, so that it stays off if the series comes back to it.
+  else if (runsOn(series, occurrence.originalDate) || occurrence.cancelledBy === 'hand')
+    world.put('occurrences', retimed({ ...occurrence, ...detailsOf(series), seriesId: series.id }))
+  else world.remove('occurrences', occurrence)
 }
 
 export const editSeries = onOccurrence.command({
@@ -132,19 +136,25 @@ export const editSeries = onOccurrence.command({
     if (at !== occurrence.at && at < world.now && !hasStarted(occurrence))
       return invalid('time', 'That time has passed today. Make the change from the next ride on.')
 
-    const following = thisAndFollowing(group, occurrence).map(
-      (it) => [it, listedChildIds(group, it)] as const,
-    )
-    const later = laterParts(group, old)
+    const following = thisAndFollowing(group, occurrence)
+    const isCutOff = ({ startDate }: Series): boolean => startDate > (changes.endDate ?? startDate)
+    const cutOff = laterParts(group, old).filter(isCutOff)
+    const later = laterParts(group, old).filter((part) => !isCutOff(part))
     const parts = [splitAt(world, group, old, occurrence.originalDate), ...later].map(
       (part, index) =>
-        endingBefore({ ...withDetails(part, changes), riders: ridersOf(part) }, later[index]),
+        endingBefore(
+          { ...withDetails(part, changes), riders: ridersOf(part) },
+          later[index]?.startDate,
+        ),
     )
     const series = parts[0] as Series
+    for (const each of following) {
+      const begun = parts.filter(({ startDate }) => startDate <= each.originalDate)
+      follow(world, group, each, begun.at(-1) ?? series)
+    }
     for (const part of parts) world.put('series', part)
+    for (const part of cutOff) world.remove('series', part)
     makeRegular(world, group, added)
-    for (const [each, childIds] of following)
-      follow(world, each, parts.find(({ id }) => id === each.seriesId) ?? series, childIds)
     syncRiders(world, group)
     const tooMany = overLimit(
       Object.keys(group.series).length,
@@ -162,10 +172,12 @@ export const endSeries = onOccurrence.command({
   guard: mayEditSeries,
   run({ world, group, occurrence }) {
     const series = seriesOf(group, occurrence) as Series
-    for (const each of thisAndFollowing(group, occurrence))
-      if (!hasStarted(each)) world.remove('occurrences', each)
-    for (const part of [series, ...laterParts(group, series)])
-      world.edit('series', part, { endDate: addDays(occurrence.originalDate, -1) })
+    for (const each of thisAndFollowing(group, occurrence)) {
+      if (hasStarted(each) || !isOpen(each, world.now)) leaveAlone(world, group, each, series)
+      else world.remove('occurrences', each)
+    }
+    for (const part of laterParts(group, series)) world.remove('series', part)
+    world.put('series', endingBefore(series, occurrence.originalDate))
   },
 })
 
@@ -183,7 +195,11 @@ export const setSeriesRider = onGroup.command({
     const chosen = series.weekdays.filter((weekday) => weekdays.includes(weekday))
     const others = series.riders.filter((rider) => rider.childId !== childId)
     const rider = { childId, weekdays: chosen.length === series.weekdays.length ? null : chosen }
-    world.edit('series', series, { riders: chosen.length > 0 ? [...others, rider] : others })
+    const next = { ...series, riders: chosen.length > 0 ? [...others, rider] : others }
+    for (const each of Object.values(group.occurrences))
+      if (each.seriesId === seriesId && statusOf(each) === 'in_progress')
+        leaveAlone(world, group, each, next)
+    world.put('series', next)
     if (chosen.length > 0) makeRegular(world, group, [childId])
     if (viewer.organises && chosen.length > 0) welcome(world, group, child.familyId)
     return syncRiders(world, group)

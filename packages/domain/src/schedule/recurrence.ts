@@ -9,7 +9,9 @@ const REMEMBERED_WINDOWS = 500
 
 const windows = remembering<Day[]>(REMEMBERED_WINDOWS)
 
-export function runsOn(series: Series, date: Day): boolean {
+type Repeats = Pick<Series, 'weekdays' | 'startDate' | 'endDate' | 'time' | 'zone'>
+
+export function runsOn(series: Repeats, date: Day): boolean {
   return (
     date >= series.startDate &&
     (series.endDate === null || date <= series.endDate) &&
@@ -23,7 +25,7 @@ export function skipRangeOn(group: GroupState, date: Day): SkipRange | undefined
 
 /** The dates on which a series should have an occurrence now. */
 export function upcomingDates(
-  series: Series,
+  series: Repeats,
   now: number,
   windowDays = WINDOW_DAYS,
 ): readonly Day[] {
