@@ -45,8 +45,8 @@ const calendarPreview = z.object({
   events: z.array(z.object({ event: feedEvent, place: place.nullable() })),
   problems: z.array(z.string()),
   sheet: sheetReading.nullable(),
-  /** The calendar that importing this would update, rather than add to. */
-  updates: z.object({ feedId: field.id, settings: feedSettings }).nullable(),
+  /** The calendar that importing this would update, and whether it cancels what it lacks. */
+  updates: z.object({ feedId: field.id, settings: feedSettings, isWhole: z.boolean() }).nullable(),
 })
 export type CalendarPreview = z.infer<typeof calendarPreview>
 

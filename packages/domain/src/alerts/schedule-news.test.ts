@@ -114,3 +114,12 @@ test('a date that comes into the window while a parent happens to act is told to
   expect(rides()).toBe(before + 1)
   expect(town.inbox(priya.userId).at(-1).title).not.toMatch(/added|rides changed/)
 })
+
+test('whoever sent a guest hears that they are off a ride, however far ahead it is', () => {
+  const { town, parents, ids, news } = schoolWeek(2)
+  const [sam, priya] = parents
+  const link = { familyId: priya.familyId, tokenHash: 'a'.repeat(64), guestName: 'June' }
+  town.do(priya.userId, 'sendDriverLink', { ...ids('02-15'), ...link })
+  town.do(sam.userId, 'setDriver', { ...ids('02-15'), driver: null })
+  expect(news(priya)).toEqual(['No driver now'])
+})

@@ -5,6 +5,7 @@ import { homesOf } from '../homes/homes-of'
 import { contactFor } from '../links/guests'
 import { type GroupState, type Occurrence, type Ride, type Rider, scopeKey } from '../model'
 import { ridersIn, ridingOn } from '../schedule/occurrences'
+import { WINDOW_DAYS } from '../schedule/recurrence'
 import { isDriven, rideOf } from '../seating/seats'
 import { DAY_MS } from '../time'
 import { isImminent } from './about-ride'
@@ -23,10 +24,11 @@ const contactsOf = (occurrence: Occurrence | null): string[] =>
 const familiesOf = (group: GroupState, riders: Rider[]): string[] =>
   riders.flatMap((rider) => homesOf(group, rider))
 
-/** A series' next date comes into the window during whichever command runs next, and is no news. */
-const isAddedByHand = (world: World, { seriesId }: Occurrence): boolean =>
-  Boolean(world.userId) &&
-  (seriesId === null || world.changed('series').some(({ after }) => after?.id === seriesId))
+/** False if it has only come into range with the days: a series' next date, or a calendar's next year. */
+export function isNewlyAdded(world: World, { seriesId, at }: Occurrence): boolean {
+  if (seriesId === null) return world.userId !== null || at - world.now < WINDOW_DAYS * DAY_MS
+  return world.userId !== null && world.changed('series').some(({ id }) => id === seriesId)
+}
 
 /** Whether it has a time that is new to everyone, from which all of its other times follow. */
 export function isRetimed(before: Occurrence | null, after: Occurrence): boolean {
@@ -63,7 +65,7 @@ function tripNews(
     return {
       ...news('added', (ride) => `${ride} is on the schedule.`),
       major: undefined,
-      userIds: isAddedByHand(world, after) ? userIds : [],
+      userIds: isNewlyAdded(world, after) ? userIds : [],
     }
   if (!wasOn) return news('back on', (ride) => `${ride} is going ahead after all.`)
   if (isRetimed(before, after)) {
@@ -85,11 +87,11 @@ function driverNews(
   after: Occurrence,
   car: Ride,
 ): News[] {
-  const [was, now] = [crewOf(before.rides.find(({ id }) => id === car.id)), crewOf(car)]
-  const changed = [
-    ...was.filter((id) => !now.includes(id)),
-    ...now.filter((id) => !was.includes(id)),
-  ]
+  const earlier = before.rides.find(({ id }) => id === car.id)
+  const [was, now] = [crewOf(earlier), crewOf(car)]
+  const changed = [...(earlier?.crew ?? []), ...car.crew]
+    .filter(({ userId }) => was.includes(userId) !== now.includes(userId))
+    .map(contactFor)
   const soon = after.at - world.now < ANNOUNCE_TURNS_WITHIN_MS
   const byHand = car.crew.some((it) => it.assignedBy === 'hand' && !was.includes(it.userId))
   if (changed.length === 0 || (was.length === 0 && !soon && !byHand)) return []

@@ -18,11 +18,12 @@ export interface CalendarEvent {
   zone: string
 }
 
-const MARK = /Carpool ride ([0-9a-f]{20}) for (\w+)/
+const MARK = /Carpool ride ([0-9a-f]{20}) for (\w+)/g
 
 /** Finds one adult's events again by their notes: after a reinstall, and in a calendar that two share. */
 export function occurrenceIdIn(notes: string, userId: string): string | undefined {
-  const [, occurrenceId, owner] = notes.match(MARK) ?? []
+  // The names above the mark are typed by people, and may look like one.
+  const [, occurrenceId, owner] = [...notes.matchAll(MARK)].at(-1) ?? []
   return owner === userId ? occurrenceId : undefined
 }
 

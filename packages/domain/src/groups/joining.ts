@@ -5,7 +5,7 @@ import { isRefusal, overLimit } from '../engine'
 import { field, groupType, inviteRow, LIMITS } from '../model'
 import { mayTakeOnAGroup, regularChildIds } from './group-commands'
 import { inviteCode, liveInvite, renewGroupInvite, UNKNOWN_CODE } from './invites'
-import { currentFamilies, familyIn, organiserIdsOf } from './members'
+import { currentFamilies, familyIn, organiserIdsOf, possibleOrganisers } from './members'
 import { admitFamily, NO_SUCH_FAMILY, welcome } from './membership'
 
 export const groupInvite = onGroup.view({
@@ -95,7 +95,7 @@ export const previewCode = onAccount.view({
     }
     const group = world.group(groupId)
     const { name, type, organiserId } = group.info
-    const organiser = Object.values(group.groupAdults).find(({ userId }) => userId === organiserId)
+    const organiser = possibleOrganisers(group).find(({ userId }) => userId === organiserId)
     const familyName = familyIn(group, organiser?.familyId ?? '')?.name ?? ''
     return {
       kind,

@@ -1,18 +1,19 @@
 import { mustBeGuardian, mustOwn, onFamily, onGroup, viewerOf } from '../access'
 import { notify } from '../alerts/notify'
 import { conflict, type Refusal, type World } from '../engine'
-import { field, type GroupAdult, type GroupState } from '../model'
+import { field, type GroupState } from '../model'
 import { renewGroupInvite } from './invites'
-import { adultsOf, familyIn, organiserIdsOf, userIdsOf, welcomedFamilyIds } from './members'
+import {
+  familyIn,
+  isOrganisedThrough,
+  organiserIdsOf,
+  possibleOrganisers,
+  userIdsOf,
+} from './members'
 import { NO_SUCH_FAMILY } from './membership'
 import { syncRoster } from './roster'
 
 const FORMER_FAMILY = 'Former family'
-
-/** Those who could organise the group: the guardians of its welcomed families. */
-export function possibleOrganisers(group: GroupState): GroupAdult[] {
-  return adultsOf(group, welcomedFamilyIds(group)).filter((adult) => adult.role !== 'carer')
-}
 
 export function mustHandOver(group: GroupState): Refusal {
   return conflict(
@@ -41,7 +42,7 @@ export function takeFamilyOut(
 ): Refusal | undefined {
   const membership = familyIn(group, familyId)
   if (membership?.leftAt !== null) return NO_SUCH_FAMILY
-  if (viewerOf(group, group.info.organiserId)?.familyIds.every((id) => id === familyId)) {
+  if (isOrganisedThrough(group, familyId)) {
     if (possibleOrganisers(group).some((adult) => adult.familyId !== familyId))
       return mustHandOver(group)
     return void dissolveGroup(world, group)
@@ -78,8 +79,8 @@ export const removeFamily = onGroup.command({
   input: { familyId: field.id },
   offline: 'refuse',
   guard: mustOwn,
-  run({ world, group, viewer }, { familyId }) {
-    if (viewer.familyIds.every((id) => id === familyId)) return mustHandOver(group)
+  run({ world, group }, { familyId }) {
+    if (isOrganisedThrough(group, familyId)) return mustHandOver(group)
     const userIds = userIdsOf(group, [familyId])
     const refusal = takeFamilyOut(world, group, familyId)
     if (refusal) return refusal

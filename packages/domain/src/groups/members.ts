@@ -68,3 +68,15 @@ export function organiserIdsIn({ organiserId, coOrganiserIds }: Group): string[]
 }
 
 export const organiserIdsOf = (group: GroupState): string[] => organiserIdsIn(group.info)
+
+/** Those who could organise the group: the guardians of its welcomed families. */
+export function possibleOrganisers(group: GroupState): GroupAdult[] {
+  return adultsOf(group, welcomedFamilyIds(group)).filter((adult) => adult.role !== 'carer')
+}
+
+/** Whether the organiser could not organise without this family, though they may work for another. */
+export function isOrganisedThrough(group: GroupState, familyId: string): boolean {
+  return possibleOrganisers(group).every(
+    (adult) => adult.userId !== group.info.organiserId || adult.familyId === familyId,
+  )
+}

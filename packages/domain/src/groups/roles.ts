@@ -13,8 +13,7 @@ import { notify } from '../alerts/notify'
 import { conflict, forbidden, invalid, isRefusal, missing, type Refusal } from '../engine'
 import { field, type GroupChild, type GroupState } from '../model'
 import { hasDatesLeft } from '../schedule/occurrences'
-import { possibleOrganisers } from './leaving'
-import { childIn, familyIn } from './members'
+import { childIn, familyIn, possibleOrganisers } from './members'
 import { NO_SUCH_FAMILY } from './membership'
 
 const CANNOT_ORGANISE = invalid('userId', 'Only a guardian in a welcomed family can organise.')

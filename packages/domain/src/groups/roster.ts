@@ -1,7 +1,7 @@
 import type { World } from '../engine'
 import { mergeHomes } from '../homes/merge-homes'
 import { type GroupAdult, type GroupChild, type GroupState, linkId } from '../model'
-import { childIn, currentFamilies } from './members'
+import { childIn, currentFamilies, possibleOrganisers } from './members'
 
 /** Copies into a group what every member may know of its families: names, roles and seats. */
 export function syncRoster(world: World, group: GroupState): void {
@@ -50,8 +50,9 @@ export function syncRoster(world: World, group: GroupState): void {
     )
   world.replace('groupChildren', group.groupChildren, mergeHomes(world, group, families, children))
 
-  const coOrganiserIds = group.info.coOrganiserIds.filter((id) =>
-    adults.some(({ userId }) => userId === id),
+  const coOrganiserIds = group.info.coOrganiserIds.filter(
+    (id) =>
+      id !== group.info.organiserId && possibleOrganisers(group).some((it) => it.userId === id),
   )
   world.edit('groups', group.info, { coOrganiserIds })
 }

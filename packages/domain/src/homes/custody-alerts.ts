@@ -1,6 +1,7 @@
 import { dequal } from 'dequal/lite'
 import { isImminent } from '../alerts/about-ride'
 import { type Alert, notify } from '../alerts/notify'
+import { isNewlyAdded } from '../alerts/schedule-news'
 import { counted, shortDay } from '../alerts/words'
 import type { World } from '../engine'
 import { childName, userIdsOf } from '../groups/members'
@@ -90,10 +91,11 @@ function tellBothHomes(world: World, rider: Rider, trips: Occurrence[]): void {
 export function alertUndecidedSeats(world: World): void {
   const found = new Map<string, { rider: Rider; trips: Occurrence[] }>()
   for (const { before, after } of world.changed('occurrences')) {
-    if (!after || (!before && !world.userId)) continue
+    if (!after) continue
     for (const rider of after.riders) {
       const was = before?.dayHomes[rider.childId]?.seat
       if (was === 'undecided' || !needsDecision(after, rider)) continue
+      if (!before && !isNewlyAdded(world, after)) continue
       const key = linkId(after.groupId, rider.childId)
       const entry = found.get(key) ?? { rider, trips: [] }
       entry.trips.push(after)

@@ -19,6 +19,11 @@ function moveSeats(world: World, group: GroupState, from: string, to: string): v
     world.edit('series', series, { riders: seriesRidersMoved(series.riders, from, to) })
   }
   const moved = (ids: string[]): string[] => [...new Set(ids.map((id) => (id === from ? to : id)))]
+  for (const source of Object.values(group.feedSources)) {
+    world.edit('feedSources', source, ({ settings }) => {
+      settings.childIds = moved(settings.childIds)
+    })
+  }
   for (const occurrence of Object.values(group.occurrences)) {
     const seated = occurrence.riders.map(({ childId }) => childId)
     world.edit('occurrences', occurrence, (draft) => {

@@ -3,6 +3,7 @@ import { notify } from '../alerts/notify'
 import { counted, shortDay, tripName } from '../alerts/words'
 import { overLimit, type Refusal, type World } from '../engine'
 import { organiserIdsOf } from '../groups/members'
+import { contactFor } from '../links/guests'
 import {
   type Direction,
   type Feed,
@@ -14,6 +15,7 @@ import {
   type MadeTrip,
   type Occurrence,
 } from '../model'
+import { hasStarted } from '../schedule/occurrences'
 import { dayAt } from '../time'
 import { eventDay, eventTrips, hasTime } from './event-trips'
 import { changeable, followTrip } from './follow-trip'
@@ -24,6 +26,12 @@ const TITLE_LENGTH = 60
 
 export function tripsOf(world: World, group: GroupState, entry: FeedEntry): Occurrence[] {
   return [entry.to, entry.from].flatMap((made) => changeable(world, group, made) ?? [])
+}
+
+/** A driver may have left without tapping Start, so a ride whose time has come counts too. */
+function hasSetOff(world: World, group: GroupState, made: MadeTrip | null): boolean {
+  const trip = made && group.occurrences[made.occurrenceId]
+  return trip?.cancelledBy === null && (hasStarted(trip) || trip.at <= world.now)
 }
 
 function followEntry(
@@ -48,11 +56,17 @@ function followEntry(
       ? { title, date: when.date, time: when.time, place: where }
       : null
   }
+  // Children who were taken there need their ride home that day, whatever becomes of the event.
+  const [there, home] = [said('to'), said('from')]
+  const isOwed =
+    source.settings.rideHome &&
+    hasSetOff(world, group, entry.to) &&
+    there?.date !== entry.to?.said?.date
   return {
     ...entry,
     needs: isOff ? [] : trips.needs,
-    to: followTrip(world, group, source, 'to', entry.to, said('to')),
-    from: followTrip(world, group, source, 'from', entry.from, said('from')),
+    to: followTrip(world, group, source, 'to', entry.to, there),
+    from: followTrip(world, group, source, 'from', isOwed ? null : entry.from, home) ?? entry.from,
   }
 }
 
@@ -77,7 +91,7 @@ function alertNeeds(world: World, group: GroupState, feed: Feed, entries: FeedEn
     urgent: doubtful.some((trip) => isImminent(trip, world.now)),
   })
   for (const trip of doubtful.filter(({ id }) => !feed.doubtfulIds.includes(id))) {
-    const crew = trip.rides.flatMap((ride) => ride.crew.map(({ userId }) => userId))
+    const crew = trip.rides.flatMap((ride) => ride.crew.map(contactFor))
     notify(world, crew, ({ locale }) => ({
       topic: 'schedule',
       title: `${tripName(trip)} may be changing`,

@@ -1,3 +1,4 @@
+import { dequal } from 'dequal/lite'
 import { z } from 'zod'
 import type { GroupSubject } from '../access'
 import { conflict, type Done, overLimit, type Refusal, type World } from '../engine'
@@ -13,6 +14,7 @@ import {
 } from '../model'
 import { tripInput, welcomeRiders } from '../schedule/add-trip'
 import { HOUR_MS } from '../time'
+import { earlierFeed } from './earlier-feed'
 import { followFeed, tripsOf } from './follow-feed'
 
 const FETCH_EVERY_MS = HOUR_MS
@@ -45,21 +47,6 @@ export interface FeedContents {
   problems: string[]
 }
 
-/** The feed that this link or file would update: the same link, or a file with an event in common. */
-export function earlierFeed(
-  group: GroupState,
-  url: string | null,
-  events: FeedEvent[],
-): FeedSource | undefined {
-  const keyOf = ({ summary, start }: FeedEvent): string => `${start} ${summary}`
-  const keys = new Set(events.map(keyOf))
-  return Object.values(group.feedSources).find(
-    (source) =>
-      source.url === url &&
-      (url !== null || source.entries.some(({ event }) => keys.has(keyOf(event)))),
-  )
-}
-
 /** Changes a feed's settings, and passes on to its coming trips only what differs. */
 export function changeSettings(
   world: World,
@@ -74,7 +61,7 @@ export function changeSettings(
   if (refusal) return refusal
   makeRegular(world, group, added)
   const { rotation, meetingPoint } = settings
-  const meetsElsewhere = JSON.stringify(meetingPoint) !== JSON.stringify(before.meetingPoint)
+  const meetsElsewhere = !dequal(meetingPoint, before.meetingPoint)
   for (const trip of source.entries.flatMap((entry) => tripsOf(world, group, entry))) {
     const childIds = [...new Set([...trip.addedChildIds, ...added])]
     world.edit('occurrences', trip, {
@@ -92,6 +79,7 @@ export function refreshFeed(
   group: GroupState,
   feedId: string,
   { events, problems }: FeedContents,
+  isWhole = true,
 ): Refusal | undefined {
   const [feed, stored] = [group.feeds[feedId], group.feedSources[feedId]]
   if (!feed || !stored) return undefined
@@ -101,7 +89,7 @@ export function refreshFeed(
   const source = world.edit('feedSources', stored, { fetchAt })
   const trouble = feed.isLink && problems.length > 0 ? 'Some events could not be read.' : null
   world.edit('feeds', feed, { readAt: world.now, trouble })
-  return followFeed(world, group, source, events, { isComplete: problems.length === 0 })
+  return followFeed(world, group, source, events, { isComplete: isWhole && problems.length === 0 })
 }
 
 export function noteFeedTrouble(
@@ -124,7 +112,7 @@ export function importTrips(
 ): Done | Refusal {
   if (contents.events.length === 0) return NOTHING_AHEAD
   const { name, url, sheet, settings } = from
-  const earlier = earlierFeed(group, url, contents.events)
+  const { source: earlier, isWhole } = earlierFeed(group, url, contents.events, world.now) ?? {}
   const ids = { id: earlier?.id ?? world.newId(), groupId: group.id }
   const source: FeedSource = earlier
     ? { ...earlier, sheet }
@@ -137,6 +125,6 @@ export function importTrips(
   return (
     overLimit(Object.keys(group.feeds).length, LIMITS.feedsPerGroup, 'calendars in a group') ??
     changeSettings(world, group, source, settings) ??
-    refreshFeed(world, group, ids.id, contents) ?? { id: ids.id }
+    refreshFeed(world, group, ids.id, contents, isWhole) ?? { id: ids.id }
   )
 }

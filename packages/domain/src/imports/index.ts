@@ -1,4 +1,5 @@
 export * from './closures'
+export * from './earlier-feed'
 export * from './event-trips'
 export * from './feed-commands'
 export * from './import-trips'

@@ -1,16 +1,9 @@
 import { z } from 'zod'
-import {
-  anyMember,
-  groupIdsOf,
-  mustBeAdmin,
-  mustBeGuardian,
-  onAccount,
-  onFamily,
-  viewerOf,
-} from '../access'
+import { anyMember, groupIdsOf, mustBeAdmin, mustBeGuardian, onAccount, onFamily } from '../access'
 import { notify } from '../alerts/notify'
 import { conflict, forbidden, invalid, isRefusal, missing, overLimit, type World } from '../engine'
 import { inviteCode, issueInvite, liveInvite, UNKNOWN_CODE } from '../groups/invites'
+import { isOrganisedThrough } from '../groups/members'
 import { type FamilyMember, type FamilyState, field, LIMITS, linkId } from '../model'
 import { addFamilyMember } from './family-members'
 
@@ -29,8 +22,7 @@ export function unlink(world: World, family: FamilyState, member: FamilyMember):
 
   const admin = Object.values(family.familyMembers).find(({ role }) => role === 'admin')
   for (const group of groupIdsOf(family).map((id) => world.group(id))) {
-    const onlyThroughUs = viewerOf(group, member.userId)?.familyIds.every((id) => id === family.id)
-    if (admin && onlyThroughUs && group.info.organiserId === member.userId) {
+    if (admin && group.info.organiserId === member.userId && isOrganisedThrough(group, family.id)) {
       world.edit('groups', group.info, { organiserId: admin.userId })
     }
   }

@@ -1,6 +1,7 @@
 import { groupIdsOf } from '../access'
 import type { Refusal, World } from '../engine'
-import { dissolveGroup, mustHandOver, possibleOrganisers } from '../groups/leaving'
+import { dissolveGroup, mustHandOver } from '../groups/leaving'
+import { possibleOrganisers } from '../groups/members'
 import { settle } from '../settle/settle'
 import { HAND_OVER_FAMILY, unlink } from './adults'
 import { dissolveFamily } from './dissolve-family'

@@ -36,10 +36,11 @@ export function siteFor(
 ): Omit<Site, 'childIds'> | undefined {
   if (occurrence.meetingPoint)
     return { id: 'meeting', kind: 'shared', place: occurrence.meetingPoint }
-  // A family that has left takes its address with it.
-  if (!childIn(group, rider.childId) || familyIn(group, rider.familyId)?.leftAt !== null)
-    return undefined
-  const family = world.family(rider.familyId)
+  // A family that has left takes its address with it, once its child has been brought home.
+  const isIn = childIn(group, rider.childId) && familyIn(group, rider.familyId)?.leftAt === null
+  const isHomeward = rider.state === 'picked_up' && occurrence.direction === 'from'
+  const family = isIn || isHomeward ? world.findFamily(rider.familyId) : undefined
+  if (!family) return undefined
   const pickup = ownChild(family, rider.childId)?.pickup
   const stop = routeStopFor(group, rider.childId, pickup ?? family.info.home)
   if (stop) return { ...stop, kind: 'shared' }

@@ -1,4 +1,4 @@
-import { IMPORTS } from '@carpool/contract'
+import { type CalendarSource, IMPORTS } from '@carpool/contract'
 import {
   earlierFeed,
   type GroupSubject,
@@ -20,6 +20,8 @@ import { dueFeeds } from './due-feeds-store'
 import { FeedReader } from './feed-reader'
 
 const FEEDS_AT_ONCE = 8
+
+const linkOf = (source: CalendarSource): string | null => ('url' in source ? source.url : null)
 
 function organising(world: World, groupId: string): GroupSubject | Refusal {
   const subject = onGroup.resolve(world, { groupId })
@@ -47,14 +49,20 @@ export function importRoutes(router: Router, services: Services): void {
     asOrganiser(caller, groupId, async ({ group }) => {
       const calendar = await reader.read(source, group.info.zone, sheet)
       if (isRefusal(calendar)) return calendar
-      const earlier = earlierFeed(group, 'url' in source ? source.url : null, calendar.events)
+      const earlier = earlierFeed(group, linkOf(source), calendar.events, clock.now())
       return {
         events: calendar.events
           .filter(({ cancelled }) => !cancelled)
           .map((event) => ({ event, place: knownPlace(group, event) })),
         problems: calendar.problems,
         sheet: calendar.sheet ?? null,
-        updates: earlier ? { feedId: earlier.id, settings: earlier.settings } : null,
+        updates: earlier
+          ? {
+              feedId: earlier.source.id,
+              settings: earlier.source.settings,
+              isWhole: earlier.isWhole,
+            }
+          : null,
       }
     }),
   )
@@ -63,7 +71,7 @@ export function importRoutes(router: Router, services: Services): void {
     asOrganiser(caller, groupId, async ({ group }) => {
       const calendar = await reader.readWhole(source, group.info.zone, sheet)
       if (isRefusal(calendar)) return calendar
-      const url = 'url' in source ? source.url : null
+      const url = linkOf(source)
       const name = readTitle(calendar.name ?? ('name' in source ? source.name : 'Calendar')).summary
       // A linked sheet may later hold only dates that prove no order.
       const kept = {
