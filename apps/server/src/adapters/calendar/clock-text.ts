@@ -10,9 +10,13 @@ export interface Clock {
   is24Hour: boolean
 }
 
-/** Reads "14:30", "2:30 PM", "2.30pm", "14h30", "1430" or "noon". */
+/** Reads "14:30", "2:30 PM", "2.30pm", "14h30", "1430", "noon", or a spreadsheet's bare fraction of a day. */
 export function readClock(written: string): Clock | undefined {
   const text = written.trim().toLowerCase()
+  if (/^0[.,]\d+$/.test(text)) {
+    const minutes = Math.round(Number(text.replace(',', '.')) * DAY_MINUTES)
+    return { minutes, isCertain: true, is24Hour: false }
+  }
   const [, digits, past = '0', half] =
     (/^(12 )?noon$/.test(text) ? '12pm' : text).match(CLOCK) ?? []
   const hour = Number(digits)

@@ -4,9 +4,10 @@ import { readClock, timeOf } from './clock-text'
 const SUMMARY_LENGTH = 200
 const LOCATION_LENGTH = 300
 const SEARCHED_LENGTH = 4000
+const MOST_TIMES = 5
 const LONGEST_LEAD_MS = 6 * HOUR_MS
 
-const ARRIVE = String.raw`\b(?:arriv(?:e|al)|be there|meet|report|check.?in|warm.?ups?|call time|treff(?:punkt|en|zeit)?)\b`
+const ARRIVE = String.raw`\b(?:arriv(?:e|al)|be there|(?<!(?:swim|track|dual|country) )meet|report|check.?in|warm.?ups?|call time|treff(?:punkt|en|zeit)?)\b`
 const LEAD = String.raw`(?:(\d{1,2}(?:\.\d+)?|an|one) ?(?:hours?|hrs?|h)\b)?(?: and)? ?(?:(\d{1,3}) ?(?:minutes?|mins?|m)\b\.?)?`
 const EARLY = new RegExp(
   `${ARRIVE}(?: time)?:? (?:at least )?${LEAD} (?:early|before|prior|ahead)`,
@@ -14,7 +15,7 @@ const EARLY = new RegExp(
 )
 const AT = new RegExp(
   String.raw`${ARRIVE}(?: time)?(?: is)?[: -]*(?:(?:at|by|um|@) ?)?(\d{1,2}(?:[:.]\d\d(?: ?[ap]\.?m\b)?| ?[ap]\.?m\b))(?:\W{1,3}(eastern|central|mountain|pacific) time)?`,
-  'i',
+  'gi',
 )
 const US_ZONES: Record<string, string> = {
   eastern: 'America/New_York',
@@ -25,18 +26,18 @@ const US_ZONES: Record<string, string> = {
 
 const OFF = '(?:cancell?ed|postponed|rained out|abgesagt)'
 const MARKED_OFF = new RegExp(
-  String.raw`^[[(*]+${OFF}[\])*]+:? ?|^${OFF} ?[:!–-] ?| ?[[(]${OFF}[\])]$| [–-] ${OFF}$`,
+  String.raw`^[[(*]+${OFF}[\])*]+:? ?|^${OFF} ?[:!–-] ?|^cancell?ed | ?[[(]${OFF}[\])]$| [–-] ${OFF}$|:?(?<!\b(?:not|if|unless)) cancell?ed[.!]*$`,
   'i',
 )
 
-/** When an event's words say to be there. A time after the start, or far before it, is not that. */
+/** The earliest that an event's words say to be there. A time after the start, or far before it, is not that. */
 export function arrivalIn(words: string, start: number, zone: string): number | undefined {
   const text = words.slice(0, SEARCHED_LENGTH).replace(/\s+/g, ' ')
   const [, hours, minutes] = text.match(EARLY) ?? []
-  const [, written, region = ''] = text.match(AT) ?? []
   const candidates: number[] = []
-  const clock = written ? readClock(written) : undefined
-  if (clock) {
+  for (const [, written = '', region = ''] of [...text.matchAll(AT)].slice(0, MOST_TIMES)) {
+    const clock = readClock(written)
+    if (!clock) continue
     const where = US_ZONES[region.toLowerCase()] ?? zone
     const readings = clock.isCertain ? [clock.minutes] : [clock.minutes, clock.minutes + 720]
     candidates.push(...readings.map((it) => instantOf(dayAt(start, where), timeOf(it), where)))
@@ -45,7 +46,7 @@ export function arrivalIn(words: string, start: number, zone: string): number | 
     const lead = (hours ? Number(hours) || 1 : 0) * HOUR_MS + Number(minutes ?? 0) * MINUTE_MS
     candidates.push(start - lead)
   }
-  return candidates.find((at) => at <= start && start - at <= LONGEST_LEAD_MS)
+  return candidates.sort((a, b) => a - b).find((at) => at <= start && start - at <= LONGEST_LEAD_MS)
 }
 
 /** An event's name without a mark such as "[CANCELED]", which some apps use in place of a status. */
@@ -64,5 +65,7 @@ export function readLocation(text: string): string | null {
 }
 
 export function saysOff(status: string): boolean {
-  return new RegExp(`^${OFF}$`, 'i').test(status.trim())
+  return new RegExp(String.raw`^(?:${OFF}|rainout|ppd)\b(?!.*\b(?:from|make.?up))`, 'i').test(
+    status.trim(),
+  )
 }

@@ -1,5 +1,6 @@
 import { dayAt, instantOf, isZone } from '@carpool/domain'
 import ical, { type VEvent } from 'node-ical'
+import { z } from 'zod'
 import { CalendarError } from './calendar-error'
 import type { DateWindow } from './date-window'
 
@@ -12,6 +13,8 @@ const USED_LINE =
   /^(DTSTART|DTEND|DURATION|RRULE|EXDATE|RDATE|RECURRENCE-ID|UID|SEQUENCE|STATUS|SUMMARY|DESCRIPTION|LOCATION|GEO)[;:]/
 const NEEDS_ITS_ZONE = /^(RRULE|RDATE|EXDATE|RECURRENCE-ID|DURATION)/
 const ZONED_TIME = /^(DTSTART|DTEND);TZID=([^"]+):(\d{4})(\d\d)(\d\d)T(\d\d)(\d\d)(\d\d)$/
+const MOMENT = /^([1-9]\d{3})(\d\d)(\d\d)(?:T(?:(?:[01]\d|2[0-3])[0-5]\d|2400)[0-6]\dZ?)?$/
+const isoDate = z.iso.date()
 const OUTLOOK_CUSTOM_ZONE = 'Customized Time Zone'
 const MAX_ZONES = 100
 
@@ -55,6 +58,14 @@ export function parseEvent(lines: string[], before: string[] = []): VEvent {
   return parsed.find((it) => it?.type === 'VEVENT') as VEvent
 }
 
+/** Whether pinned lines hold only dates and times that exist. node-ical would make 31 April into 1 May. */
+export function hasRealDates(lines: string[]): boolean {
+  return lines
+    .filter((line) => TIMED_LINE.test(line))
+    .flatMap((line) => line.slice(line.lastIndexOf(':') + 1).split(','))
+    .every((value) => value === '' || isoDate.safeParse(value.replace(MOMENT, '$1-$2-$3')).success)
+}
+
 /** Parses pinned lines. node-ical is slow with zones, so an event that happens once goes to it in UTC. */
 export function parsePinned(lines: string[]): VEvent {
   if (lines.some((line) => NEEDS_ITS_ZONE.test(line))) return parseEvent(lines)
@@ -71,7 +82,9 @@ export function parsePinned(lines: string[]): VEvent {
 
 /** Asks node-ical what an id stands for: a Windows name, a display name, or rules of its own. */
 function resolveZone(id: string, rules: string[] | undefined, year: string): string | undefined {
-  if (isZone(id)) return id
+  // Some writers put a path before the name: "/mozilla.org/20050126_1/America/Chicago".
+  const named = [id, id.split('/').slice(-2).join('/')].find(isZone)
+  if (named) return named
   const probe = (name: string, before?: string[]): string | undefined => {
     const { tz } = parseEvent([`DTSTART;TZID="${name}":${year}0601T120000`], before).start ?? {}
     if (tz && isZone(tz) && !/^[+-]/.test(tz)) return tz
@@ -103,7 +116,7 @@ export function zonePinner(file: IcsFile, window: DateWindow): (lines: string[])
     const [, name, rest = ''] = line.match(TIMED_LINE) ?? []
     if (!name) return line
     const colon = rest.lastIndexOf(':')
-    const value = rest.slice(colon + 1).replace(/\/[^,]*/g, '')
+    const value = rest.slice(colon + 1).replace(/\/[^,]*|\s/g, '')
     if (!value.includes('T') || value.endsWith('Z')) return `${name}:${value}`
     const [, quoted, bare] = rest.slice(0, colon).match(/TZID=(?:"([^"]*)"|([^;]*))/i) ?? []
     const id = quoted ?? bare

@@ -55,6 +55,7 @@ describe.each(HOST_ZONES)('on a host in %s', (hostZone) => {
   test.each([
     ['Pacific Standard Time', '18:00'],
     ['"(UTC+05:30) Somewhere"', '04:30'],
+    ['/mozilla.org/20050126_1/America/Chicago', '16:00'],
     ['Nowhere/Known', '15:00'],
     ['tzone://Microsoft/Custom', '15:00'],
   ])('10:00 in the zone %s is %s UTC', async (id, time) => {
@@ -84,6 +85,8 @@ test.each([
   ['Arrive 1 hour 15 mins before kick-off', '13:45'],
   ['Meet at 9.20 by the gate', '14:20'],
   ['Treffpunkt 09:00 Uhr', '14:00'],
+  ['Warm-ups at 9:30. Arrive by 9:15', '14:15'],
+  ['Swim meet 10:00 AM', undefined],
   ['Arrive at 11:30 PM', undefined],
   ['Bring 30 oranges', undefined],
 ])('"%s" before a 10:00 game means %s UTC', async (DESCRIPTION, time) => {
@@ -101,11 +104,14 @@ test.each([
   ])
 })
 
-test('an unreadable event is named, and the rest are read', async () => {
-  const calendar = await readCalendar(icsOf({ SUMMARY: 'Cup', DTSTART: 'soon' }, GAME), SPRING)
-  expect(calendar.events).toHaveLength(1)
-  expect(calendar.problems).toEqual(['The dates of "Cup" could not be read.'])
-})
+test.each([{ DTSTART: 'soon' }, { DTSTART: '20270231T100000' }, { EXDATE: 'Easter' }])(
+  'an event with %o is named, and the rest are read',
+  async (fault) => {
+    const calendar = await readCalendar(icsOf({ ...GAME, SUMMARY: 'Cup', ...fault }, GAME), SPRING)
+    expect(calendar.events).toHaveLength(1)
+    expect(calendar.problems).toEqual(['The dates of "Cup" could not be read.'])
+  },
+)
 
 const many = Array.from({ length: 70 }, (_, n) => ({
   ...GAME,

@@ -12,7 +12,7 @@ import type { ParameterValue, VEvent } from 'node-ical'
 import { CalendarError, tooManyEvents } from './calendar-error'
 import { type DateWindow, isoOf, overlaps } from './date-window'
 import { arrivalIn, readLocation, readTitle, saysOff } from './event-text'
-import { parsePinned, splitIcs, zonePinner } from './ics-blocks'
+import { hasRealDates, parsePinned, splitIcs, zonePinner } from './ics-blocks'
 import { dayOf, type Moment, startsOf, zoneOf } from './ics-repeats'
 
 const TIME_LIMIT_MS = 12_000
@@ -105,6 +105,7 @@ function pacer(): () => Promise<void> {
 }
 
 function tryToParse(lines: string[]): VEvent | undefined {
+  if (!hasRealDates(lines)) return undefined
   try {
     const event = parsePinned(lines)
     const moments = [event.start, event.recurrenceid ?? event.start]

@@ -48,6 +48,7 @@ test.each([
     '2027-04-10',
     '"Saturday, April 10th, 2027"',
     '10 APR 27',
+    '10-Apr 2027',
     '10.4.2027',
     'Sat 4/10/27',
     '46487',
@@ -55,6 +56,8 @@ test.each([
   ...['14:30', '14:30:00', '2.30pm', '2:30 p.m.', '14h30', '1430', '2:30-4:00 PM'].map((time) =>
     league('10-Apr', time),
   ),
+  league('46487', '0.6041666667'),
+  league('46487.6041666667', ''),
   league('2027-04-10T14:30:00', ''),
   league('2027-04-10T18:30:00Z', ''),
 ])("a league's own sheet saved as %j gives the same game", async (text) => {
@@ -88,5 +91,64 @@ test('a row that cannot be read is named by its number', async () => {
   expect((await read(text)).problems).toEqual([
     'Row 3 was left out: "31-Apr" is not a date.',
     'Row 5 was left out: "after lunch" is not a time.',
+  ])
+})
+
+test.each([
+  'Apr 17-18',
+  '17–18 Apr',
+  '4/17-18',
+  '4/17 - 4/18',
+  'Apr 17 & 18',
+  'Apr 17/18',
+  '"Apr 17th-18th, 2027"',
+  '17.-18.4.2027',
+  '2027-04-17 to 2027-04-18',
+])('%s is a run of days, and the rows after it keep their year', async (run) => {
+  expect(await read(`Date,Time,Event\n${run},,Cup\n24 Apr,9:00,B\n${run},9:00,C`)).toMatchObject({
+    events: [{ start: '2027-04-17', end: '2027-04-19' }, { start: '2027-04-24T13:00:00Z' }],
+    problems: [expect.stringMatching(/^Row 4 was left out: give each day/)],
+  })
+})
+
+test('with no years, a break ends just after it starts, and named weekdays tell the season', async () => {
+  expect(await events('Date,End date,Event\n23 Dec,3 Jan,Break\n15 Feb,,Closed')).toMatchObject([
+    { start: '2027-02-15' },
+  ])
+  expect(await events('Date,Event\nDec 23 - Jan 3,Break')).toMatchObject([
+    { start: '2027-12-23', end: '2028-01-04' },
+  ])
+  expect(await events('Date,Time,Event\nSat Sep 12,9:00,Last autumn')).toEqual([])
+})
+
+test.each([
+  ['7:00-9:00 AM', '11:00'],
+  ['7:00-12:30', '11:00'],
+  ['7:00-9:00 PM', '23:00'],
+  ['05:30', '21:30'],
+  ['05:30-13:00', '09:30'],
+])('a time of %s starts at %s in UTC', async (time, utc) => {
+  expect(await events(league('10-Apr', time))).toMatchObject([{ start: `2027-04-10T${utc}:00Z` }])
+})
+
+test.each(['60', '60 min', '1 hour', '900', '9:00', '9h00', '9 AM'])(
+  'an arrival of %s is an hour before a game at 10:00',
+  async (arrival) => {
+    expect(await events(`Date,Time,Arrive\n10-Apr,10:00,${arrival}`)).toMatchObject([
+      { arriveAt: '2027-04-10T13:00:00Z' },
+    ])
+  },
+)
+
+test.each([
+  ['Practice CANCELLED,', true],
+  ['Canceled Practice,', true],
+  ['Practice,Cancelled - rain', true],
+  ['Practice,Rainout', true],
+  ['Practice,Not cancelled', false],
+  ['Practice,Postponed from 3 April', false],
+])('"%s" is a practice whose being off is %s', async (row, cancelled) => {
+  expect(await events(`Date,Time,Event,Status\n10-Apr,9:00,${row}`)).toMatchObject([
+    { summary: 'Practice', cancelled },
   ])
 })

@@ -7,12 +7,11 @@ import {
   type SheetColumn,
 } from '@carpool/domain'
 import { tooManyEvents } from './calendar-error'
-import { readClock } from './clock-text'
 import { type DateWindow, overlaps } from './date-window'
 import { readLocation, readTitle, saysOff } from './event-text'
-import { dateOrderIn, daysOf, splitDateCell } from './sheet-dates'
+import { dateOrderIn, dayNear, daysOf, runIn, splitDateCell } from './sheet-dates'
 import { plainName, readTable } from './sheet-table'
-import { timesOf } from './sheet-times'
+import { firstMorningHour, timesOf } from './sheet-times'
 
 type Cell = (column: SheetColumn) => string
 
@@ -36,16 +35,18 @@ export function readSheet(
   const columns = { ...table.columns, ...choices.columns }
   const rows = table.rows.map(({ number, cells }) => {
     const cell: Cell = (column) => (cells[columns[column] ?? -1] ?? '').replace(/[^\S\n]+/g, ' ')
-    const { date, time } = splitDateCell(cell('date'))
+    const { date: dates, time } = splitDateCell(cell('date'))
+    // The year of a run is written after its last date, so that is the one to go by.
+    const [runsFrom, date = dates] = runIn(dates) ?? []
     const ending = splitDateCell(cell('endDate') || cell('endTime'))
     const end = ending.time && !/^\d+$/.test(ending.date) ? ending.time : cell('endTime')
     const endDate = cell('endDate') || ending.time ? ending.date : ''
     const start = YES.test(cell('allDay')) ? '' : cell('time') || time
     const isNote = cells.filter(Boolean).length === 1 && !/\d\W\w|\w\W+\d+\W/.test(date)
-    return { number, cell, date, endDate, start, end, isNote }
+    return { number, cell, runsFrom, date, endDate, start, end, isNote }
   })
 
-  const found = dateOrderIn(rows.flatMap(({ date, endDate }) => [date, endDate]))
+  const found = dateOrderIn(rows.flatMap((it) => [it.runsFrom ?? '', it.date, it.endDate]))
   // SportsEngine's layout has one date format, whatever the account.
   const isSportsEngine = table.headers.some((header) =>
     /^team[12](name|id)$/.test(plainName(header)),
@@ -58,21 +59,17 @@ export function readSheet(
   const sheet = { headers, columns, dateOrder: order ?? null, ambiguousDate }
   if (!order || typeof columns.date !== 'number') return { sheet, events: [], problems: [] }
 
-  const datesIn = (column: 'date' | 'endDate'): ReturnType<typeof daysOf> =>
-    daysOf(
-      rows.map((row) => row[column]),
-      order,
-      window.from,
-    )
-  const [days, endDays] = [datesIn('date'), datesIn('endDate')]
-  const is24Hour = rows.some(({ start, end }) => [start, end].some((it) => readClock(it)?.is24Hour))
+  const dates = rows.map(({ date }) => date)
+  const days = daysOf(dates, order, window.from)
+  const morningHour = firstMorningHour(rows.flatMap(({ start, end }) => [start, end]))
   const isInWindow = overlaps(window)
   const events: FeedEvent[] = []
   const problems: string[] = []
-  rows.forEach(({ number, cell, date, start, end, isNote }, index) => {
-    const day = days[index]
+  rows.forEach(({ number, cell, runsFrom, date, endDate, start, end, isNote }, index) => {
+    const dated = days[index]
+    const day = dated && runsFrom ? dayNear(runsFrom, order, dated) : dated
     if (!day) {
-      const fault = date ? `${quoted(date)} is not a date` : 'it has no date'
+      const fault = date ? `${quoted(cell('date'))} is not a date` : 'it has no date'
       if (!isNote) problems.push(`Row ${number} was left out: ${fault}.`)
       return
     }
@@ -80,9 +77,14 @@ export function readSheet(
     const words = `${summary} ${cell('description')}`
     const isOff = saysOff(start)
     const written = { start: isOff ? '' : start, end, arrival: cell('arrival'), words }
-    const times = timesOf({ ...written, day, endDay: endDays[index] }, is24Hour, window.zone)
+    const endDay = runsFrom ? dated : dayNear(endDate, order, day)
+    const times = timesOf({ ...written, day, endDay }, morningHour, window.zone)
     if (!times) problems.push(`Row ${number} was left out: ${quoted(start)} is not a time.`)
     if (!times || !isInWindow(times)) return
+    if (runsFrom && !times.allDay) {
+      problems.push(`Row ${number} was left out: give each day of ${quoted(cell('date'))} a row.`)
+      return
+    }
     const location = readLocation([cell('location'), cell('address')].filter(Boolean).join(', '))
     const cancelled = isOff || isMarkedOff || saysOff(cell('status'))
     if (events.push({ uid: null, summary, ...times, location, cancelled }) > LIMITS.tripsPerFeed)

@@ -1,4 +1,11 @@
-import { addDays, type DateOrder, type Day, daysBetween } from '@carpool/domain'
+import {
+  addDays,
+  type DateOrder,
+  type Day,
+  dateOrder,
+  daysBetween,
+  weekdayOf,
+} from '@carpool/domain'
 
 const MONTHS = 'jan feb mar|mär apr may|mai jun jul aug sep oct|okt nov dec|dez'
   .split(' ')
@@ -8,6 +15,7 @@ const CLOCK_AFTER_DATE = /(?:T|,? (?:at |@ )?)(\d{1,2}(?::\d\d| ?[ap]m).*)$/i
 /** Spreadsheets count days from here, and show that count when a cell loses its format. */
 const SERIAL_EPOCH = '1899-12-30'
 const LEAP_YEAR = 2000
+const RUN_MARKS = [/ (?:-|to|through|until|and|bis) | ?[–—&] ?/i, '-', '/']
 
 interface Parts {
   year: number | undefined
@@ -18,6 +26,8 @@ interface Parts {
 /** A cell such as "4/10/2027 2:30 PM" as its date and its time. */
 export function splitDateCell(cell: string): { date: string; time: string } {
   const text = cell.slice(0, 80).replace(/\s+/g, ' ')
+  const [, serial, fraction] = text.match(/^(\d{5})([.,]\d+)$/) ?? []
+  if (serial) return { date: serial, time: `0${fraction}` }
   const found = text.match(CLOCK_AFTER_DATE)
   return { date: text.slice(0, found?.index), time: found?.[1] ?? '' }
 }
@@ -42,13 +52,29 @@ function partsOf(text: string, order: DateOrder): Parts | undefined {
   return { year: c, month: isDayFirst ? b : a, day: isDayFirst ? a : b }
 }
 
+/** The first and last dates of a run such as "Apr 10-11" or "23 Dec to 3 Jan 2028", each written out. */
+export function runIn(text: string): [string, string] | undefined {
+  const isWhole = (side: string): boolean => dateOrder.options.some((it) => fitting(side, it))
+  for (const between of RUN_MARKS) {
+    const [first = '', last = '', more] = text.split(between)
+    if (more !== undefined || !/\d/.test(first) || !/\d/.test(last)) continue
+    if (isWhole(first)) return [first, isWhole(last) ? last : first.replace(/\d+\D*$/, () => last)]
+    if (isWhole(last) && /^\d/.test(last))
+      return [last.replace(/\d+/, first.replace(/\D/g, '')), last]
+  }
+  return undefined
+}
+
+function isOnItsWeekday(text: string, day: Day): boolean {
+  const weekday = WEEKDAYS.findIndex((name) => text.toLowerCase().includes(name))
+  return weekday < 0 || weekdayOf(day) === weekday
+}
+
 /** The date under one order, unless it does not exist or falls on another weekday than it names. */
 function fitting(text: string, order: DateOrder): Day | undefined {
   const parts = partsOf(text, order)
   const day = parts && dayFrom(parts)
-  const weekday = WEEKDAYS.findIndex((name) => text.toLowerCase().includes(name))
-  const agrees = weekday < 0 || !parts?.year || (day && new Date(day).getUTCDay() === weekday)
-  return agrees ? day : undefined
+  return day && (!parts.year || isOnItsWeekday(text, day)) ? day : undefined
 }
 
 /** The order that a sheet's dates prove, or else a date that could be read either way. */
@@ -63,31 +89,33 @@ export function dateOrderIn(dates: string[]): { order: DateOrder } | { ambiguous
   return first ? { ambiguous: first.text } : { order: 'month-first' }
 }
 
+/** A cell's day. With no year, it is the nearest to `near`. */
+export function dayNear(text: string, order: DateOrder, near: Day): Day | undefined {
+  const parts = partsOf(text, order)
+  if (!parts) return undefined
+  const year = Number(near.slice(0, 4))
+  const gap = (day: Day): number => Math.abs(daysBetween(near, day))
+  return (parts.year ? [parts.year] : [year, year + 1, year - 1])
+    .flatMap((it) => dayFrom({ ...parts, year: it }) ?? [])
+    .sort((x, y) => gap(x) - gap(y))[0]
+}
+
 /**
- * Each cell's day. Dates with no year run on from the row above, so a season may cross New Year,
- * and that season is the first that has not ended by `today`.
+ * Each cell's day. Dates with no year run on from the row above, so a season may cross New Year.
+ * That season is the one whose weekdays agree, or else the first that has not ended by `today`.
  */
 export function daysOf(dates: string[], order: DateOrder, today: Day): (Day | undefined)[] {
-  const all = dates.map((text) => partsOf(text, order))
   const thisYear = Number(today.slice(0, 4))
-  const startingIn = (firstYear: number): (Day | undefined)[] => {
-    let previous: Day | undefined
-    return all.map((parts) => {
-      if (!parts) return undefined
-      const near = previous
-      const year = near ? Number(near.slice(0, 4)) : firstYear
-      const years = parts.year ? [parts.year] : near ? [year, year + 1, year - 1] : [year]
-      const gap = (day: Day): number => (near ? Math.abs(daysBetween(near, day)) : 0)
-      const [day] = years
-        .flatMap((it) => dayFrom({ ...parts, year: it }) ?? [])
-        .sort((x, y) => gap(x) - gap(y))
+  const seasons = [thisYear - 1, thisYear, thisYear + 1].map((year) => {
+    // No day of a year is far from its middle.
+    let previous = `${year}-07-02`
+    const days = dates.map((text) => {
+      const day = dayNear(text, order, previous)
       previous = day ?? previous
       return day
     })
-  }
-  for (const year of [thisYear - 1, thisYear]) {
-    const days = startingIn(year)
-    if (days.some((day) => day && day >= today)) return days
-  }
-  return startingIn(thisYear + 1)
+    const misfits = days.filter((day, row) => day && !isOnItsWeekday(dates[row] ?? '', day)).length
+    return { days, misfits, hasEnded: Number(days.every((day) => !day || day < today)) }
+  })
+  return seasons.sort((a, b) => a.misfits - b.misfits || a.hasEnded - b.hasEnded)[0]?.days ?? []
 }
