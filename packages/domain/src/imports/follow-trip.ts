@@ -17,8 +17,7 @@ export function changeable(
 ): Occurrence | undefined {
   const occurrence = made && group.occurrences[made.occurrenceId]
   if (!occurrence || hasStarted(occurrence)) return undefined
-  // A pin placed far away by mistake puts the departure in the past, and must still be movable.
-  return occurrence.at > world.now || isOpen(occurrence, world.now) ? occurrence : undefined
+  return isOpen(occurrence, world.now) ? occurrence : undefined
 }
 
 function add(

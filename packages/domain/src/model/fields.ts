@@ -31,7 +31,7 @@ export type Direction = z.infer<typeof direction>
 export function paragraph(max: number): z.ZodString {
   return z
     .string()
-    .overwrite((value) => value.replace(/[^\P{Cc}\n\t]/gu, '').trim())
+    .overwrite((value) => value.replace(/[^\P{Cc}\n\t]|\p{Cs}/gu, '').trim())
     .max(max, `Use ${max} characters or fewer.`)
 }
 
@@ -39,7 +39,7 @@ export function paragraph(max: number): z.ZodString {
 export function line(max: number, whenEmpty: string): z.ZodString {
   return z
     .string(whenEmpty)
-    .overwrite((value) => value.replace(/[\p{Cc}\s]+/gu, ' ').trim())
+    .overwrite((value) => value.replace(/[\p{Cc}\p{Cs}\s]+/gu, ' ').trim())
     .min(1, whenEmpty)
     .max(max, `Use ${max} characters or fewer.`)
 }

@@ -56,7 +56,9 @@ export function asksForCover(ride: Ride, userId: string): boolean {
 
 /** Not started, and not too late to be. */
 export function isAhead(occurrence: Occurrence, ride: Ride, now: number): boolean {
-  return ride.status === 'scheduled' && now < sharingEndsAt(occurrence, ride)
+  // A pin placed far away by mistake puts the departure in the past, and must not end the ride.
+  const lastChance = Math.max(occurrence.at, sharingEndsAt(occurrence, ride))
+  return ride.status === 'scheduled' && now < lastChance
 }
 
 /** Whether some ride of it is still to come or under way. Anything else is history. */
