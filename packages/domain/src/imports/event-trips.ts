@@ -1,6 +1,7 @@
 import type { EventNeed, FeedEntry, FeedEvent, FeedSettings } from '../model'
 import type { Place } from '../places'
-import { type Day, instantOf, MINUTE_MS, type WallTime, wallTimeAt } from '../time'
+import { HORIZON_DAYS } from '../schedule/add-trip'
+import { DAY_MS, type Day, instantOf, MINUTE_MS, type WallTime, wallTimeAt } from '../time'
 
 const TIME_UNDECIDED = /\btime\W{0,3}(is )?(tb[acd]|to be)\b|\btb[acd] time\b/i
 
@@ -39,10 +40,9 @@ export function eventTrips(
 
   const arrival =
     timed && event.arriveAt ? Date.parse(event.arriveAt) : start - settings.leadMinutes * MINUTE_MS
-  const end =
-    timed && event.end > event.start
-      ? Date.parse(event.end)
-      : start + settings.lengthMinutes * MINUTE_MS
+  const length = timed ? Date.parse(event.end) - start : 0
+  const hasEnd = length > 0 && length < HORIZON_DAYS * DAY_MS
+  const end = start + (hasEnd ? length : settings.lengthMinutes * MINUTE_MS)
   const from = settings.rideHome ? wallTimeAt(end, zone) : undefined
   return { date, needs, to: wallTimeAt(arrival, zone), from }
 }

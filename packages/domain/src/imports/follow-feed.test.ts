@@ -88,3 +88,9 @@ test('a child with two homes stays on new games after the first home leaves', ()
   take(LINK, [game('16'), game('23')])
   expect(occurrenceOn(group(), '2027-01-23').riders.map((it) => it.childId)).toContain(ben)
 })
+
+test('an event that never ends has its ride home that day', () => {
+  const { take, trips } = team()
+  take(LINK, [game('16', { end: '9999-12-31T00:00:00Z' })])
+  expect(trips('from')).toEqual(['16'])
+})

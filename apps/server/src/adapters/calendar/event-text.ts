@@ -26,7 +26,7 @@ const US_ZONES: Record<string, string> = {
 
 const OFF = '(?:cancell?ed|postponed|rained out|abgesagt)'
 const MARKED_OFF = new RegExp(
-  String.raw`^[[(*]+${OFF}[\])*]+:? ?|^${OFF} ?[:!–-] ?|^cancell?ed | ?[[(]${OFF}[\])]$| [–-] ${OFF}$|:?(?<!\b(?:not|if|unless)) cancell?ed[.!]*$`,
+  String.raw`^[[(*]+${OFF}[\])*]+:? ?|^${OFF} ?[:!–-] ?|^cancell?ed(?: |$)| ?[[(]${OFF}[\])]$| [–-] ${OFF}$|:?(?<!\b(?:not|if|unless)) cancell?ed[.!]*$`,
   'i',
 )
 
@@ -55,12 +55,13 @@ export function readTitle(text: string): { summary: string; isMarkedOff: boolean
     .replace(/[\p{Cc}\s]+/gu, ' ')
     .trim()
     .slice(0, SUMMARY_LENGTH)
+    .replace(/\p{Cs}/gu, '')
   const summary = title.replace(MARKED_OFF, '').trim()
   return { summary: summary || 'Event', isMarkedOff: MARKED_OFF.test(title) }
 }
 
 export function readLocation(text: string): string | null {
-  const lines = text.slice(0, LOCATION_LENGTH).replace(/[^\P{Cc}\n]/gu, '')
+  const lines = text.slice(0, LOCATION_LENGTH).replace(/[^\P{Cc}\n]|\p{Cs}/gu, '')
   return lines.replace(/[^\S\n]+/g, ' ').trim() || null
 }
 

@@ -104,14 +104,16 @@ test.each([
   ])
 })
 
-test.each([{ DTSTART: 'soon' }, { DTSTART: '20270231T100000' }, { EXDATE: 'Easter' }])(
-  'an event with %o is named, and the rest are read',
-  async (fault) => {
-    const calendar = await readCalendar(icsOf({ ...GAME, SUMMARY: 'Cup', ...fault }, GAME), SPRING)
-    expect(calendar.events).toHaveLength(1)
-    expect(calendar.problems).toEqual(['The dates of "Cup" could not be read.'])
-  },
-)
+test.each([
+  { DTSTART: 'soon' },
+  { DTSTART: '20270231T100000' },
+  { DTSTART: '02020306T100000Z' },
+  { EXDATE: 'Easter' },
+])('an event with %o is named, and the rest are read', async (fault) => {
+  const calendar = await readCalendar(icsOf({ ...GAME, SUMMARY: 'Cup', ...fault }, GAME), SPRING)
+  expect(calendar.events).toHaveLength(1)
+  expect(calendar.problems).toEqual(['The dates of "Cup" could not be read.'])
+})
 
 const many = Array.from({ length: 70 }, (_, n) => ({
   ...GAME,

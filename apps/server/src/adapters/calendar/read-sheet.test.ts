@@ -87,10 +87,11 @@ test('columns with unknown names can be pointed out', async () => {
 })
 
 test('a row that cannot be read is named by its number', async () => {
-  const text = `${CLEAN}31-Apr,2:30,A,B,C\n\n1-May,after lunch,A,B,C`
+  const text = `${CLEAN}31-Apr,2:30,A,B,C\n\n1-May,after lunch,A,B,C\n2 May 202,2:30,A,B,C`
   expect((await read(text)).problems).toEqual([
     'Row 3 was left out: "31-Apr" is not a date.',
     'Row 5 was left out: "after lunch" is not a time.',
+    'Row 6 was left out: "2 May 202" is not a date.',
   ])
 })
 

@@ -4,6 +4,7 @@ import {
   type Day,
   dateOrder,
   daysBetween,
+  field,
   weekdayOf,
 } from '@carpool/domain'
 
@@ -35,7 +36,7 @@ export function splitDateCell(cell: string): { date: string; time: string } {
 function dayFrom({ year = LEAP_YEAR, month, day }: Parts): Day | undefined {
   const date = new Date(Date.UTC(year < 100 ? year + 2000 : year, month - 1, day))
   const exists = date.getUTCMonth() === month - 1 && date.getUTCDate() === day
-  return exists && date.getUTCFullYear() < 2200 ? date.toISOString().slice(0, 10) : undefined
+  return exists ? field.day.safeParse(date.toISOString().slice(0, 10)).data : undefined
 }
 
 function partsOf(text: string, order: DateOrder): Parts | undefined {
