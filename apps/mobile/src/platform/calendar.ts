@@ -58,7 +58,8 @@ export const calendars: DeviceCalendars | undefined = {
       .granted,
   writable: async () =>
     (await Calendar.getCalendars(Calendar.EntityTypes.EVENT))
-      .filter(({ allowsModifications }) => allowsModifications)
+      // Android lists no events of a hidden calendar, so each sync would add every ride again.
+      .filter(({ allowsModifications, isVisible }) => allowsModifications && isVisible !== false)
       .map((calendar) => ({
         id: calendar.id,
         title: calendar.title,

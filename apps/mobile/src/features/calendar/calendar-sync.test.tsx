@@ -98,6 +98,15 @@ test('a write that fails is shown, and made good by the next sync', async () => 
   expect(eventsFor(week.on(14))).toHaveLength(1)
 })
 
+test('a calendar that is hidden gets no second copy of each ride', async () => {
+  family.isVisible = false
+  await syncCalendar()
+  expect(eventsFor(week.on(14))).toHaveLength(1)
+  expect(useCalendarChoice.getState()).toEqual({ trouble: expect.stringContaining('hidden') })
+  family.isVisible = true
+  await chooseCalendar(family.id)
+})
+
 test("signing out takes the rides out, and leaves the other parent's in a calendar that they share", async () => {
   const [ours] = eventsFor(week.on(14))
   const theirs = { ...ours, notes: ours.notes.replace(week.priya.id, week.sam.id) }

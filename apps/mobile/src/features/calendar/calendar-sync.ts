@@ -14,7 +14,7 @@ const KEY = 'calendar'
 
 export const NO_ACCESS =
   'It needs full access to your calendar, so that it can also remove rides that change. Allow that in Settings, then turn it on again.'
-const NOT_WRITABLE = "That calendar wouldn't take the rides. Choose another."
+const NOT_WRITABLE = "That calendar is hidden, or wouldn't take the rides. Choose another."
 const BEHIND =
   "It wouldn't take the latest changes. The app will try again, or you can choose another."
 

@@ -10,6 +10,8 @@ interface Details {
 class Calendar {
   events: Details[] = []
   refusesWrites = false
+  /** Only Android says. */
+  isVisible: boolean | undefined
   readonly source = { name: 'iCloud' }
 
   constructor(
@@ -24,6 +26,7 @@ class Calendar {
   }
 
   async listEvents(from: Date, to: Date): Promise<object[]> {
+    if (this.isVisible === false) return []
     return this.events
       .filter(({ startDate, endDate }) => endDate >= from && startDate <= to)
       .map((event) => ({
