@@ -5,12 +5,21 @@ import {
   type ExpoPushTicket,
 } from 'expo-server-sdk'
 import type { Dispatcher } from 'undici'
+import { z } from 'zod'
 import {
   lifetimeSeconds,
   type NotificationSender,
   type OutgoingAlert,
   type SendResult,
 } from './sender'
+
+type Ticket = ExpoPushTicket | undefined
+
+/** Expo refuses a whole request for one token of another project's app, and lists each project's tokens. */
+const mixedProjects = z.object({
+  code: z.literal('PUSH_TOO_MANY_EXPERIENCE_IDS'),
+  details: z.record(z.string(), z.array(z.string())),
+})
 
 function toExpo(message: OutgoingAlert): ExpoPushMessage {
   const { to, title, body, data, urgent } = message
@@ -32,7 +41,7 @@ function toExpo(message: OutgoingAlert): ExpoPushMessage {
 const isGone = (answer: ExpoPushTicket | ExpoPushReceipt): boolean =>
   answer.status === 'error' && answer.details?.error === 'DeviceNotRegistered'
 
-function resultOf(ticket: ExpoPushTicket | undefined): SendResult {
+function resultOf(ticket: Ticket): SendResult {
   if (ticket?.status === 'ok') return { status: 'sent', ticketId: ticket.id }
   return { status: ticket && isGone(ticket) ? 'stale' : 'failed' }
 }
@@ -47,8 +56,8 @@ export class ExpoSender implements NotificationSender {
   async send(messages: OutgoingAlert[]): Promise<SendResult[]> {
     const results: SendResult[] = []
     for (const chunk of this.expo.chunkPushNotifications(messages.map(toExpo))) {
-      const tickets = await this.expo.sendPushNotificationsAsync(chunk).catch(() => [])
-      results.push(...chunk.map((_, index) => resultOf(tickets[index])))
+      const tickets = new Map(await this.ticketsFor(chunk))
+      results.push(...chunk.map((message) => resultOf(tickets.get(message))))
     }
     return results
   }
@@ -63,5 +72,17 @@ export class ExpoSender implements NotificationSender {
       )
     }
     return stale
+  }
+
+  private async ticketsFor(chunk: ExpoPushMessage[]): Promise<[ExpoPushMessage, Ticket][]> {
+    try {
+      const tickets = await this.expo.sendPushNotificationsAsync(chunk)
+      return chunk.map((message, index) => [message, tickets[index]])
+    } catch (error) {
+      const parts = Object.values(mixedProjects.safeParse(error).data?.details ?? {})
+        .map((tokens) => chunk.filter(({ to }) => tokens.includes(String(to))))
+        .filter(({ length }) => length > 0 && length < chunk.length)
+      return (await Promise.all(parts.map((part) => this.ticketsFor(part)))).flat()
+    }
   }
 }

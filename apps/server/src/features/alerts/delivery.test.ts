@@ -28,6 +28,11 @@ async function expoService({
       return { json: { data: Object.fromEntries(body.ids.map((id) => [id, receiptFor(id)])) } }
     requests.push(body)
     if (down()) return { status: 500, json: { errors: [{ code: 'INTERNAL', message: 'down' }] } }
+    const [theirs, ours] = [true, false].map((isTheirs) =>
+      body.map(({ to }) => to).filter((to) => to.includes('other-app') === isTheirs),
+    )
+    const mixed = { code: 'PUSH_TOO_MANY_EXPERIENCE_IDS', message: '', details: { theirs, ours } }
+    if (theirs.length > 0 && ours.length > 0) return { status: 400, json: { errors: [mixed] } }
     return { json: { data: body.map(({ to }) => ticketFor(to) ?? { status: 'ok', id: to }) } }
   })
   return { outbound, requests, sent: () => requests.flat() }
@@ -109,6 +114,15 @@ test('230 messages go as 100, 100 and 30, and one bad ticket affects only its ow
     results.flatMap(({ status }, index) => (status === 'sent' ? [] : [[index, status]])),
   ).toEqual([[136, 'stale']])
   expect(new Set(expo.sent().map(({ to }) => to)).size).toBe(230)
+})
+
+test("one token of another project's app stops nobody's alert", async () => {
+  const expo = await expoService()
+  const tokens = ['sam', 'other-app', 'priya'].map(token)
+  const messages = tokens.map((to) => ({ to, title: 'Hi', body: '', data: {} }))
+  expect(await new ExpoSender(undefined, expo.outbound).send(messages)).toEqual(
+    tokens.map((ticketId) => ({ status: 'sent', ticketId })),
+  )
 })
 
 test('a send that fails is tried once more, and the inbox has the alert regardless', async () => {
