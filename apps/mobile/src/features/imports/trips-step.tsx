@@ -65,7 +65,7 @@ export function TripsStep({ group, reading, onBack }: StepProps): ReactElement {
         <Notice
           tone="action"
           title={`This updates ${updated.name}`}
-          body="Trips that have moved keep their drivers. Those that are no longer in it are cancelled."
+          body={`Trips that have moved keep their drivers. Those that are ${preview.updates?.isWhole ? 'no longer in it are cancelled' : 'not in this file stay as they are'}.`}
         />
       )}
       {waiting > 0 && (
