@@ -57,6 +57,13 @@ export async function createApp(config: Config, log: FastifyBaseLogger): Promise
     frameworkErrors: (error, request, reply) =>
       sendError(error, request, reply.headers(BARE_HEADERS)),
   })
+  // Many clients send the JSON header with every call, also one that has no body, such as signing out.
+  const parseJson = app.getDefaultJsonParser('error', 'error')
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => parseJson(request, body || '{}', done),
+  )
   app.setValidatorCompiler<z.ZodType>(({ schema }) => (data) => {
     const parsed = schema.safeParse(data, { error: unworded })
     return parsed.success ? { value: parsed.data } : { error: parsed.error }

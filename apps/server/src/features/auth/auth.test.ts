@@ -24,7 +24,7 @@ test('signing up, in and out, with an address typed any way', async () => {
     })
   ).json()
   expect(user).toMatchObject({ email: 'sam@example.com', displayName: 'Sam' })
-  const headers = { authorization: `Bearer ${token}` }
+  const headers = { authorization: `Bearer ${token}`, 'content-type': 'application/json' }
   expect(await (await fetch(`${server.url}/auth/me`, { headers })).json()).toEqual(user)
   expect(
     (
