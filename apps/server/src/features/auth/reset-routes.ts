@@ -2,6 +2,7 @@ import { AUTH } from '@carpool/contract'
 import { isRefusal, missing } from '@carpool/domain'
 import type { Router } from '../../http/router'
 import type { Services } from '../../services'
+import { revokeFeedAfterReset } from '../calendar/revoke-feed'
 import { findResetAccount, savePassword, spendResetToken } from './account-store'
 import { hashPassword, refuseGuessable } from './passwords'
 import { Proofs } from './proofs'
@@ -50,6 +51,7 @@ export function resetRoutes(router: Router, services: Services): void {
     const passwordHash = await hashPassword(password)
     await savePassword(db, user.id, passwordHash)
     await sessions.endAll(user.id)
+    await revokeFeedAfterReset(services, user.id)
     return proofs.admit({ ...account, passwordHash }, client)
   })
 }

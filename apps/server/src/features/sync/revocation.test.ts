@@ -1,7 +1,7 @@
 import { AUTH, DEVICES, POSITIONS } from '@carpool/contract'
 import { at, HOUSEHOLDS } from '@carpool/domain/testing'
 import { expect, test } from 'vitest'
-import { nodeHost, succeeded } from '../../testing'
+import { dumpDatabase, nodeHost, succeeded } from '../../testing'
 import { eventually, mondayRide, rideUnderWay, serverForTest } from '../../testing/stories'
 import { createResetLink } from '../auth/reset-link'
 
@@ -72,6 +72,17 @@ test('a calendar link loses a group with its owner, and dies when revoked', asyn
   expect(await (await fetch(url)).text()).not.toContain('VEVENT')
   await feed('revoke')
   expect((await fetch(url)).status).toBe(404)
+})
+
+test('a calendar link dies with a password reset, and its owner is told', async () => {
+  const { server, parents } = await mondayRide()
+  const [sam, priya] = parents
+  const { url } = succeeded(await priya.client.call(DEVICES.calendarFeed, { action: 'create' }))
+  await WAYS['their password is reset']({ server, sam, nanny: priya })
+  expect((await fetch(url)).status).toBe(404)
+  expect((await dumpDatabase(server.services.db)).notifications).toContainEqual(
+    expect.stringContaining('Your calendar link was turned off'),
+  )
 })
 
 test('previews and joins share one limit on wrong codes, and a replaced code is dead at once', async () => {
