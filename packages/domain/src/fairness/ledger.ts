@@ -13,16 +13,29 @@ export interface LedgerEntry {
   drives: { familyId: string; ridersCarried: number }[]
 }
 
+/** Exact fractions are slow to add, so trips that are shared out alike are counted first. */
+function sharesOwed(entries: LedgerEntry[]): Map<string, Fraction> {
+  const texts = new Map(entries.map(({ weights }) => [weights, '']))
+  for (const weights of texts.keys()) texts.set(weights, JSON.stringify(weights))
+  const alike = new Map<string, { entry: LedgerEntry; count: number }>()
+  for (const entry of entries) {
+    const key = `${entry.drives.length} ${texts.get(entry.weights)}`
+    alike.set(key, { entry, count: 1 + (alike.get(key)?.count ?? 0) })
+  }
+  const owed = new Map<string, Fraction>()
+  for (const { entry, count } of alike.values()) {
+    for (const [familyId, share] of sharesOf(entry.weights, entry.drives.length))
+      owed.set(familyId, share.mul(count).add(owed.get(familyId) ?? 0))
+  }
+  return owed
+}
+
 export function addToTallies(
   tallies: Record<string, Tally>,
   entries: LedgerEntry[],
 ): Record<string, Tally> {
   const next = { ...tallies }
-  const owed = new Map<string, Fraction>()
-  for (const { at, weights, drives } of entries) {
-    for (const [familyId, share] of sharesOf(weights, drives.length)) {
-      owed.set(familyId, share.add(owed.get(familyId) ?? 0))
-    }
+  for (const { at, drives } of entries) {
     for (const { familyId, ridersCarried } of drives) {
       const tally = next[familyId] ?? EMPTY_TALLY
       next[familyId] = {
@@ -33,7 +46,7 @@ export function addToTallies(
       }
     }
   }
-  for (const [familyId, share] of owed) {
+  for (const [familyId, share] of sharesOwed(entries)) {
     const tally = next[familyId] ?? EMPTY_TALLY
     next[familyId] = { ...tally, fairShare: share.add(tally.fairShare).toFraction() }
   }

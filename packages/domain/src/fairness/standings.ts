@@ -3,7 +3,7 @@ import { belongsTo } from '../homes/homes-of'
 import type { GroupFamily, GroupState, Occurrence, Ride } from '../model'
 import { ridersIn } from '../schedule/occurrences'
 import { addToTallies, byTurn, deficitOf, type LedgerEntry, type Tally } from './ledger'
-import { weightsFor } from './weights'
+import { weigherFor } from './weights'
 
 export interface Standing extends Pick<GroupFamily, 'familyId' | 'name' | 'excused' | 'tally'> {
   former: boolean
@@ -87,9 +87,10 @@ export function suggestedFamily<Family extends Pick<Standing, 'familyId' | 'tall
 
 /** The drives that are assigned but not yet done, as if they will be. */
 export function assignedEntries(group: GroupState, occurrences: Occurrence[]): LedgerEntry[] {
+  const weigh = weigherFor(group)
   return occurrences.map((occurrence) => ({
     at: occurrence.at,
-    weights: weightsFor(group, occurrence),
+    weights: weigh(occurrence),
     drives: drivesOn(
       occurrence,
       (ride) => ride.status !== 'completed' && ridersIn(occurrence, ride).length > 0,

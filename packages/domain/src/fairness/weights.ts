@@ -1,36 +1,40 @@
-import { familyIn } from '../groups/members'
 import { dayHomeOf } from '../homes/homes-of'
 import type { GroupState, Occurrence } from '../model'
+import { remembering } from '../remembering'
 import { ridingOn } from '../schedule/occurrences'
 
-function countByFamily(
-  group: GroupState,
-  children: { familyId: string }[],
-): Record<string, number> | undefined {
-  const weights: Record<string, number> = {}
-  for (const { familyId } of children) {
-    const family = familyIn(group, familyId)
-    const owes = family?.leftAt === null && family.welcomedAt !== null && !family.excused
-    if (owes) weights[familyId] = (weights[familyId] ?? 0) + 1
-  }
-  return Object.keys(weights).length > 0 ? weights : undefined
-}
+/** By family id. */
+export type Weights = Record<string, number>
 
-/** How a trip's driving is owed: by each family's regular riders, or by its children on this trip. */
-export function weightsFor(group: GroupState, occurrence: Occurrence): Record<string, number> {
-  if (occurrence.weights) return occurrence.weights
-  const regulars =
-    group.info.shareBy === 'children'
-      ? Object.values(group.groupChildren)
-          .filter((it) => it.regular)
-          .map((child) => ({ familyId: dayHomeOf(occurrence, child) }))
-      : []
-  return (
-    countByFamily(group, regulars) ??
-    countByFamily(group, ridingOn(occurrence)) ??
+/** How each trip's driving is owed: by each family's regular riders, or by its children on that trip. */
+export function weigherFor(group: GroupState): (occurrence: Occurrence) => Weights {
+  const owing = new Set(
+    Object.values(group.groupFamilies)
+      .filter(
+        ({ leftAt, welcomedAt, excused }) => leftAt === null && welcomedAt !== null && !excused,
+      )
+      .map(({ familyId }) => familyId),
+  )
+  const regulars = Object.values(group.groupChildren).filter(
+    ({ regular }) => regular && group.info.shareBy === 'children',
+  )
+  const byDayHomes = remembering<Weights | null>()
+
+  function countByFamily(familyIds: string[]): Weights | null {
+    const counted = familyIds.filter((familyId) => owing.has(familyId))
+    const weights: Weights = {}
+    for (const familyId of counted) weights[familyId] = (weights[familyId] ?? 0) + 1
+    return counted.length > 0 ? weights : null
+  }
+
+  return (occurrence) =>
+    occurrence.weights ??
+    byDayHomes(JSON.stringify(occurrence.dayHomes), () =>
+      countByFamily(regulars.map((child) => dayHomeOf(occurrence, child))),
+    ) ??
+    countByFamily(ridingOn(occurrence).map(({ familyId }) => familyId)) ??
     // If nobody else owes it, a drive is its own driver's share, which keeps the books balanced.
     Object.fromEntries(
       occurrence.rides.flatMap(({ crew }) => crew).map(({ familyId }) => [familyId, 1]),
     )
-  )
 }

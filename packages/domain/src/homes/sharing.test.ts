@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest'
-import { weightsFor } from '../fairness'
+import { weigherFor } from '../fairness'
 import { addParent, at, carpool, HOUSEHOLDS, occurrenceOn, rideIds, schoolRun } from '../testing'
 import { needsDecision } from './homes-of'
 
@@ -154,7 +154,7 @@ describe('with both homes in the group', () => {
   test("she counts once, for that day's home, even on a trip that she misses", () => {
     const { town, groupId, sam, priya, jo, ann, trip } = twoHomes()
     town.do(priya.userId, 'setRider', { ...rideIds(trip('14')), childId: ann, riding: false })
-    const weights = (day: string) => weightsFor(town.group(groupId), trip(day))
+    const weights = (day: string) => weigherFor(town.group(groupId))(trip(day))
     expect(weights('13')).toEqual({ [sam.familyId]: 1, [priya.familyId]: 1 })
     expect(weights('14')).toEqual({ [jo.familyId]: 1, [priya.familyId]: 1 })
   })

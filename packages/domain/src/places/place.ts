@@ -6,6 +6,8 @@ export const point = z.object({
 })
 export type Point = z.infer<typeof point>
 
+export const pointKey = ({ lat, lng }: Point): string => `${lat},${lng}`
+
 /** A point with the words that people know it by: an address or a name. */
 export const place = point.extend({ label: z.string() })
 export type Place = z.infer<typeof place>

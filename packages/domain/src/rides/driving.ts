@@ -3,7 +3,7 @@ import { z } from 'zod'
 import { mustBeCrew, onRide, type RideSubject } from '../access'
 import { listed } from '../alerts/words'
 import { conflict, invalid, type Refusal } from '../engine'
-import { weightsFor } from '../fairness/weights'
+import { weigherFor } from '../fairness/weights'
 import { childName } from '../groups/members'
 import { isPresent } from '../links/guests'
 import { field, LIMITS, type Ride, type RideEvent, type RiderState } from '../model'
@@ -66,7 +66,7 @@ function complete(subject: RideSubject, endedAt: number | null): void {
     // On a walk, someone who could not come is not credited, although nobody took their place.
     draft.crew = ride.crew.filter(({ coverAskedAt }, place) => place === 0 || coverAskedAt === null)
     if (endedAt !== null) record(subject, draft, 'ended', endedAt)
-    whole.weights ??= weightsFor(group, occurrence)
+    whole.weights ??= weigherFor(group)(occurrence)
   })
 }
 

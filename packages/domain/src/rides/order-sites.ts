@@ -1,6 +1,6 @@
 import type { TravelTimes } from '../engine'
 import type { Direction, Plan } from '../model'
-import { type Point, straightLineMatrix, type TravelMode } from '../places'
+import type { Point, TravelMode } from '../places'
 import { nearestNeighbourOrder, orderStops } from '../routing/order-stops'
 import { legsOf, routeSeconds } from '../routing/route-cost'
 import type { Site } from './sites'
@@ -55,11 +55,10 @@ export function orderSites(
   question: RouteQuestion,
   travel: (points: Point[]) => TravelTimes,
 ): Legs {
-  const { direction, mode, start, destination, keptOrder } = question
+  const { direction, start, destination, keptOrder } = question
   const sites = [...question.sites].sort((a, b) => (a.minute ?? 0) - (b.minute ?? 0))
   const points = [start ?? destination, ...sites.map(({ place }) => place), destination]
-  const { source, ...known } = travel(points)
-  const times = source === 'fallback' ? straightLineMatrix(points, mode) : known.seconds
+  const { source, seconds: times } = travel(points)
   // With no driver yet, the ride may begin or end at any door.
   const seconds = times.map((row, from) =>
     row.map((cell, to) => (start || (from && to) ? cell : 0)),

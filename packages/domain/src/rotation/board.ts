@@ -77,6 +77,12 @@ export class Board {
     )
   }
 
+  hasNewTurns(firstTrip: number, afterTrip: number): boolean {
+    for (let cell = this.cell(firstTrip, 0); cell < this.cell(afterTrip, 0); cell++)
+      if (this.assigned[cell] && !this.published[cell]) return true
+    return false
+  }
+
   driversOf(trip: number): number[] {
     const drivers: number[] = []
     for (let family = 0; family < this.width; family++)
@@ -85,11 +91,11 @@ export class Board {
   }
 
   recount(): void {
-    this.families.forEach(({ deficit }, family) => {
-      let owed = deficit
-      for (let trip = 0; trip < this.trips.length; trip++) {
-        owed += (this.trips[trip]?.shares[family] ?? 0) - Number(this.drives(trip, family))
-        this.deficits[this.cell(trip, family)] = owed
+    const owed = Float64Array.from(this.families, ({ deficit }) => deficit)
+    this.trips.forEach(({ shares }, trip) => {
+      for (let family = 0, cell = trip * this.width; family < this.width; family++, cell++) {
+        const change = (shares[family] ?? 0) - (this.assigned[cell] as number)
+        this.deficits[cell] = owed[family] = (owed[family] as number) + change
       }
     })
   }

@@ -1,9 +1,7 @@
 import { type Board, EPSILON } from './board'
 
-/** Moving a published ride has to buy this much fairness, in deficit squared. */
-const MOVE_COST = 15
-/** Bounds the work in very large groups, where the first fill is already close. */
-const WORK_BUDGET_CELLS = 4_000_000
+/** A stretch holds about this many turns for each family, and a short plan is one stretch. */
+const STRETCH = { turns: 2, leastTrips: 100 }
 
 /*
  * The plan is a flow. A drive leaves its trip, enters its family's timeline at that trip, and runs
@@ -12,58 +10,78 @@ const WORK_BUDGET_CELLS = 4_000_000
  *
  * Nodes are numbered: the board's cells, then the end of all timelines, then the trips.
  */
-function findSavingCycle(board: Board, budget: { cells: number }): number[] | undefined {
+interface Search {
+  distance: Float64Array
+  parent: Int32Array
+  reachedFrom: Int32Array
+  budget: { cells: number }
+}
+
+/** The trips from `first` to just before `after`, and what it costs to move a published one. */
+interface Stretch {
+  first: number
+  after: number
+  moveCost: number
+}
+
+/** One round of Bellman-Ford, forward in time and back. False if it found no shorter path. */
+function shortenPaths(board: Board, { distance, parent }: Search, stretch: Stretch): boolean {
   const { width, trips, deficits, published, assigned, fixed } = board
+  const { first, after, moveCost } = stretch
   const end = deficits.length
-  const distance = new Float64Array(end + 1 + trips.length)
-  const parent = new Int32Array(distance.length).fill(-1)
-  let relaxed = true
+  // A timeline leaves a stretch only at the end of the plan, so later deficits stay as they are.
+  const goesOn = (trip: number): boolean => trip + 1 < after || after === trips.length
+  let shortened = false
+
+  const isShorter = (from: number, to: number, cost: number): boolean =>
+    (distance[from] as number) + cost < (distance[to] as number) - EPSILON
 
   function relax(from: number, to: number, cost: number): void {
-    const through = (distance[from] as number) + cost
-    if (through >= (distance[to] as number) - EPSILON) return
-    distance[to] = through
+    if (!isShorter(from, to, cost)) return
+    distance[to] = (distance[from] as number) + cost
     parent[to] = from
-    relaxed = true
+    shortened = true
   }
 
   function relaxTrip(trip: number): void {
     const node = end + 1 + trip
-    const first = trip * width
-    for (let cell = first; cell < first + width; cell++) {
-      if (assigned[cell] && !fixed[cell]) relax(cell, node, published[cell] ? MOVE_COST : 0)
+    const row = trip * width
+    for (let cell = row; cell < row + width; cell++) {
+      if (assigned[cell] && !fixed[cell]) relax(cell, node, published[cell] ? moveCost : 0)
     }
-    if (parent[node] === -1) return
-    for (let cell = first; cell < first + width; cell++) {
-      if (board.canTake(trip, cell - first)) relax(node, cell, published[cell] ? -MOVE_COST : 0)
+    for (let cell = row; cell < row + width; cell++) {
+      const cost = published[cell] ? -moveCost : 0
+      if (isShorter(node, cell, cost) && board.canTake(trip, cell - row)) relax(node, cell, cost)
     }
   }
 
-  while (relaxed && budget.cells > 0) {
-    relaxed = false
-    budget.cells -= end
-    for (let trip = 0; trip < trips.length; trip++) {
-      relaxTrip(trip)
-      for (let cell = trip * width; cell < (trip + 1) * width; cell++) {
-        relax(cell, Math.min(cell + width, end), 1 - 2 * (deficits[cell] as number))
-      }
+  for (let trip = first; trip < after; trip++) {
+    relaxTrip(trip)
+    if (!goesOn(trip)) continue
+    for (let cell = trip * width; cell < (trip + 1) * width; cell++) {
+      relax(cell, Math.min(cell + width, end), 1 - 2 * (deficits[cell] as number))
     }
-    for (let trip = trips.length - 1; trip >= 0; trip--) {
-      for (let cell = trip * width; cell < (trip + 1) * width; cell++) {
-        relax(Math.min(cell + width, end), cell, 1 + 2 * (deficits[cell] as number))
-      }
-      relaxTrip(trip)
-    }
-    const cycle = relaxed ? cycleAmong(parent) : undefined
-    if (cycle) return cycle
   }
-  return undefined
+  for (let trip = after - 1; trip >= first; trip--) {
+    if (!goesOn(trip)) continue
+    for (let cell = trip * width; cell < (trip + 1) * width; cell++) {
+      relax(Math.min(cell + width, end), cell, 1 + 2 * (deficits[cell] as number))
+    }
+    relaxTrip(trip)
+  }
+  return shortened
 }
 
-/** A cycle of parent links, each node followed by its parent. */
-function cycleAmong(parent: Int32Array): number[] | undefined {
-  const reachedFrom = new Int32Array(parent.length).fill(-1)
-  for (let start = 0; start < parent.length; start++) {
+function clear(links: Int32Array, { width, deficits }: Board, { first, after }: Stretch): void {
+  links.fill(-1, first * width, after * width).fill(-1, deficits.length)
+}
+
+/** The cycles of parent links, each node followed by its parent. No two share a node. */
+function cyclesIn(board: Board, { parent, reachedFrom }: Search, stretch: Stretch): number[][] {
+  const cycles: number[][] = []
+  clear(reachedFrom, board, stretch)
+  for (let trip = stretch.first; trip < stretch.after; trip++) {
+    const start = board.deficits.length + 1 + trip
     let node = start
     while (node !== -1 && reachedFrom[node] === -1) {
       reachedFrom[node] = start
@@ -73,34 +91,68 @@ function cycleAmong(parent: Int32Array): number[] | undefined {
     const cycle = [node]
     for (let next = parent[node] as number; next !== node; next = parent[next] as number)
       cycle.push(next)
-    return cycle
+    cycles.push(cycle)
   }
-  return undefined
+  return cycles
+}
+
+function makeChanges(board: Board, cycle: number[]): void {
+  const { assigned, deficits, width } = board
+  // On each side of a trip lies a cell that gives the trip up or takes it on.
+  const cells = cycle.flatMap((node, index) =>
+    node > assigned.length ? [cycle.at(index - 1), cycle[(index + 1) % cycle.length]] : [],
+  ) as number[]
+  const toggle = (): void => {
+    for (const cell of cells) assigned[cell] = 1 - (assigned[cell] as number)
+  }
+  toggle()
+  // The flow cannot see that two new drives are at one time.
+  const clash = cells.find(
+    (cell) => assigned[cell] && board.clashes(Math.floor(cell / width), cell % width),
+  )
+  if (clash !== undefined) {
+    toggle()
+    board.barred[clash] = 1
+    return
+  }
+  cycle.forEach((to, index) => {
+    const from = cycle[(index + 1) % cycle.length] as number
+    if (Math.max(from, to) > assigned.length) return
+    const step = Math.min(from, to)
+    deficits[step] = (deficits[step] as number) + Math.sign(from - to)
+  })
+}
+
+function improveStretch(board: Board, search: Search, stretch: Stretch): void {
+  const { budget, parent } = search
+  clear(parent, board, stretch)
+  while (budget.cells > 0 && shortenPaths(board, search, stretch)) {
+    budget.cells -= (stretch.after - stretch.first) * board.width
+    const cycles = cyclesIn(board, search, stretch)
+    for (const cycle of cycles) makeChanges(board, cycle)
+    // The search may go on from any distances, and these are nearly right already.
+    if (cycles.length > 0) clear(parent, board, stretch)
+  }
 }
 
 /** Minimises the sum of squared deficits, plus a cost for each published ride that moves. */
-export function improve(board: Board): void {
-  const { assigned, width } = board
-  const end = assigned.length
-  const budget = { cells: WORK_BUDGET_CELLS }
-  for (;;) {
-    board.recount()
-    const cycle = findSavingCycle(board, budget)
-    if (!cycle) return
-    // On each side of a trip lies a cell that gives the trip up or takes it on.
-    const cells = cycle.flatMap((node, index) =>
-      node > end ? [cycle.at(index - 1), cycle[(index + 1) % cycle.length]] : [],
-    ) as number[]
-    const toggle = (): void => {
-      for (const cell of cells) assigned[cell] = 1 - (assigned[cell] as number)
-    }
-    toggle()
-    // The flow cannot see that two of a cycle's new drives are at one time.
-    const clash = cells.find(
-      (cell) => assigned[cell] && board.clashes(Math.floor(cell / width), cell % width),
-    )
-    if (clash === undefined) continue
-    toggle()
-    board.barred[clash] = 1
+export function improve(board: Board, moveCost: number, budget: Search['budget']): void {
+  const count = board.trips.length
+  const nodes = board.deficits.length + 1 + count
+  const search = {
+    budget,
+    distance: new Float64Array(nodes),
+    parent: new Int32Array(nodes),
+    reachedFrom: new Int32Array(nodes),
   }
+  board.recount()
+  // Each change costs a sweep, so a long plan's new turns are first put right a stretch at a time.
+  const half = Math.ceil(Math.max(STRETCH.leastTrips, STRETCH.turns * board.width) / 2)
+  for (let first = 0; count > 2 * half && first + half < count; first += half) {
+    const after = Math.min(count, first + 2 * half)
+    if (board.hasNewTurns(first, after))
+      improveStretch(board, search, { first, after, moveCost: Number.POSITIVE_INFINITY })
+  }
+  search.distance.fill(0)
+  improveStretch(board, search, { first: 0, after: count, moveCost })
 }

@@ -2,7 +2,11 @@ import { dequal } from 'dequal/lite'
 import { Board, EPSILON, type RotationFamily, type RotationTrip } from './board'
 import { improve } from './improve'
 
+/** Moving a published ride has to buy this much fairness, in deficit squared. */
+export const MOVE_COST = 15
 const MAX_PASSES = 5
+/** Bounds the work in very large groups, where the first fill is already close. */
+const WORK_BUDGET_CELLS = 4_000_000
 
 /** Gives each empty place, in time order, to the free family that will owe most by then. */
 function fillBlanks(board: Board): void {
@@ -69,28 +73,35 @@ function evenOutDirections(board: Board): void {
   }
 }
 
-function planOnce(families: RotationFamily[], trips: RotationTrip[]): number[][] {
-  const board = new Board(families, trips)
-  fillBlanks(board)
-  improve(board)
-  evenOutDirections(board)
-  return trips.map(({ drivers }, trip) => {
-    const planned = board.driversOf(trip)
-    return [...new Set([...drivers.filter((family) => planned.includes(family)), ...planned])]
-  })
+function planOf(board: Board): number[][] {
+  return board.trips.map(({ drivers }, trip) => [
+    ...new Set([
+      ...drivers.filter((family) => board.drives(trip, family)),
+      ...board.driversOf(trip),
+    ]),
+  ])
 }
 
 /** Each trip's drivers. Trips are in time order, and a place that nobody can take stays empty. */
-export function planRotation(families: RotationFamily[], trips: RotationTrip[]): number[][] {
+export function planRotation(
+  families: RotationFamily[],
+  trips: RotationTrip[],
+  moveCost = MOVE_COST,
+): number[][] {
   // Where trips clash, a family that one pass takes off a trip is free for the other in the next.
   const passes = trips.some(({ clashes }) => clashes?.length) ? MAX_PASSES : 1
+  const budget = { cells: WORK_BUDGET_CELLS }
   let plan = trips.map(({ drivers }) => drivers)
-  for (let pass = 0; pass < passes; pass++) {
+  for (let pass = 0; pass < passes && budget.cells > 0; pass++) {
     const before = plan
-    plan = planOnce(
+    const board = new Board(
       families,
       trips.map((trip, index) => ({ ...trip, drivers: before[index] ?? [] })),
     )
+    fillBlanks(board)
+    improve(board, moveCost, budget)
+    evenOutDirections(board)
+    plan = planOf(board)
     if (dequal(plan, before)) break
   }
   return plan

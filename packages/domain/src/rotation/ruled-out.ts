@@ -4,7 +4,7 @@ import { drivesElsewhere } from '../rides/bookings'
 import { canDoWithout, requestCover } from '../rides/cover'
 import { isAhead } from '../rides/ride-state'
 import { isUnavailable } from './availability'
-import { isSettled } from './rotate'
+import { isSettled } from './staffing'
 
 /** An adult turns out not to be free. Rotation moves the ride if it may. If not, it asks for cover. */
 export function ruleOut(

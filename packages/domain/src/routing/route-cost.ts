@@ -1,9 +1,13 @@
 export type Leg = (from: number, to: number) => number
 
+/** Stands for a pair with no road between them, and is still a number that can be added up. */
+const NO_ROAD_SECONDS = 1e8
+
 export function legsOf(seconds: number[][]): Leg {
-  const size = seconds.length
-  const flat = Float64Array.from(seconds.flat())
-  return (from, to) => flat[from * size + to] as number
+  return (from, to) => {
+    const time = (seconds[from] as number[])[to] as number
+    return Number.isFinite(time) ? time : NO_ROAD_SECONDS
+  }
 }
 
 export function routeSeconds(leg: Leg, route: number[]): number {

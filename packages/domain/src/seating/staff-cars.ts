@@ -1,11 +1,12 @@
 import type { World } from '../engine'
 import type { GroupState, Occurrence, Ride } from '../model'
 import { isOpen } from '../rides/ride-state'
-import { isSettled, rotate } from '../rotation/rotate'
+import { rotate } from '../rotation/rotate'
+import { isSettled } from '../rotation/staffing'
 import { newRide } from '../schedule/new-occurrence'
 import { ridersIn } from '../schedule/occurrences'
 import type { Reach } from '../schedule/reach'
-import { type Car, pack, partiesOf } from './parties'
+import { type Car, headCount, pack, partiesOf, pinnedLoads } from './parties'
 import { isDriven, ORDINARY_SEATS, seatsIn } from './seats'
 
 /** Each round fits the number of cars to the seats of the last round's drivers. */
@@ -22,59 +23,67 @@ export function occurrencesToSeat(reach: Reach, now: number): Occurrence[] {
   return reach.occurrences().filter((it) => it.cancelledBy === null && isOpen(it, now))
 }
 
-function holdsEveryone(occurrence: Occurrence, cars: Car[]): boolean {
+function leftOverFrom(occurrence: Occurrence, cars: Car[]): number {
   const parties = partiesOf(occurrence, cars)
-  return pack(parties, cars).size === parties.length
+  return headCount(parties) - headCount([...pack(parties, cars).keys()])
 }
 
-function isSpare(group: GroupState, occurrence: Occurrence, ride: Ride, now: number): boolean {
-  if (occurrence.rides.length === 1 || ride.status !== 'scheduled') return false
+function mayDrop(occurrence: Occurrence, car: Car, now: number): boolean {
+  const { ride, seats } = car
+  if (!isDriven(ride)) return true
   if (ride.crew.some((member) => isSettled(occurrence, member, now))) return false
-  if (isDriven(ride) && ridersIn(occurrence, ride).some(({ seatedBy }) => seatedBy === 'hand'))
-    return false
+  if (ridersIn(occurrence, ride).some(({ seatedBy }) => seatedBy === 'hand')) return false
   // Dropped, a small car would owe its turn again, and rotation would give it back without end.
-  const isSmall = isDriven(ride) && seatsIn(group, occurrence, ride) < ORDINARY_SEATS
-  if (isSmall && !holdsEveryone(occurrence, carsOf(group, occurrence, [ride]))) return false
-  const rest = carsOf(group, occurrence).filter((car) => car.ride !== ride)
-  // Rotation may yet swap a minivan for an ordinary car, so a driver is not let go on its strength.
-  const most = isDriven(ride) ? ORDINARY_SEATS : Number.POSITIVE_INFINITY
-  const capped = rest.map((car) => ({ ...car, seats: Math.min(car.seats, most) }))
-  return holdsEveryone(occurrence, capped)
+  return seats >= ORDINARY_SEATS || leftOverFrom(occurrence, [car]) === 0
 }
 
-function dropSpareCars(world: World, group: GroupState, reach: Reach): boolean {
-  let dropped = false
-  for (let occurrence of occurrencesToSeat(reach, world.now)) {
-    const driverlessFirst = [...occurrence.rides]
+/** The last car that the others can do without, and one with no driver before any other. */
+function spareCarOf(group: GroupState, occurrence: Occurrence, now: number): Ride | undefined {
+  if (occurrence.rides.length === 1) return undefined
+  const cars = carsOf(group, occurrence)
+  const parties = partiesOf(occurrence, cars)
+  const loads = pinnedLoads(parties)
+
+  function lastSpare(candidates: Car[], mostSeats: number): Car | undefined {
+    const capped = cars.map(({ ride, seats }) => ({ ride, seats: Math.min(seats, mostSeats) }))
+    const room = ({ ride, seats }: Car): number =>
+      Math.max(Math.min(seats, mostSeats), loads.get(ride) ?? 0)
+    // Counting seats rules out most cars, and is far quicker than packing the others.
+    const emptySeats = cars.reduce((sum, car) => sum + room(car), 0) - headCount(parties)
+    const without = ({ ride }: Car): Car[] => capped.filter((it) => it.ride !== ride)
+    return candidates
+      .filter((car) => room(car) <= emptySeats && mayDrop(occurrence, car, now))
       .reverse()
-      .sort((a, b) => a.crew.length - b.crew.length)
-    for (const { id } of driverlessFirst) {
-      const ride = occurrence.rides.find((it) => it.id === id) as Ride
-      if (!isSpare(group, occurrence, ride, world.now)) continue
-      const rides = occurrence.rides.filter((it) => it !== ride)
-      occurrence = world.edit('occurrences', occurrence, { rides })
-      dropped = true
-    }
+      .find((car) => leftOverFrom(occurrence, without(car)) === 0)
   }
-  return dropped
+  const open = cars.filter(({ ride }) => !isDriven(ride))
+  const driven = cars.filter(({ ride }) => isDriven(ride))
+  // Rotation may yet swap a minivan for an ordinary car, so a driver is not let go on its strength.
+  return (lastSpare(open, Number.POSITIVE_INFINITY) ?? lastSpare(driven, ORDINARY_SEATS))?.ride
 }
 
-function addMissingCars(world: World, group: GroupState, reach: Reach): boolean {
-  let added = false
-  for (const occurrence of occurrencesToSeat(reach, world.now)) {
-    const rides = [...occurrence.rides]
-    while (!holdsEveryone(occurrence, carsOf(group, occurrence, rides))) rides.push(newRide(world))
-    if (rides.length === occurrence.rides.length) continue
-    world.edit('occurrences', occurrence, { rides })
-    added = true
+function fittedRides(world: World, group: GroupState, occurrence: Occurrence): Ride[] {
+  const spare = spareCarOf(group, occurrence, world.now)
+  const rides = occurrence.rides.filter((it) => it !== spare)
+  if (spare) return fittedRides(world, group, { ...occurrence, rides })
+  for (;;) {
+    const leftOver = leftOverFrom(occurrence, carsOf(group, occurrence, rides))
+    if (leftOver === 0) return rides
+    const ride = newRide(world)
+    const more = Math.floor(leftOver / seatsIn(group, occurrence, ride)) - 1
+    rides.push(ride, ...Array.from({ length: more }, () => newRide(world)))
   }
-  return added
 }
 
 /** Gives each trip as many cars as its riders need, and has rotation find their drivers. */
 export function staffCars(world: World, group: GroupState, reach: Reach): void {
-  const fitCars = (): boolean =>
-    [dropSpareCars, addMissingCars].map((fit) => fit(world, group, reach)).includes(true)
+  const fitted = new Set<Occurrence>()
+  function fitCars(): boolean {
+    const unfitted = occurrencesToSeat(reach, world.now).filter((it) => !fitted.has(it))
+    for (const it of unfitted)
+      fitted.add(world.edit('occurrences', it, { rides: fittedRides(world, group, it) }))
+    return unfitted.some((it) => !fitted.has(it))
+  }
   fitCars()
   for (let round = 0; round < MAX_ROUNDS && reach.rotation(); round++) {
     rotate(world, group)

@@ -1,0 +1,49 @@
+import type { World } from '../engine'
+import { type Standing, standingsOf } from '../fairness/standings'
+import { adultsOf, welcomedFamilyIds } from '../groups/members'
+import type { Booking, GroupState, Occurrence, Unavailability } from '../model'
+import { bookingsOutside, overlap, spanOf } from '../rides/bookings'
+import { rulesOut } from './availability'
+
+export interface Household extends Standing {
+  /** Who rotation may pick, in order: the usual driver, then the guardians. */
+  drivers: { userId: string; rules: Unavailability[]; elsewhere: Booking[] }[]
+}
+
+export function householdsOf(world: World, group: GroupState): Household[] {
+  const present = welcomedFamilyIds(group)
+  const elsewhere = bookingsOutside(world, group.id)
+  return standingsOf(group)
+    .filter(({ familyId }) => present.includes(familyId))
+    .map((standing) => {
+      const { usualDriverId } = world.family(standing.familyId).info
+      const rank = ({ userId, role }: { userId: string; role: string }): number =>
+        userId === usualDriverId ? 0 : ['admin', 'guardian'].indexOf(role) + 1 || -1
+      const drivers = adultsOf(group, [standing.familyId])
+        .filter((adult) => rank(adult) >= 0)
+        .sort((a, b) => rank(a) - rank(b) || a.userId.localeCompare(b.userId))
+        .map(({ userId }) => world.user(userId))
+        .map((user) => ({
+          userId: user.id,
+          rules: Object.values(user.unavailability),
+          elsewhere: elsewhere(user),
+        }))
+      return { drivers, ...standing }
+    })
+}
+
+/** Finds a household's first adult who is free for this trip, and has not said no to it. */
+export function freeDriversFor(
+  occurrence: Occurrence,
+  busyIds: string[] = [],
+): (household: Household) => string | undefined {
+  const span = spanOf(occurrence)
+  const out = new Set([...busyIds, ...occurrence.rides.flatMap(({ declinedIds }) => declinedIds)])
+  return ({ drivers }) =>
+    drivers.find(
+      ({ userId, rules, elsewhere }) =>
+        !out.has(userId) &&
+        !rules.some((rule) => rulesOut(rule, occurrence)) &&
+        !elsewhere.some((it) => overlap(it, span)),
+    )?.userId
+}

@@ -1,0 +1,78 @@
+import { adultsNeeded } from '../groups/walking-route'
+import type { CrewMember, GroupState, Occurrence, Ride } from '../model'
+import { seriesOf } from '../schedule/occurrences'
+import { DAY_MS, weekdayOf } from '../time'
+import { freeDriversFor, type Household } from './households'
+
+const CALM_MS = 7 * DAY_MS
+
+/** A ride as rotation sees it: who stays on it, and how many places it may fill. */
+export interface Staffing {
+  ride: Ride
+  settled: CrewMember[]
+  places: number
+}
+
+/** Whether rotation must leave this person on this ride. */
+export function isSettled(occurrence: Occurrence, member: CrewMember, now: number): boolean {
+  return (
+    occurrence.at < now + CALM_MS ||
+    (!occurrence.rotation && member.assignedBy !== 'turn') ||
+    member.assignedBy === 'hand' ||
+    member.confirmedAt !== null ||
+    member.coverAskedAt !== null
+  )
+}
+
+/** The family with a standing turn on this trip. */
+export function turnOn(group: GroupState, occurrence: Occurrence): string | undefined {
+  return seriesOf(group, occurrence)?.turns.find(
+    ({ weekday }) => weekday === weekdayOf(occurrence.originalDate),
+  )?.familyId
+}
+
+export function staffingOf(group: GroupState, occurrence: Occurrence, now: number): Staffing[] {
+  const needed = adultsNeeded(group, occurrence)
+  return occurrence.rides.map((ride) => {
+    // Someone who goes along on a walk comes on top of the others, and frees none of them.
+    const hasExtra =
+      ride.crew.length > needed && ride.crew.some(({ assignedBy }) => assignedBy === 'hand')
+    if (ride.status !== 'scheduled' || hasExtra) return { ride, settled: ride.crew, places: 0 }
+    const settled = ride.crew.filter((member) => isSettled(occurrence, member, now))
+    return { ride, settled, places: Math.max(0, needed - settled.length) }
+  })
+}
+
+/** Shares the chosen households among a trip's rides. Whoever is on one already keeps it, and its lead. */
+export function crewsFor(
+  group: GroupState,
+  occurrence: Occurrence,
+  staffing: Staffing[],
+  chosen: Household[],
+  busyIds: string[],
+): CrewMember[][] {
+  const cars = staffing.map(({ ride, settled, places }) => ({ ride, crew: [...settled], places }))
+  const present = new Set(cars.flatMap(({ ride }) => ride.crew.map(({ familyId }) => familyId)))
+  const aboard = new Set(cars.flatMap(({ crew }) => crew.flatMap((it) => [it.familyId, it.userId])))
+  const isNew = ({ familyId }: Household): number => Number(!present.has(familyId))
+  const freeDriverOf = freeDriversFor(occurrence, busyIds)
+  const turn = turnOn(group, occurrence)
+
+  for (const household of [...chosen].sort((a, b) => isNew(a) - isNew(b))) {
+    const { familyId } = household
+    const userId = freeDriverOf(household)
+    if (!userId || aboard.has(familyId) || aboard.has(userId)) continue
+    const car =
+      cars.find((it) => it.places > 0 && it.ride.crew.some((was) => was.familyId === familyId)) ??
+      cars.find(({ places }) => places > 0)
+    if (!car) continue
+    const assignedBy = turn === familyId ? 'turn' : 'rotation'
+    car.crew.push({ userId, familyId, assignedBy, confirmedAt: null, coverAskedAt: null })
+    car.places--
+    aboard.add(userId)
+  }
+  return cars.map(({ ride, crew }) => {
+    const leads = (member: CrewMember): number => Number(member.familyId === ride.crew[0]?.familyId)
+    return crew.sort((a, b) => leads(b) - leads(a))
+  })
+}
