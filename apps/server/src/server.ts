@@ -37,7 +37,7 @@ export async function startServer(
   async function stop(): Promise<void> {
     await services.jobs.stop()
     await app.close()
-    await services.travel.idle()
+    await services.travel.stop()
     await services.background.idle()
     await services.engine.idle()
     await services.bus.close()

@@ -1,6 +1,6 @@
 import type { Occurrence, Ride, Rider } from '../model'
 import { ridingOn } from '../schedule/occurrences'
-import { isDriven, ORDINARY_SEATS, rideOf } from './seats'
+import { isDriven, ORDINARY_SEATS } from './seats'
 
 /** Children who ride together. */
 export interface Party {

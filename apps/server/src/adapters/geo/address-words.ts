@@ -28,15 +28,24 @@ const SPELLINGS: Record<string, string> = {
   southwest: 'sw',
 }
 
-const OTHER_SPELLINGS =
-  'mt:mount ft:fort first:1 second:2 third:3 fourth:4 fifth:5 sixth:6 seventh:7 eighth:8 ninth:9 tenth:10'
+const ORDINALS = `first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth
+  thirteenth fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth twentieth`
 
 const STANDARD = new Map<string, string>([
   ...Object.entries(SPELLINGS).flatMap(([word, others]) =>
     others.split(' ').map((other) => [other, word] as const),
   ),
-  ...OTHER_SPELLINGS.split(' ').map((pair) => pair.split(':') as [string, string]),
+  ...ORDINALS.split(/\s+/).map((word, index) => [word, `${index + 1}`] as const),
+  ['mt', 'mount'],
+  ['ft', 'fort'],
+  ['elem', 'elementary'],
 ])
+
+/** German joins these to the street's name. */
+const ENDINGS = ['strasse', 'str', 'weg', 'platz', 'gasse']
+const JOINED_ENDING = new RegExp(`(\\p{L}{2})(${ENDINGS.join('|')})(?!\\p{L})`, 'gu')
+/** A flat's own number is not on the map, and "No." only announces the house's. */
+const NOT_ON_THE_MAP = /\b(?:apt|apartment|unit|flat|suite)\W*\d+[a-z]?\b|\bn[or](?=\W*\d)/g
 
 export interface Word {
   typed: string
@@ -48,20 +57,47 @@ export function isCommon({ standard }: Word): boolean {
   return Object.hasOwn(SPELLINGS, standard)
 }
 
-/** Splits text into words that compare alike whatever their case, accents, ordinals or abbreviations. */
-export function wordsOf(text: string): Word[] {
-  const plain = text
+function plainOf(text: string): string {
+  return text
     .toLowerCase()
     .replace(/ß/g, 'ss')
     .normalize('NFD')
     .replace(/\p{M}|['’]/gu, '')
-    .replace(/(\d)(?:st|nd|rd|th)\b/g, '$1')
-    .replace(/(\p{L}{2})(strasse|str|weg|platz|gasse)\b/gu, '$1 $2')
-  const fold = (word: string): string => word.replace(/([aou])e/g, '$1')
-  return (plain.match(/\p{L}+|\d+/gu) ?? []).map((word) => {
-    const standard = STANDARD.get(word) ?? (Object.hasOwn(SPELLINGS, word) ? word : fold(word))
-    return { typed: fold(word), standard }
-  })
+}
+
+/** Splits text into words that compare alike whatever their case, accents, ordinals or abbreviations. */
+export function wordsOf(text: string): Word[] {
+  const plain = plainOf(text)
+    .replace(NOT_ON_THE_MAP, ' ')
+    .replace(/(?<![\p{L}\d])(\p{L})\.(?=\p{L}(?!\p{L}))/gu, '$1')
+    .replace(/\bps\b/g, 'public school')
+    .replace(/\bhs\b/g, 'high school')
+    // After any other digit, "st" and "rd" are a street and a road.
+    .replace(/(?<=1)st\b|(?<=3)rd\b|(?<=\d)(?:nd|th)\b/g, '')
+    .replace(JOINED_ENDING, '$1 $2')
+  return (plain.match(/\p{L}+|\d+/gu) ?? []).map(wordOf)
+}
+
+function wordOf(plain: string): Word {
+  const typed = plain.replace(/([aou])e/g, '$1')
+  return {
+    typed,
+    standard: STANDARD.get(plain) ?? (Object.hasOwn(SPELLINGS, plain) ? plain : typed),
+  }
+}
+
+export const isNumber = (word: Word | undefined): boolean => /^\d/.test(word?.typed ?? '')
+
+export const hasJoinedEnding = (text: string): boolean => plainOf(text).search(JOINED_ENDING) >= 0
+
+/** The words with the last one's ending typed out, if it stops half-way, as "Landstra" does. */
+export function withEndingFinished(words: Word[]): Word[] | undefined {
+  const last = words.at(-1)?.typed ?? ''
+  for (let cut = 2; cut < last.length; cut++) {
+    const ending = ENDINGS.find((it) => it.startsWith(last.slice(cut)))
+    if (ending) return [...words.slice(0, -1), wordOf(last.slice(0, cut)), wordOf(ending)]
+  }
+  return undefined
 }
 
 export function keyOf(text: string): string {
@@ -70,7 +106,11 @@ export function keyOf(text: string): string {
     .join(' ')
 }
 
-/** "89-12", "89 12" and "8912" are one number, as are "12a" and "12 A". */
+/** "89-02", "89 2" and "8902" are one number, as are "12a" and "12 A". */
 export function numberKeyOf(words: Word[]): string {
-  return words.map(({ typed }) => typed).join('')
+  return words
+    .map((word, index) =>
+      isNumber(word) && isNumber(words[index - 1]) ? word.typed.padStart(2, '0') : word.typed,
+    )
+    .join('')
 }

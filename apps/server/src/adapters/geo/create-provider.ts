@@ -1,6 +1,12 @@
 import { existsSync } from 'node:fs'
 import { join } from 'node:path'
-import { type PlaceMatch, type Point, straightLineMatrix, type TravelMode } from '@carpool/domain'
+import {
+  type PlaceMatch,
+  type Point,
+  pointKey,
+  straightLineMatrix,
+  type TravelMode,
+} from '@carpool/domain'
 import { LRUCache } from 'lru-cache'
 import type { Config } from '../../config'
 import { GAZETTEER_FILE } from '../../dist-paths'
@@ -58,7 +64,7 @@ class ConfiguredProvider implements RoutingProvider {
 
   async path(points: Point[], mode: TravelMode): Promise<Point[] | null> {
     const { roads } = this.sources()
-    const key = `${mode} ${points.map(({ lat, lng }) => `${lat},${lng}`)}`
+    const key = `${mode} ${points.map(pointKey)}`
     const path =
       this.paths.get(key) ?? (roads ? await withDeadline(roads.path(points, mode)) : null)
     if (path) this.paths.set(key, path)

@@ -1,6 +1,8 @@
-import { readFileSync, renameSync, statSync, writeFileSync } from 'node:fs'
+import { readdirSync, readFileSync, renameSync, rmSync, statSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
+import { DAY_MS } from '@carpool/domain'
 
+export const IMPORT_PREFIX = 'import-'
 export const INDEX_FILE = 'places.db'
 export const TILES_FOLDER = 'tiles'
 
@@ -19,4 +21,13 @@ export function switchToImport(dataDir: string, name: string): void {
   const pointer = join(geoRoot(dataDir), 'current')
   writeFileSync(`${pointer}.next`, name)
   renameSync(`${pointer}.next`, pointer)
+}
+
+/** An import that was interrupted leaves its folder behind. A newer one may still be running. */
+export function removeAbandonedImports(dataDir: string): void {
+  for (const name of readdirSync(geoRoot(dataDir))) {
+    const folder = join(geoRoot(dataDir), name)
+    if (!name.startsWith(IMPORT_PREFIX) || folder === currentImport(dataDir)) continue
+    if (statSync(folder).mtimeMs < Date.now() - DAY_MS) rmSync(folder, { recursive: true })
+  }
 }

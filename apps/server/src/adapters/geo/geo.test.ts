@@ -1,4 +1,4 @@
-import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
+import { mkdtempSync, readdirSync, readFileSync, rmSync, utimesSync, writeFileSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { distanceMetres } from '@carpool/domain'
@@ -42,6 +42,8 @@ test.each([
   '9TH AVE. 12',
   '12 ninth avénue, Gridton 11427',
   '12 9th aven',
+  'Apt 4B, No. 12 9th Ave',
+  'The Lees, 12 9th Avenue #3',
 ])('"%s" finds the home', async (text) => {
   expect(await first(text)).toEqual({
     kind: 'address',
@@ -79,9 +81,12 @@ test.each([
   ['is not an OpenStreetMap extract', () => '<?xml version="1.0"?><osm/>'],
   ['is not an OpenStreetMap extract', () => ''],
   ['is cut off or damaged', () => readFileSync(extract).subarray(0, -10)],
+  // Valhalla aborts when ids are out of order.
+  ['could not be built', () => Buffer.concat([readFileSync(extract), readFileSync(extract)])],
 ])('a file that %s is refused, and the old data goes on working', async (reason, bytes) => {
   const file = join(folder, 'bad.osm.pbf')
   writeFileSync(file, bytes())
+  utimesSync(mkdtempSync(join(folder, 'geo/import-interrupted')), 0, 0)
   await expect(importRegion(file, folder, QUIETLY)).rejects.toThrow(reason)
   expect((await first('12 9 ave')).kind).toBe('address')
   expect(readdirSync(join(folder, 'geo'))).toHaveLength(2)

@@ -1,7 +1,15 @@
 import { mkdirSync, mkdtempSync, rmSync } from 'node:fs'
 import { basename, join } from 'node:path'
 import { OperatorError } from '../../config'
-import { currentImport, geoRoot, INDEX_FILE, switchToImport, TILES_FOLDER } from './geo-folder'
+import {
+  currentImport,
+  geoRoot,
+  IMPORT_PREFIX,
+  INDEX_FILE,
+  removeAbandonedImports,
+  switchToImport,
+  TILES_FOLDER,
+} from './geo-folder'
 import { type OsmItem, readOsmFile } from './osm-file'
 import { OsmPoints } from './osm-point-store'
 import { PlaceIndexWriter } from './place-index-store'
@@ -94,7 +102,8 @@ export async function importRegion(
   progress: ImportProgress,
 ): Promise<PlaceIndexWriter['counts'] & { roads: boolean }> {
   mkdirSync(geoRoot(dataDir), { recursive: true, mode: 0o700 })
-  const folder = mkdtempSync(join(geoRoot(dataDir), 'import-'))
+  removeAbandonedImports(dataDir)
+  const folder = mkdtempSync(join(geoRoot(dataDir), IMPORT_PREFIX))
   let unused: string | undefined = folder
   try {
     const counts = await buildIndex(file, folder, progress.onBytes)

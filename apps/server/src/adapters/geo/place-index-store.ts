@@ -3,6 +3,9 @@ import Sqlite from 'better-sqlite3'
 import { isCommon, keyOf, numberKeyOf, wordsOf } from './address-words'
 
 const CANDIDATES_PER_WORD = 120
+const CANDIDATES_PER_ADDRESS = 1000
+/** The driver's own default is 16 MB, which only a large import would fill. */
+const WRITER_CACHE_KB = 2000
 /** One street's many pieces become one entry in each square of this size. */
 const CELL_DEGREES = 0.03
 
@@ -26,7 +29,7 @@ const SCHEMA = `
   create table words (word text, name integer, primary key (word, name)) without rowid;
   create table addresses (
     street text, number text, cell text, label text, area text, lat real, lng real,
-    primary key (street, number, cell)) without rowid`
+    primary key (street, number, cell, label)) without rowid`
 
 const cellOf = ({ lat, lng }: Point): string =>
   `${Math.round(lat / CELL_DEGREES)},${Math.round(lng / CELL_DEGREES)}`
@@ -35,6 +38,7 @@ export function openScratch(file: string): Sqlite.Database {
   const db = new Sqlite(file)
   db.pragma('journal_mode = OFF')
   db.pragma('synchronous = OFF')
+  db.pragma(`cache_size = -${WRITER_CACHE_KB}`)
   return db
 }
 
@@ -111,37 +115,47 @@ export class PlaceIndexWriter {
   }
 }
 
+const REMOTENESS = '(1 + :pull * ((lat - :lat) * (lat - :lat) + (lng - :lng) * (lng - :lng)))'
+
+const biasOf = (near: Point | undefined): object => ({
+  lat: near?.lat ?? 0,
+  lng: near?.lng ?? 0,
+  pull: near ? 1000 : 0,
+})
+
 export class PlaceIndex {
   private readonly db: Sqlite.Database
   private readonly byWord: Sqlite.Statement<[object], NamedEntry>
-  private readonly byNumber: Sqlite.Statement<[string, string], AddressEntry>
+  private readonly byKey: Sqlite.Statement<[object], NamedEntry>
+  private readonly byNumber: Sqlite.Statement<[object], AddressEntry>
 
   constructor(file: string) {
     this.db = new Sqlite(file, { readonly: true })
-    this.byWord = this.db.prepare(`
-      select key, kind, label, area, lat, lng, population from words join names on names.id = words.name
-      where word between :from and :to
-      order by (1 + :pull * ((lat - :lat) * (lat - :lat) + (lng - :lng) * (lng - :lng))) / (1000.0 + population)
-      limit ${CANDIDATES_PER_WORD}`)
-    this.byNumber = this.db.prepare(
-      'select label, area, lat, lng from addresses where street = ? and number = ? limit 500',
+    const nearestAndLargest = (rows: string): Sqlite.Statement<[object], NamedEntry> =>
+      this.db.prepare(`
+        select key, kind, label, area, lat, lng, population from ${rows}
+        order by ${REMOTENESS} / (1000.0 + population) limit ${CANDIDATES_PER_WORD}`)
+    this.byWord = nearestAndLargest(
+      'words join names on names.id = words.name where word between :from and :to',
     )
+    this.byKey = nearestAndLargest('names where key = :key')
+    this.byNumber = this.db.prepare(`
+      select label, area, lat, lng from addresses where street = :street and number = :number
+      order by ${REMOTENESS} limit ${CANDIDATES_PER_ADDRESS}`)
   }
 
   /** The nearest and largest entries with this word in their name. */
   withWord(word: string, asPrefix: boolean, near: Point | undefined): NamedEntry[] {
     const to = asPrefix ? `${word}\u{10ffff}` : word
-    return this.byWord.all({
-      from: word,
-      to,
-      lat: near?.lat ?? 0,
-      lng: near?.lng ?? 0,
-      pull: near ? 1000 : 0,
-    })
+    return this.byWord.all({ from: word, to, ...biasOf(near) })
   }
 
-  addresses(streetKey: string, numberKey: string): AddressEntry[] {
-    return this.byNumber.all(streetKey, numberKey)
+  named(key: string, near: Point | undefined): NamedEntry[] {
+    return this.byKey.all({ key, ...biasOf(near) })
+  }
+
+  addresses(street: string, number: string, near: Point | undefined): AddressEntry[] {
+    return this.byNumber.all({ street, number, ...biasOf(near) })
   }
 
   close(): void {

@@ -18,7 +18,7 @@ export interface RoutingProvider extends Roads {
 export function withDeadline<Result>(work: Promise<Result>): Promise<Result> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(
-      () => reject(new Error('The provider did not answer')),
+      () => reject(new DOMException('The provider did not answer', 'TimeoutError')),
       PROVIDER_TIMEOUT_MS,
     )
     work.then(resolve, reject).finally(() => clearTimeout(timer))

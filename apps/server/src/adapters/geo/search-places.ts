@@ -1,10 +1,19 @@
 import { distanceMetres, type PlaceMatch, type Point } from '@carpool/domain'
-import { isCommon, numberKeyOf, type Word, wordsOf } from './address-words'
-import type { NamedEntry, PlaceIndex } from './place-index-store'
+import {
+  hasJoinedEnding,
+  isCommon,
+  isNumber,
+  numberKeyOf,
+  type Word,
+  withEndingFinished,
+  wordsOf,
+} from './address-words'
+import type { AddressEntry, NamedEntry, PlaceIndex } from './place-index-store'
 
 export const MAX_RESULTS = 8
 const MAX_WORDS = 14
 const SHORTEST_PREFIX = 3
+const WORDS_IN_A_NAME = [2, 3, 4]
 
 /** What each word of the query earns or costs a candidate. Distance only breaks near ties. */
 const POINTS = { name: 10, begun: 7, number: 13, area: 5, missing: -3, strayBefore: -4, town: -4 }
@@ -36,24 +45,21 @@ function areaScore(words: Word[], area: string): number {
   )
 }
 
-/** The words that could be a house number: all those before the street, or the first few after it. */
+/** The words that could be a house number: those from the first number up to the street, or the first few after it. */
 function numberSpans(query: Word[], start: number, end: number): [number, number][] {
   const spans: [number, number][] = [
-    [0, start],
+    [query.findIndex(isNumber), start],
     [end, end + 1],
     [end, end + 2],
     [end, end + 3],
   ]
-  return spans.filter(
-    ([from, to]) => from < to && to <= query.length && /^\d/.test(query[from]?.typed ?? ''),
-  )
+  return spans.filter(([from, to]) => from < to && to <= query.length && isNumber(query[from]))
 }
 
 function matchesOf(
-  index: PlaceIndex,
   query: Word[],
   entry: NamedEntry,
-  withAddresses: boolean,
+  numbered?: (numberKey: string) => AddressEntry[],
 ): Scored[] {
   const { key, kind, label, lat, lng, area, population } = entry
   const name = key.split(' ')
@@ -69,44 +75,63 @@ function matchesOf(
       lng,
       score: score + size + stray + areaScore(query.slice(end), area),
     }
-    if (!withAddresses) return [own]
+    if (!numbered) return [own]
 
     const addresses = numberSpans(query, start, end).flatMap(([from, to]) =>
-      index
-        .addresses(key, numberKeyOf(query.slice(from, to)))
-        .map(({ area, ...address }): Scored => {
-          const rest = (from === 0 ? 0 : stray) + areaScore(query.slice(Math.max(end, to)), area)
-          return { ...address, kind: 'address', score: score + (to - from) * POINTS.number + rest }
-        }),
+      numbered(numberKeyOf(query.slice(from, to))).map(({ area, ...address }): Scored => {
+        const rest =
+          Math.min(from, start) * POINTS.strayBefore +
+          areaScore(query.slice(Math.max(end, to)), area)
+        return { ...address, kind: 'address', score: score + (to - from) * POINTS.number + rest }
+      }),
     )
     return [own, ...addresses]
+  })
+}
+
+function candidatesIn(index: PlaceIndex, query: Word[], near: Point | undefined): NamedEntry[] {
+  const last = query.at(-1)
+  const telling = query.filter((word) => !isCommon(word))
+  const words = telling.every(isNumber) ? query : telling
+  const isBegun = last && last.typed.length >= SHORTEST_PREFIX && !isNumber(last)
+  // A large region has more names with a word such as "oak" than that word alone can fetch.
+  const keys = query.flatMap((_, start) =>
+    WORDS_IN_A_NAME.map((count) =>
+      query
+        .slice(start, start + count)
+        .map(({ standard }) => standard)
+        .join(' '),
+    ),
+  )
+  const found = [
+    ...words.flatMap(({ standard }) => index.withWord(standard, false, near)),
+    ...(isBegun ? index.withWord(last.typed, true, near) : []),
+  ]
+  const known = new Set(found.map(({ key }) => key))
+  for (const key of new Set(keys)) if (!known.has(key)) found.push(...index.named(key, near))
+  return [...new Map(found.map((entry) => [`${entry.label} ${entry.lat}`, entry])).values()]
+}
+
+function matchesIn(index: PlaceIndex, query: Word[], near: Point | undefined): Scored[] {
+  const streets = new Set<string>()
+  return candidatesIn(index, query, near).flatMap((entry) => {
+    const isNewStreet = entry.kind === 'street' && streets.size < streets.add(entry.key).size
+    if (!isNewStreet) return matchesOf(query, entry)
+    return matchesOf(query, entry, (number) => index.addresses(entry.key, number, near))
   })
 }
 
 /** Type-ahead search over one or more indexes, best first. */
 export function searchPlaces(indexes: PlaceIndex[], text: string, near?: Point): PlaceMatch[] {
   const query = wordsOf(text).slice(0, MAX_WORDS)
-  const last = query.at(-1)
-  const telling = query.filter((word) => !isCommon(word))
-  const lookups = (telling.some(({ typed }) => !/^\d/.test(typed)) ? telling : query).map(
-    (word) => [word.standard, false] as const,
-  )
-  const begun =
-    last && last.typed.length >= SHORTEST_PREFIX && !/^\d/.test(last.typed)
-      ? [[last.typed, true] as const]
-      : []
-
-  const scored = indexes.flatMap((index) => {
-    const found = [...lookups, ...begun].flatMap(([word, asPrefix]) =>
-      index.withWord(word, asPrefix, near),
-    )
-    const entries = new Map(found.map((entry) => [`${entry.label} ${entry.lat}`, entry]))
-    const streets = new Set<string>()
-    return [...entries.values()].flatMap((entry) => {
-      const isNewStreet = entry.kind === 'street' && streets.size < streets.add(entry.key).size
-      return matchesOf(index, query, entry, isNewStreet)
-    })
-  })
+  const finished = withEndingFinished(query)
+  const scored = indexes.flatMap((index) => [
+    ...matchesIn(index, query, near),
+    ...(finished ? matchesIn(index, finished, near) : [])
+      .filter(({ label }) => hasJoinedEnding(label))
+      // What was typed is one word begun, and not two whole ones.
+      .map((match) => ({ ...match, score: match.score - 2 * POINTS.name + POINTS.begun })),
+  ])
 
   const ranked = scored
     .filter(({ score }) => score > 0)

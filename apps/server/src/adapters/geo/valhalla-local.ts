@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process'
-import { mkdirSync } from 'node:fs'
+import { mkdirSync, readdirSync } from 'node:fs'
 import { createRequire } from 'node:module'
 import { dirname, join } from 'node:path'
 import { promisify } from 'node:util'
@@ -33,11 +33,18 @@ export async function buildRoadTiles(extract: string, tileDir: string): Promise<
     config,
     extract,
   ]
-  await promisify(execFile)(process.execPath, command, { maxBuffer: 1 << 26 }).catch((error) => {
-    throw new OperatorError(
-      `The road data could not be built:\n${String(error.stderr).slice(-500)}`,
-    )
+  const failure = (stderr: string): OperatorError =>
+    new OperatorError(`The road data could not be built:\n${stderr.slice(-500)}`)
+  const { stderr } = await promisify(execFile)(process.execPath, command, {
+    maxBuffer: 1 << 26,
+  }).catch((error) => {
+    throw failure(String(error.stderr))
   })
+  // Valhalla's launcher reports success when the builder aborts or is killed. One that has finished
+  // leaves a folder for each level of road, and none of its working files.
+  const left = readdirSync(tileDir, { withFileTypes: true })
+  if (left.length === 0 || left.some((it) => !it.isDirectory()))
+    throw failure(stderr || 'The builder was stopped. It may have run out of memory.')
   return true
 }
 

@@ -8,9 +8,9 @@ export function placeRoutes(router: Router, { routing, travel, engine, log }: Se
   router.signedIn(PLACE_SEARCH, ({ text, near }) => routing.search(text, near))
 
   // Settling works from the state as it is then, so times for a route that has since changed go unused.
-  travel.onAnswer = async (groupIds): Promise<void> => {
+  travel.onAnswer = async (groupId): Promise<void> => {
     await engine
-      .perform(JOB, (world) => settleGroups(world, groupIds))
+      .perform(JOB, (world) => settleGroups(world, [groupId]))
       .catch((err) => log.error({ err }, 'replanning failed'))
   }
 }
