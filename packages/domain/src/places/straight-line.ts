@@ -11,6 +11,8 @@ export function distanceMetres(from: Point, to: Point): number {
   return getDistance(from, to)
 }
 
+export const secondsPerMetre = (mode: TravelMode): number => PACE[mode].secondsPerKm / 1000
+
 export function straightLineSeconds(from: Point, to: Point, mode: TravelMode): number {
   const metres = distanceMetres(from, to)
   if (metres === 0) return 0

@@ -121,11 +121,10 @@ export function advanceTrack(
   const approachingChildIds = ride.stops.flatMap((stop) =>
     stop.toAlert.length > 0 && isNear(stop) ? stop.toAlert : [],
   )
-  const [next] = ride.stops
+  // Standing at a stop that is not marked yet is not being late for it, but may be for the next.
+  const next = ride.stops.find(({ id }) => (arrivals[id] ?? 0) > car.at)
   const behind = next ? (arrivals[next.id] ?? 0) - next.plannedAt : 0
-  // Standing at a stop that is not marked yet is not being late for it.
-  const isLate =
-    !ride.toldLate && behind >= LATE_MS && next !== undefined && (arrivals[next.id] ?? 0) > car.at
+  const isLate = !ride.toldLate && behind >= LATE_MS
   const worthTelling = approachingChildIds.length > 0 || isLate
   return {
     track,
