@@ -3,7 +3,7 @@ import { upcomingOf } from '../fairness/outlook'
 import type { GroupState, Occurrence } from '../model'
 import { newOccurrence } from '../schedule/new-occurrence'
 import { byTime, ridingOn } from '../schedule/occurrences'
-import { missingDates, skipRangeOn, WINDOW_DAYS } from '../schedule/recurrence'
+import { missingDatesIn, skipRangeOn, WINDOW_DAYS } from '../schedule/recurrence'
 import { ridersFor } from '../schedule/riders'
 import { DAY_MS } from '../time'
 
@@ -16,10 +16,11 @@ export function isPublished(group: GroupState, occurrence: Occurrence, now: numb
 
 /** The trips that rotation plans over, in time order. The last ones are projected from their series. */
 export function horizonOf(world: World, group: GroupState): Occurrence[] {
+  const missingDates = missingDatesIn(group, world.now, PLANNED_DAYS)
   const projected = Object.values(group.series)
     .filter((series) => series.rotation)
     .flatMap((series) =>
-      missingDates(group, series, world.now, PLANNED_DAYS)
+      missingDates(series)
         .filter((date) => !skipRangeOn(group, date))
         .map((date) => ({ ...newOccurrence(world, group.id, series, date), seriesId: series.id }))
         .map((occurrence) => ({ ...occurrence, riders: ridersFor(world, group, occurrence) })),

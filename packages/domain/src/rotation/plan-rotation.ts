@@ -6,28 +6,44 @@ import { improve } from './improve'
 export const MOVE_COST = 15
 const MAX_PASSES = 5
 /** Bounds the work in very large groups, where the first fill is already close. */
-const WORK_BUDGET_CELLS = 4_000_000
+const WORK_BUDGET_CELLS = 2_000_000
 
-/** Gives each empty place, in time order, to the free family that will owe most by then. */
+/**
+ * Gives each empty place, in time order, to the free family that will owe most from then on. That
+ * counts the later trips that have their drivers, each for as long as its effect on a deficit lasts.
+ */
 function fillBlanks(board: Board): void {
-  const queue = board.families.map(({ deficit, lastDroveAt }, family) => ({
+  const { families, trips } = board
+  const queue = families.map(({ deficit, lastDroveAt }, family) => ({
     family,
     owed: deficit,
+    owedLater: 0,
     lastTrip: -1,
     lastDroveAt: lastDroveAt ?? -1,
   }))
-  board.trips.forEach(({ shares, cars }, trip) => {
-    for (const entry of queue) entry.owed += shares[entry.family] ?? 0
-    const blanks = cars - board.driversOf(trip).length
+  const taken = trips.map((_, trip) => board.driversOf(trip).length)
+
+  function countLater({ shares, cars }: RotationTrip, trip: number, sign: number): void {
+    if (!taken[trip]) return
+    const staffed = Math.min(1, taken[trip] / cars)
+    for (const entry of queue) {
+      const change = staffed * (shares[entry.family] ?? 0) - Number(board.drives(trip, entry.family))
+      entry.owedLater += sign * change * (trips.length - trip)
+    }
+  }
+
+  for (const [trip, details] of trips.entries()) countLater(details, trip, 1)
+  for (const [trip, details] of trips.entries()) {
+    countLater(details, trip, -1)
+    for (const entry of queue) entry.owed += details.shares[entry.family] ?? 0
+    const blanks = details.cars - (taken[trip] ?? 0)
     if (blanks > 0) {
       const free = queue.filter(({ family }) => board.canTake(trip, family))
-      free.sort(
-        (a, b) =>
-          (Math.abs(b.owed - a.owed) > EPSILON ? b.owed - a.owed : 0) ||
-          a.lastTrip - b.lastTrip ||
-          a.lastDroveAt - b.lastDroveAt ||
-          a.family - b.family,
-      )
+      free.sort((a, b) => {
+        const more = b.owed - a.owed + (b.owedLater - a.owedLater) / (trips.length - trip)
+        if (Math.abs(more) > EPSILON) return more
+        return a.lastTrip - b.lastTrip || a.lastDroveAt - b.lastDroveAt || a.family - b.family
+      })
       for (const { family } of free.slice(0, blanks)) board.assigned[board.cell(trip, family)] = 1
     }
     for (const entry of queue) {
@@ -35,7 +51,7 @@ function fillBlanks(board: Board): void {
       entry.owed -= 1
       entry.lastTrip = trip
     }
-  })
+  }
 }
 
 /** Swaps neighbouring new turns where that is just as fair, and evens out mornings and afternoons. */

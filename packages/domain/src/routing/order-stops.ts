@@ -1,7 +1,7 @@
 import { cheapestInsertion, type Leg, legsOf, routeSeconds } from './route-cost'
 import { seededRandom } from './seeded-random'
 
-export const MAX_EXACT_STOPS = 12
+const MAX_EXACT_STOPS = 12
 const SEARCH_ROUNDS = 1500
 
 /** Always goes to the nearest stop left. Point 0 is the start and the last point is the end. */

@@ -38,22 +38,24 @@ export function upcomingDates(
   )
 }
 
-/** A date that has an occurrence, even cancelled or moved, keeps it. */
-export function missingDates(
+/** Finds a series' dates that have no occurrence. One that is cancelled or moved keeps its date. */
+export function missingDatesIn(
   group: GroupState,
-  series: Series,
   now: number,
   windowDays = WINDOW_DAYS,
-): Day[] {
-  const own = Object.values(group.occurrences).filter(({ seriesId }) => seriesId === series.id)
-  const taken = new Set(own.map(({ originalDate }) => originalDate))
-  return upcomingDates(series, now, windowDays).filter((date) => !taken.has(date))
+): (series: Series) => Day[] {
+  const taken = new Map<string | null, Set<Day>>()
+  for (const { seriesId, originalDate } of Object.values(group.occurrences))
+    taken.set(seriesId, (taken.get(seriesId) ?? new Set<Day>()).add(originalDate))
+  return (series) =>
+    upcomingDates(series, now, windowDays).filter((date) => !taken.get(series.id)?.has(date))
 }
 
 /** Adds the occurrences that are missing. */
 export function topUp(world: World, group: GroupState): void {
+  const missingDates = missingDatesIn(group, world.now)
   for (const series of Object.values(group.series)) {
-    for (const date of missingDates(group, series, world.now)) {
+    for (const date of missingDates(series)) {
       const occurrence = newOccurrence(world, group.id, series, date)
       const cancelledBy = skipRangeOn(group, date)?.id ?? null
       world.add('occurrences', { ...occurrence, seriesId: series.id, cancelledBy })
