@@ -20,7 +20,7 @@ export function drivesElsewhere(user: UserState, occurrence: Occurrence, ride: R
   return Object.values(user.bookings).some((it) => it.rideId !== ride.id && overlap(it, span))
 }
 
-function bookingsFor(occurrence: Occurrence | null): Booking[] {
+export function bookingsFor(occurrence: Occurrence | null): Booking[] {
   if (occurrence?.cancelledBy !== null) return []
   return occurrence.rides
     .filter((ride) => ride.status !== 'completed')

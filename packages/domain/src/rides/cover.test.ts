@@ -192,3 +192,14 @@ test("a guest's car is planned with their sender's seats, which the sender can c
   town.do(priya.userId, 'setRideSeats', { ...ids('01-12'), seats: 5 })
   expect(on('01-12').rides).toHaveLength(1)
 })
+
+test('whoever gave a ride up is not asked first when their stand-in gives it up too', () => {
+  const { town, parents, ids, assign, news } = schoolWeek(3)
+  const [sam, priya, tom] = parents
+  assign('01-20', sam)
+  town.do(sam.userId, 'askForCover', ids('01-20'))
+  town.do(priya.userId, 'takeRide', ids('01-20'))
+  parents.forEach(news)
+  town.do(priya.userId, 'askForCover', ids('01-20'))
+  expect([news(sam), news(tom)]).toEqual([[], ['Can you drive?']])
+})

@@ -73,6 +73,7 @@ export function requestCover(
       .filter(
         (user) =>
           !isCrew(ride, user.id) &&
+          !ride.declinedIds.includes(user.id) &&
           !isUnavailable(user, occurrence) &&
           !drivesElsewhere(user, occurrence, ride),
       )

@@ -39,6 +39,11 @@ export const offerTrade = onRide.command({
     if (isRefusal(offered)) return offered
     if (leadOf(offered) !== viewer.userId)
       return forbidden('driver_only', 'You can only offer a ride of your own.')
+    if (ride.trade && ride.trade.userId !== viewer.userId)
+      return conflict(
+        'trade_open',
+        'Someone else has offered a trade for this ride. Try again once that is answered.',
+      )
     editRide(world, occurrence, ride, (draft) => {
       draft.trade = { userId: viewer.userId, ...mine }
     })

@@ -18,6 +18,8 @@ export interface RotationTrip {
   direction?: 'to' | 'from'
   /** The other trips at the same time, of which a family can take only one. */
   clashes?: number[]
+  /** By family, its only free adult, if they drive for another family too. */
+  sharedDrivers?: Map<number, string>
 }
 
 /** Differences smaller than this are rounding, not unfairness. */
@@ -45,15 +47,17 @@ export class Board {
     this.barred = new Uint8Array(size)
     this.deficits = new Float64Array(size)
 
-    trips.forEach(({ drivers, locked, pinned = [], canDrive, cars }, trip) => {
-      const fixed = new Set(locked ? [...drivers, ...pinned] : pinned)
-      const movable = drivers.filter((family) => !fixed.has(family) && canDrive[family])
-      for (const family of fixed) this.fixed[this.cell(trip, family)] = 1
-      for (const family of [...fixed, ...movable.slice(0, Math.max(0, cars - fixed.size))]) {
-        this.assigned[this.cell(trip, family)] = 1
-        this.published[this.cell(trip, family)] = 1
-      }
+    trips.forEach(({ drivers, locked, pinned = [] }, trip) => {
+      for (const family of locked ? [...drivers, ...pinned] : pinned)
+        this.fixed[this.cell(trip, family)] = 1
     })
+    this.assigned.set(this.fixed)
+    trips.forEach(({ drivers, cars }, trip) => {
+      let blanks = cars - this.driversOf(trip).length
+      for (const family of drivers)
+        if (this.canTake(trip, family) && blanks-- > 0) this.assigned[this.cell(trip, family)] = 1
+    })
+    this.published.set(this.assigned)
   }
 
   cell(trip: number, family: number): number {
@@ -65,7 +69,17 @@ export class Board {
   }
 
   clashes(trip: number, family: number): boolean {
-    return this.trips[trip]?.clashes?.some((other) => this.drives(other, family)) ?? false
+    const { clashes = [], sharedDrivers } = this.trips[trip] as RotationTrip
+    if (clashes.some((other) => this.drives(other, family))) return true
+    const driver = sharedDrivers?.get(family)
+    return (
+      driver !== undefined &&
+      [trip, ...clashes].some((other) =>
+        [...(this.trips[other]?.sharedDrivers ?? [])].some(
+          ([second, adult]) => adult === driver && second !== family && this.drives(other, second),
+        ),
+      )
+    )
   }
 
   canTake(trip: number, family: number): boolean {

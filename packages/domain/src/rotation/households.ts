@@ -2,7 +2,7 @@ import type { World } from '../engine'
 import { type Standing, standingsOf } from '../fairness/standings'
 import { adultsOf, welcomedFamilyIds } from '../groups/members'
 import type { Booking, GroupState, Occurrence, Unavailability } from '../model'
-import { bookingsOutside, overlap, spanOf } from '../rides/bookings'
+import { bookingsFor, bookingsOutside, overlap, spanOf } from '../rides/bookings'
 import { rulesOut } from './availability'
 
 export interface Household extends Standing {
@@ -13,6 +13,10 @@ export interface Household extends Standing {
 export function householdsOf(world: World, group: GroupState): Household[] {
   const present = welcomedFamilyIds(group)
   const elsewhere = bookingsOutside(world, group.id)
+  // A trip with no riders is left out of the plan, but keeps its driver in case they return.
+  const onStandby = Object.values(group.occurrences)
+    .filter(({ riders }) => riders.every(({ withdrawn }) => withdrawn))
+    .flatMap(bookingsFor)
   return standingsOf(group)
     .filter(({ familyId }) => present.includes(familyId))
     .map((standing) => {
@@ -26,7 +30,7 @@ export function householdsOf(world: World, group: GroupState): Household[] {
         .map((user) => ({
           userId: user.id,
           rules: Object.values(user.unavailability),
-          elsewhere: elsewhere(user),
+          elsewhere: [...elsewhere(user), ...onStandby.filter(({ userId }) => userId === user.id)],
         }))
       return { drivers, ...standing }
     })
@@ -35,15 +39,26 @@ export function householdsOf(world: World, group: GroupState): Household[] {
 /** Finds a household's first adult who is free for this trip, and has not said no to it. */
 export function freeDriversFor(
   occurrence: Occurrence,
-  busyIds: string[] = [],
+  busyIds: Set<string>,
 ): (household: Household) => string | undefined {
   const span = spanOf(occurrence)
-  const out = new Set([...busyIds, ...occurrence.rides.flatMap(({ declinedIds }) => declinedIds)])
+  const declined = occurrence.rides.flatMap(({ declinedIds }) => declinedIds)
   return ({ drivers }) =>
     drivers.find(
       ({ userId, rules, elsewhere }) =>
-        !out.has(userId) &&
+        !busyIds.has(userId) &&
+        !declined.includes(userId) &&
         !rules.some((rule) => rulesOut(rule, occurrence)) &&
         !elsewhere.some((it) => overlap(it, span)),
     )?.userId
+}
+
+/** The places in the list of the households that have a driver in common with another. */
+export function sharingDrivers(households: Household[]): number[] {
+  const userIds = households.flatMap(({ drivers }) => drivers.map(({ userId }) => userId))
+  const isShared = (userId: string): boolean =>
+    userIds.indexOf(userId) < userIds.lastIndexOf(userId)
+  return households.flatMap(({ drivers }, index) =>
+    drivers.some(({ userId }) => isShared(userId)) ? index : [],
+  )
 }

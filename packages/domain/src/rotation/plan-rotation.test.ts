@@ -93,6 +93,26 @@ test('planning twice changes nothing where trips clash either', () => {
   )
 })
 
+test('two families with one adult between them never take two cars of a trip', () => {
+  const families = [2, 2, 0].map((deficit) => ({ deficit, lastDroveAt: null }))
+  const trip = { shares: [1, 1, 0], canDrive: [true, true, true], cars: 2, drivers: [] }
+  const sharedDrivers = new Map([0, 1].map((family) => [family, 'nanny']))
+  expect(planRotation(families, [{ ...trip, sharedDrivers }])).toEqual([[0, 2]])
+})
+
+test('series that are added one by one stay fair in a group too large to search in full', () => {
+  const families = Array.from({ length: 150 }, () => ({ deficit: 0, lastDroveAt: null }))
+  const trip = { shares: families.map(() => 1 / 150), canDrive: families.map(() => true), cars: 1 }
+  let days = Array.from({ length: 80 }, () => [])
+  for (let series = 1; series <= 5; series++) {
+    const trips = days.flatMap((day) => [...day, []].map((drivers) => ({ ...trip, drivers })))
+    const plan = planRotation(families, trips)
+    days = days.map((_, day) => plan.slice(day * series, (day + 1) * series))
+  }
+  const drives = families.map((_, family) => days.flat(2).filter((it) => it === family).length)
+  expect(Math.max(...drives.map((count) => Math.abs(count - 400 / 150)))).toBeLessThan(1.5)
+})
+
 test.each([
   ['stable', 0.999],
   ['part-time', 1.1],

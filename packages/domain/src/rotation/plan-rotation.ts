@@ -27,7 +27,8 @@ function fillBlanks(board: Board): void {
     if (!taken[trip]) return
     const staffed = Math.min(1, taken[trip] / cars)
     for (const entry of queue) {
-      const change = staffed * (shares[entry.family] ?? 0) - Number(board.drives(trip, entry.family))
+      const change =
+        staffed * (shares[entry.family] ?? 0) - Number(board.drives(trip, entry.family))
       entry.owedLater += sign * change * (trips.length - trip)
     }
   }
@@ -36,7 +37,7 @@ function fillBlanks(board: Board): void {
   for (const [trip, details] of trips.entries()) {
     countLater(details, trip, -1)
     for (const entry of queue) entry.owed += details.shares[entry.family] ?? 0
-    const blanks = details.cars - (taken[trip] ?? 0)
+    let blanks = details.cars - (taken[trip] ?? 0)
     if (blanks > 0) {
       const free = queue.filter(({ family }) => board.canTake(trip, family))
       free.sort((a, b) => {
@@ -44,7 +45,11 @@ function fillBlanks(board: Board): void {
         if (Math.abs(more) > EPSILON) return more
         return a.lastTrip - b.lastTrip || a.lastDroveAt - b.lastDroveAt || a.family - b.family
       })
-      for (const { family } of free.slice(0, blanks)) board.assigned[board.cell(trip, family)] = 1
+      for (const { family } of free) {
+        if (!board.canTake(trip, family)) continue
+        board.assigned[board.cell(trip, family)] = 1
+        if (--blanks === 0) break
+      }
     }
     for (const entry of queue) {
       if (!board.drives(trip, entry.family)) continue

@@ -1,8 +1,19 @@
 import { expect, test } from 'vitest'
 import { outlookOf, standingsOf, whyAssigned } from '../fairness'
 import { occurrencesOf } from '../schedule'
-import { addParent, groupInput, HOUSEHOLDS, schoolRun, schoolWeek } from '../testing'
+import {
+  addParent,
+  carpool,
+  familyInput,
+  groupInput,
+  HOUSEHOLDS,
+  rideIds,
+  schoolRun,
+  schoolWeek,
+  TEAM,
+} from '../testing'
 import { weekdayOf } from '../time'
+import { rotate } from '.'
 
 const rotating = (size, trip = {}) => schoolWeek(size, { rotation: true, ...trip })
 const driverOf = (occurrence) => occurrence.rides[0].crew[0]?.userId
@@ -220,4 +231,77 @@ test('two members trade rides once both agree', () => {
   expect(['01-11', '01-12'].map((day) => driverOf(on(day)))).toEqual([sam.userId, priya.userId])
   town.do(priya.userId, 'answerTrade', { ...ids('01-12'), accept: true })
   expect(['01-11', '01-12'].map((day) => driverOf(on(day)))).toEqual([priya.userId, sam.userId])
+})
+
+const driversOn = (group, date) =>
+  occurrencesOf(group)
+    .filter((it) => it.date === date)
+    .map(driverOf)
+
+test('two trips that are moved to one time each get a driver of their own at once', () => {
+  const { town, groupId, parents, childIds, group, on } = rotating(3)
+  const [sam] = parents
+  const [date, userId] = ['2027-02-01', driverOf(on('02-01'))]
+  const late = { ...schoolRun(groupId, childIds), date, repeat: null, time: '17:00' }
+  const id = town.do(sam.userId, 'addTrip', late)
+  const ids = rideIds(group().occurrences[id])
+  town.do(sam.userId, 'setDriver', { ...ids, driver: parents.find((it) => it.userId === userId) })
+  town.do(sam.userId, 'editOccurrence', { ...ids, time: '07:30' })
+  expect(new Set(driversOn(group(), date).filter(Boolean)).size).toBe(2)
+})
+
+test('an adult who heads two families drives for one at a time, and another takes the other trip', () => {
+  const { town, groupId, parents, childIds } = carpool(2)
+  const { userId } = parents[0]
+  const familyId = town.do(userId, 'createFamily', familyInput(HOUSEHOLDS[3]))
+  const { code } = town.view(userId, 'groupInvite', { groupId })
+  town.do(userId, 'joinGroup', { familyId, code })
+  town.do(userId, 'welcomeFamily', { groupId, familyId })
+  for (const childId of childIds)
+    town.do(userId, 'addTrip', { ...schoolRun(groupId, [childId]), rotation: true })
+  for (const { date } of occurrencesOf(town.group(groupId)))
+    expect(driversOn(town.group(groupId), date).sort()).toEqual(
+      parents.map((it) => it.userId).sort(),
+    )
+})
+
+test('nobody is given a ride whose time is over', () => {
+  const { town, groupId, parents, on, clock } = rotating(3)
+  expect(driverOf(on('01-12'))).toBe(parents[1].userId)
+  clock('01-12 09:00')
+  town.do(parents[1].userId, 'leaveGroup', { ...parents[1], groupId })
+  expect(driverOf(on('01-12'))).toBeUndefined()
+})
+
+test('a second offer does not take the place of the one that a driver is about to accept', () => {
+  const { town, parents, ids } = rotating(3)
+  const offer = ({ userId }, day) =>
+    town.try(userId, 'offerTrade', { ...ids('01-12'), mine: ids(day) })
+  offer(parents[0], '01-11')
+  expect(offer(parents[2], '01-13').code).toBe('trade_open')
+})
+
+test('a ride with no riders keeps its driver from a second one, and lets go of one who is away', () => {
+  const { town, groupId, parents, group, on } = rotating(2, { date: '2027-02-01', repeat: null })
+  const [sam, priya] = parents
+  const days = { firstDate: '2027-02-01', lastDate: '2027-02-01' }
+  const { id: occurrenceId } = on('02-01')
+  for (const { userId, familyId, childIds } of parents)
+    town.do(userId, 'markNotRiding', { familyId, childId: childIds[0], occurrenceId, ...days })
+  const again = { ...schoolRun(groupId, sam.childIds), date: days.firstDate, repeat: null }
+  const ids = [occurrenceId, town.do(sam.userId, 'addTrip', { ...again, rotation: true })]
+  const drivers = () => ids.map((id) => driverOf(group().occurrences[id]))
+  expect(drivers()).toEqual([sam.userId, priya.userId])
+  town.do(sam.userId, 'addAway', days)
+  expect(drivers()).toEqual([undefined, priya.userId])
+})
+
+test("planning again leaves a walk's adults in their order", () => {
+  const { town, groupId, parents, childIds } = carpool(8, TEAM.slice(0, 8))
+  town.do(parents[0].userId, 'editGroup', { groupId, type: 'walk', childrenPerAdult: 3 })
+  town.do(parents[0].userId, 'addTrip', { ...schoolRun(groupId, childIds), rotation: true })
+  town.do(parents[6].userId, 'addAway', { firstDate: '2027-02-01', lastDate: '2027-02-12' })
+  const world = town.world()
+  rotate(world, world.group(groupId))
+  expect(world.changes()).toEqual([])
 })

@@ -2,7 +2,9 @@ import type { World } from '../engine'
 import type { GroupState, Occurrence } from '../model'
 import { drivesElsewhere } from '../rides/bookings'
 import { canDoWithout, requestCover } from '../rides/cover'
-import { isAhead } from '../rides/ride-state'
+import { assignCrew } from '../rides/crew'
+import { editRide, isAhead } from '../rides/ride-state'
+import { ridingOn } from '../schedule/occurrences'
 import { isUnavailable } from './availability'
 import { isSettled } from './staffing'
 
@@ -19,6 +21,14 @@ export function ruleOut(
     if (!member) continue
     if (isSettled(occurrence, member, world.now) || canDoWithout(group, occurrence, ride, userId))
       requestCover(world, group, occurrence, ride, userId)
+    // Rotation does not look at a trip with no riders, and by their return it may be too near.
+    else if (ridingOn(occurrence).length === 0)
+      editRide(world, occurrence, ride, (draft) =>
+        assignCrew(
+          draft,
+          ride.crew.filter((it) => it !== member),
+        ),
+      )
   }
 }
 

@@ -1,8 +1,8 @@
 import { adultsNeeded } from '../groups/walking-route'
 import type { CrewMember, GroupState, Occurrence, Ride } from '../model'
+import { spanOf } from '../rides/bookings'
 import { seriesOf } from '../schedule/occurrences'
 import { DAY_MS, weekdayOf } from '../time'
-import { freeDriversFor, type Household } from './households'
 
 const CALM_MS = 7 * DAY_MS
 
@@ -33,35 +33,31 @@ export function turnOn(group: GroupState, occurrence: Occurrence): string | unde
 
 export function staffingOf(group: GroupState, occurrence: Occurrence, now: number): Staffing[] {
   const needed = adultsNeeded(group, occurrence)
+  const isOver = now >= spanOf(occurrence).endsAt
   return occurrence.rides.map((ride) => {
     // Someone who goes along on a walk comes on top of the others, and frees none of them.
     const hasExtra =
       ride.crew.length > needed && ride.crew.some(({ assignedBy }) => assignedBy === 'hand')
-    if (ride.status !== 'scheduled' || hasExtra) return { ride, settled: ride.crew, places: 0 }
+    if (ride.status !== 'scheduled' || isOver || hasExtra)
+      return { ride, settled: ride.crew, places: 0 }
     const settled = ride.crew.filter((member) => isSettled(occurrence, member, now))
     return { ride, settled, places: Math.max(0, needed - settled.length) }
   })
 }
 
-/** Shares the chosen households among a trip's rides. Whoever is on one already keeps it, and its lead. */
+/** Shares the chosen adults among a trip's rides. Whoever is on one already keeps their place in it. */
 export function crewsFor(
   group: GroupState,
   occurrence: Occurrence,
   staffing: Staffing[],
-  chosen: Household[],
-  busyIds: string[],
+  chosen: Pick<CrewMember, 'userId' | 'familyId'>[],
 ): CrewMember[][] {
   const cars = staffing.map(({ ride, settled, places }) => ({ ride, crew: [...settled], places }))
   const present = new Set(cars.flatMap(({ ride }) => ride.crew.map(({ familyId }) => familyId)))
-  const aboard = new Set(cars.flatMap(({ crew }) => crew.flatMap((it) => [it.familyId, it.userId])))
-  const isNew = ({ familyId }: Household): number => Number(!present.has(familyId))
-  const freeDriverOf = freeDriversFor(occurrence, busyIds)
+  const isNew = ({ familyId }: { familyId: string }): number => Number(!present.has(familyId))
   const turn = turnOn(group, occurrence)
 
-  for (const household of [...chosen].sort((a, b) => isNew(a) - isNew(b))) {
-    const { familyId } = household
-    const userId = freeDriverOf(household)
-    if (!userId || aboard.has(familyId) || aboard.has(userId)) continue
+  for (const { userId, familyId } of [...chosen].sort((a, b) => isNew(a) - isNew(b))) {
     const car =
       cars.find((it) => it.places > 0 && it.ride.crew.some((was) => was.familyId === familyId)) ??
       cars.find(({ places }) => places > 0)
@@ -69,10 +65,9 @@ export function crewsFor(
     const assignedBy = turn === familyId ? 'turn' : 'rotation'
     car.crew.push({ userId, familyId, assignedBy, confirmedAt: null, coverAskedAt: null })
     car.places--
-    aboard.add(userId)
   }
   return cars.map(({ ride, crew }) => {
-    const leads = (member: CrewMember): number => Number(member.familyId === ride.crew[0]?.familyId)
-    return crew.sort((a, b) => leads(b) - leads(a))
+    const order = [...ride.crew, ...crew].map(({ familyId }) => familyId)
+    return crew.sort((a, b) => order.indexOf(a.familyId) - order.indexOf(b.familyId))
   })
 }
