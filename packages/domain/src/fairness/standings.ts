@@ -1,6 +1,6 @@
 import type { World } from '../engine'
 import { belongsTo } from '../homes/homes-of'
-import type { GroupFamily, GroupState, Occurrence, Ride } from '../model'
+import { type GroupFamily, type GroupState, type Occurrence, type Ride, rowsOf } from '../model'
 import { ridersIn } from '../schedule/occurrences'
 import { addToTallies, byTurn, deficitOf, type LedgerEntry, type Tally } from './ledger'
 import { weigherFor } from './weights'
@@ -49,7 +49,7 @@ export function addToHistory(world: World, group: GroupState, occurrences: Occur
 
 /** Every family that is or was in the group, in joining order. `extra` looks ahead to assigned drives. */
 export function standingsOf(group: GroupState, extra: LedgerEntry[] = []): Standing[] {
-  const recent = Object.values(group.occurrences)
+  const recent = rowsOf(group.occurrences)
     .filter(({ weights }) => weights !== null)
     .map(ledgerEntryOf)
   const tallies = addToTallies(talliesOf(group), [...recent, ...extra])

@@ -16,6 +16,7 @@ import {
   type Occurrence,
 } from '../model'
 import { hasStarted } from '../schedule/occurrences'
+import { refuseTooManySeats } from '../seating/seat-limit'
 import { dayAt } from '../time'
 import { eventDay, eventTrips, hasTime } from './event-trips'
 import { changeable, followTrip } from './follow-trip'
@@ -158,5 +159,8 @@ export function followFeed(
     doubtfulIds: waiting.flatMap((entry) => tripsOf(world, group, entry)).map(({ id }) => id),
   })
   const count = Object.keys(group.occurrences).length
-  return overLimit(count, LIMITS.occurrencesPerGroup, 'rides on one schedule')
+  return (
+    overLimit(count, LIMITS.occurrencesPerGroup, 'rides on one schedule') ??
+    refuseTooManySeats(world)
+  )
 }

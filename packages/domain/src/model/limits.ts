@@ -8,6 +8,7 @@ export const LIMITS = {
   seriesPerGroup: 100,
   occurrencesPerGroup: 5000,
   ridersPerTrip: 400,
+  seatsPerGroup: 25_000,
   absencesPerFamily: 500,
   unavailabilityPerAdult: 100,
   skipRangesPerGroup: 200,

@@ -1,7 +1,13 @@
 import type { World } from '../engine'
 import { type Standing, standingsOf } from '../fairness/standings'
 import { adultsOf, welcomedFamilyIds } from '../groups/members'
-import type { Booking, GroupState, Occurrence, Unavailability } from '../model'
+import {
+  type Booking,
+  type GroupState,
+  type Occurrence,
+  rowsOf,
+  type Unavailability,
+} from '../model'
 import { bookingsFor, bookingsOutside, overlap, spanOf } from '../rides/bookings'
 import { rulesOut } from './availability'
 
@@ -14,7 +20,7 @@ export function householdsOf(world: World, group: GroupState): Household[] {
   const present = welcomedFamilyIds(group)
   const elsewhere = bookingsOutside(world, group.id)
   // A trip with no riders is left out of the plan, but keeps its driver in case they return.
-  const onStandby = Object.values(group.occurrences)
+  const onStandby = rowsOf(group.occurrences)
     .filter(({ riders }) => riders.every(({ withdrawn }) => withdrawn))
     .flatMap(bookingsFor)
   return standingsOf(group)

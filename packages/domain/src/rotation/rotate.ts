@@ -1,6 +1,6 @@
 import { dequal } from 'dequal/lite'
 import type { World } from '../engine'
-import type { GroupState, Occurrence } from '../model'
+import { type GroupState, type Occurrence, rowsOf } from '../model'
 import { assignCrew } from '../rides/crew'
 import { isPublished } from './horizon'
 import { freeDriversFor, type Household, householdsOf } from './households'
@@ -18,7 +18,7 @@ const hasTurns = (group: GroupState, occurrence: Occurrence): boolean =>
 
 /** Fills the open places on rides with rotation or a standing turn, counting drives already assigned. */
 export function rotate(world: World, group: GroupState): void {
-  if (!Object.values(group.occurrences).some((it) => hasTurns(group, it))) return
+  if (!rowsOf(group.occurrences).some((it) => hasTurns(group, it))) return
   const households = householdsOf(world, group)
   const slots = slotsOf(world, group)
   const trips = tripsOf(group, households, slots)

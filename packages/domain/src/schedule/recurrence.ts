@@ -1,5 +1,5 @@
 import type { World } from '../engine'
-import type { GroupState, Series, SkipRange } from '../model'
+import { type GroupState, rowsOf, type Series, type SkipRange } from '../model'
 import { remembering } from '../remembering'
 import { addDays, type Day, dayAt, daysFrom, instantOf, weekdayOf } from '../time'
 import { newOccurrence } from './new-occurrence'
@@ -45,7 +45,7 @@ export function missingDatesIn(
   windowDays = WINDOW_DAYS,
 ): (series: Series) => Day[] {
   const taken = new Map<string | null, Set<Day>>()
-  for (const { seriesId, originalDate } of Object.values(group.occurrences))
+  for (const { seriesId, originalDate } of rowsOf(group.occurrences))
     taken.set(seriesId, (taken.get(seriesId) ?? new Set<Day>()).add(originalDate))
   return (series) =>
     upcomingDates(series, now, windowDays).filter((date) => !taken.get(series.id)?.has(date))

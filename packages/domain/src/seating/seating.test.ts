@@ -244,3 +244,14 @@ test.each([[[2, null, null]], [[3, 2, 4, null]], [[2, 6, 3, null, 4]], [[3, 3, 2
     expect(drivers()).toEqual(planned)
   },
 )
+
+test('a schedule with too many riders in all is refused before any of it is worked out', () => {
+  const children = Array.from({ length: 20 }, (_, index) => `Child ${index}`)
+  const households = TEAM.map((household) => ({ ...household, children }))
+  const { town, groupId, parents, childIds } = carpool(12, households)
+  const repeat = { weekdays: [0, 1, 2, 3, 4, 5, 6], endDate: null }
+  const trip = { ...schoolRun(groupId, childIds), repeat, homeTime: '15:10' }
+  expect(town.try(parents[0].userId, 'addTrip', trip).code).toBe('limit')
+  town.do(parents[0].userId, 'addTrip', { ...trip, repeat: null })
+  expect(occurrencesOf(town.group(groupId)).map(({ rides }) => rides.length)).toEqual([60, 60])
+})

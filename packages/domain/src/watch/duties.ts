@@ -8,7 +8,7 @@ import { adultName, childName, userIdsOf, welcomedFamilyIds } from '../groups/me
 import { homesOf } from '../homes/homes-of'
 import { remindSender } from '../links/guest-reminder'
 import { contactFor } from '../links/guests'
-import type { GroupState, Occurrence, Ride, Rider } from '../model'
+import { type GroupState, type Occurrence, type Ride, type Rider, rowsOf } from '../model'
 import { needsAdult } from '../rides/cover'
 import { departureOf, isCrew, nextToCover } from '../rides/ride-state'
 import { ridersIn, ridingOn } from '../schedule/occurrences'
@@ -188,7 +188,7 @@ export function withoutRideHome(group: GroupState, there: Occurrence): Rider[] {
   const usual = Object.values(group.series)
     .filter((series) => series.direction === 'from' && runsOn(series, there.date))
     .flatMap((series) => seriesRidersOn(series, there.date))
-  const home = Object.values(group.occurrences)
+  const home = rowsOf(group.occurrences)
     .filter(
       ({ direction, date, cancelledBy }) =>
         direction === 'from' && date === there.date && cancelledBy === null,

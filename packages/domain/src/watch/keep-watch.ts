@@ -1,5 +1,5 @@
 import type { World } from '../engine'
-import type { GroupState, Occurrence, Ride } from '../model'
+import { type GroupState, type Occurrence, type Ride, rowsOf } from '../model'
 import { needsAdult } from '../rides/cover'
 import { departureOf, isAhead, nextToCover } from '../rides/ride-state'
 import { ridersIn } from '../schedule/occurrences'
@@ -47,7 +47,7 @@ export function dutiesOf(group: GroupState, occurrence: Occurrence, now: number)
 }
 
 export function keepWatch(world: World, group: GroupState): void {
-  for (const occurrence of Object.values(group.occurrences)) {
+  for (const occurrence of rowsOf(group.occurrences)) {
     const due = dutiesOf(group, occurrence, world.now).filter(({ at }) => at <= world.now)
     if (due.length === 0) continue
     for (const duty of due) duty.carryOut(world)
@@ -59,7 +59,7 @@ export function keepWatch(world: World, group: GroupState): void {
 
 /** A ride that found a driver and then loses them is raised afresh. */
 export function rearmWatch(world: World, group: GroupState): void {
-  for (const occurrence of Object.values(group.occurrences)) {
+  for (const occurrence of rowsOf(group.occurrences)) {
     if (occurrence.raised.length === 0) continue
     const stillOpen = occurrence.rides.filter((ride) => needsAdult(group, occurrence, ride))
     const raised = occurrence.raised.filter(
