@@ -1,3 +1,4 @@
+export * from './archive'
 export * from './history'
 export * from './ledger'
 export * from './outlook'

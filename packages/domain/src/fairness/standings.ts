@@ -1,4 +1,3 @@
-import type { World } from '../engine'
 import { belongsTo } from '../homes/homes-of'
 import { type GroupFamily, type GroupState, type Occurrence, type Ride, rowsOf } from '../model'
 import { ridersIn } from '../schedule/occurrences'
@@ -34,17 +33,6 @@ export function talliesOf(group: GroupState): Record<string, Tally> {
   return Object.fromEntries(
     Object.values(group.groupFamilies).map(({ familyId, tally }) => [familyId, tally]),
   )
-}
-
-export function saveTallies(world: World, group: GroupState, tallies: Record<string, Tally>): void {
-  for (const family of Object.values(group.groupFamilies)) {
-    const tally = tallies[family.familyId]
-    if (tally) world.edit('groupFamilies', family, { tally })
-  }
-}
-
-export function addToHistory(world: World, group: GroupState, occurrences: Occurrence[]): void {
-  saveTallies(world, group, addToTallies(talliesOf(group), occurrences.map(ledgerEntryOf)))
 }
 
 /** Every family that is or was in the group, in joining order. `extra` looks ahead to assigned drives. */

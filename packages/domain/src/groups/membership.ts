@@ -24,6 +24,7 @@ export function admitFamily(
     leftAt: null,
     excused: false,
     tally: familyIn(group, familyId)?.tally ?? EMPTY_TALLY,
+    unrecordedDeficit: 0,
   })
   syncRoster(world, group)
   for (const childId of Object.keys(family.children)) {

@@ -78,7 +78,7 @@ function groupWithOnly(
   // A driver is told which families will see where they are.
   const families = [link, ...riders]
     .flatMap(({ familyId }) => familyIn(group, familyId) ?? [])
-    .map((family) => ({ ...family, tally: EMPTY_TALLY }))
+    .map((family) => ({ ...family, tally: EMPTY_TALLY, unrecordedDeficit: 0 }))
   return {
     ...(emptyState(scopeKey('group', group.id)) as GroupState),
     info: { ...group.info, destination: occurrence.place, route: [], coOrganiserIds: [] },

@@ -45,6 +45,8 @@ export const groupFamilyRow = z.object({
     fairShare: z.string(),
     lastDroveAt: instant.nullable(),
   }),
+  /** What it would owe for the archived rides that nobody started. Only rotation counts it. */
+  unrecordedDeficit: z.number(),
 })
 export type GroupFamily = z.infer<typeof groupFamilyRow>
 

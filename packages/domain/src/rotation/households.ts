@@ -1,15 +1,20 @@
 import type { World } from '../engine'
-import { type Standing, standingsOf } from '../fairness/standings'
-import { adultsOf, welcomedFamilyIds } from '../groups/members'
+import { addToTallies, deficitOf, EMPTY_TALLY } from '../fairness/ledger'
+import { ledgerEntryOf, type Standing, standingsOf } from '../fairness/standings'
+import { unrecordedDeficits } from '../fairness/unrecorded'
+import { adultsOf, familyIn, welcomedFamilyIds } from '../groups/members'
 import {
   type Booking,
+  type GroupFamily,
   type GroupState,
   type Occurrence,
   rowsOf,
   type Unavailability,
 } from '../model'
 import { bookingsFor, bookingsOutside, overlap, spanOf } from '../rides/bookings'
+import { isOpen } from '../rides/ride-state'
 import { rulesOut } from './availability'
+import type { RotationFamily } from './board'
 
 export interface Household extends Standing {
   /** Who rotation may pick, in order: the usual driver, then the guardians. */
@@ -67,4 +72,24 @@ export function sharingDrivers(households: Household[]): number[] {
   return households.flatMap(({ drivers }, index) =>
     drivers.some(({ userId }) => isShared(userId)) ? index : [],
   )
+}
+
+/** Where each household stands before the first of the trips that are being planned. */
+export function openingOf(
+  group: GroupState,
+  households: Household[],
+  planned: Occurrence[],
+  now: number,
+): RotationFamily[] {
+  const past = rowsOf(group.occurrences).filter((it) => !isOpen(it, now))
+  const unrecorded = unrecordedDeficits(group, past)
+  // A trip is planned until its last car is in, and the stats have its first ones by then.
+  const begun = addToTallies({}, planned.filter(({ weights }) => weights).map(ledgerEntryOf))
+  return households.map(({ familyId, deficit, tally }) => ({
+    deficit:
+      deficit +
+      unrecorded(familyIn(group, familyId) as GroupFamily) -
+      deficitOf(begun[familyId] ?? EMPTY_TALLY).valueOf(),
+    lastDroveAt: tally.lastDroveAt,
+  }))
 }

@@ -12,7 +12,7 @@ import {
   schoolWeek,
   TEAM,
 } from '../testing'
-import { weekdayOf } from '../time'
+import { DAY_MS, HOUR_MS, weekdayOf } from '../time'
 import { rotate } from '.'
 
 const rotating = (size, trip = {}) => schoolWeek(size, { rotation: true, ...trip })
@@ -304,4 +304,32 @@ test("planning again leaves a walk's adults in their order", () => {
   const world = town.world()
   rotate(world, world.group(groupId))
   expect(world.changes()).toEqual([])
+})
+
+const crewsIn = (group, from = '') =>
+  Object.fromEntries(
+    occurrencesOf(group)
+      .filter(({ date }) => date >= from)
+      .map(({ id, rides }) => [id, rides.map(({ crew }) => crew[0].userId)]),
+  )
+
+test('no turn moves in a group that never taps Start', () => {
+  const { town, group } = rotating(4, { homeTime: '15:10' })
+  const published = crewsIn(group(), '2027-02-01')
+  for (let day = 0; day < 25; day++) town.advanceTo(town.now + DAY_MS)
+  expect(crewsIn(group())).toMatchObject(published)
+  expect(standingsOf(group()).map(({ tally }) => tally.drives)).toEqual([0, 0, 0, 0])
+})
+
+test("no turn moves as a trip's cars come in one by one", () => {
+  const { town, groupId, parents, childIds } = carpool(12, TEAM)
+  const trip = { ...schoolRun(groupId, childIds), homeTime: '15:10', rotation: true }
+  town.do(parents[0].userId, 'addTrip', trip)
+  const published = crewsIn(town.group(groupId))
+  for (const occurrence of occurrencesOf(town.group(groupId)).slice(0, 2)) {
+    town.advanceTo(occurrence.at + HOUR_MS)
+    for (const car of occurrence.rides.keys())
+      town.do(parents[0].userId, 'recordDriven', rideIds(occurrence, car))
+  }
+  expect(crewsIn(town.group(groupId))).toMatchObject(published)
 })

@@ -3,7 +3,7 @@ import type { World } from '../engine'
 import { type GroupState, type Occurrence, rowsOf } from '../model'
 import { assignCrew } from '../rides/crew'
 import { isPublished } from './horizon'
-import { freeDriversFor, type Household, householdsOf } from './households'
+import { freeDriversFor, type Household, householdsOf, openingOf } from './households'
 import { MOVE_COST, planRotation } from './plan-rotation'
 import { busyIdsAt, slotsOf, tripsOf } from './slots'
 import { crewsFor, turnOn } from './staffing'
@@ -23,7 +23,12 @@ export function rotate(world: World, group: GroupState): void {
   const slots = slotsOf(world, group)
   const trips = tripsOf(group, households, slots)
   const plan = planRotation(
-    households.map(({ deficit, tally }) => ({ deficit, lastDroveAt: tally.lastDroveAt })),
+    openingOf(
+      group,
+      households,
+      slots.map(({ occurrence }) => occurrence),
+      world.now,
+    ),
     trips,
     // A gap is counted at every trip, so a busy group would otherwise move rides for much less.
     MOVE_COST * Math.max(1, trips.length / SCHOOL_RUN_TRIPS),

@@ -1,5 +1,5 @@
 import type { World } from '../engine'
-import { addToHistory } from '../fairness/standings'
+import { addToHistory } from '../fairness/archive'
 import { syncRoster } from '../groups/roster'
 import { forgetGuests, revokeLinklessGuests } from '../links/guests'
 import { type GroupState, type Occurrence, rowsOf, scopeKey } from '../model'

@@ -107,7 +107,7 @@ create index invites_by_family on invites (family_id);
 create table group_families (
   id text not null primary key, group_id text not null ${owner('groups')}, family_id text not null,
   name text not null, joined_at bigint not null, welcomed_at bigint, left_at bigint,
-  excused integer not null, tally text not null);
+  excused integer not null, tally text not null, unrecorded_deficit double precision not null);
 create index group_families_by_group on group_families (group_id);
 create index group_families_by_family on group_families (family_id);
 create table group_adults (
