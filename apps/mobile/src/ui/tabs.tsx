@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
+import { type AccessibilityProps, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Badge } from './chip'
 import { Icon, type IconName } from './icon'
@@ -21,8 +21,11 @@ interface Props<Key, Item = Tab<Key>> {
   onSelect(key: Key): void
 }
 
-const spoken = ({ label, badge }: Tab<unknown>): string =>
-  badge ? `${label}, ${badge} new` : label
+const spoken = ({ label, badge }: Tab<unknown>, isSelected: boolean): AccessibilityProps => ({
+  role: 'tab',
+  'aria-label': badge ? `${label}, ${badge} new` : label,
+  'aria-selected': isSelected,
+})
 
 /** The parts of one screen. They wrap when the text is large. */
 export function Tabs<Key extends string>({ tabs, selected, onSelect }: Props<Key>): ReactElement {
@@ -34,9 +37,7 @@ export function Tabs<Key extends string>({ tabs, selected, onSelect }: Props<Key
         return (
           <Touchable
             key={tab.key}
-            role="tab"
-            aria-label={spoken(tab)}
-            aria-selected={isSelected}
+            {...spoken(tab, isSelected)}
             onPress={() => onSelect(tab.key)}
             style={{
               flexGrow: 1,
@@ -84,9 +85,7 @@ export function TabBar({
           return (
             <Touchable
               key={tab.key}
-              role="tab"
-              aria-label={spoken(tab)}
-              aria-selected={isSelected}
+              {...spoken(tab, isSelected)}
               onPress={() => onSelect(tab.key)}
               style={{
                 flexGrow: 1,

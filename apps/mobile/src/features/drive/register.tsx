@@ -5,8 +5,7 @@ import { Avatar } from '@/ui/avatar'
 import { Button, IconButton } from '@/ui/button'
 import { Chip } from '@/ui/chip'
 import { List, ListRow, Section } from '@/ui/list'
-import { riderStatus } from '../rides/ride-words'
-import { notesFor } from '../rides/riders-section'
+import { notesFor, riderStatus } from '../rides/ride-words'
 import { mark, undo } from './marks'
 
 /** Every child, each with their own marks. For a walking bus this is the register. */

@@ -15,7 +15,7 @@ import { InviteCard } from '../groups/invite-card'
 import { twoHomesPath } from '../homes/custody-words'
 import { type InFamily, inFamily } from '../shell/subjects'
 
-export const ROLE_NAMES: Record<FamilyRole, string> = {
+const ROLE_NAMES: Record<FamilyRole, string> = {
   admin: 'Admin',
   guardian: 'Guardian',
   carer: 'Nanny or carer',

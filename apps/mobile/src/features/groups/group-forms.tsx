@@ -14,7 +14,7 @@ import { TextField } from '@/ui/text-field'
 import { PlaceField } from '../places/place-field'
 import { inGroup } from '../shell/subjects'
 import { useFamilyChoice } from './family-choice'
-import { TYPE_NAMES } from './groups-screen'
+import { TYPE_NAMES } from './group-words'
 
 function GroupFields({
   bind,

@@ -10,7 +10,7 @@ import { ChatTab } from '../chat/chat-tab'
 import { FairnessTab } from '../fairness/fairness-tab'
 import { ScheduleTab } from '../schedule/schedule-tab'
 import { inGroup } from '../shell/subjects'
-import { groupSummary } from './groups-screen'
+import { groupSummary } from './group-words'
 import { MembersTab } from './members-tab'
 
 const TABS = { schedule: ScheduleTab, members: MembersTab, fairness: FairnessTab, chat: ChatTab }

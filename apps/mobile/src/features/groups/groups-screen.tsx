@@ -1,44 +1,15 @@
-import {
-  counted,
-  currentFamilies,
-  dayAt,
-  type GroupState,
-  statusOf,
-  unreadMessages,
-  upcomingOf,
-} from '@carpool/domain'
+import { counted, dayAt, statusOf, unreadMessages, upcomingOf } from '@carpool/domain'
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useGroups, useNow, useUser } from '@/data/state'
-import { Button } from '@/ui/button'
 import { Chip } from '@/ui/chip'
 import { relativeDay, wallClock } from '@/ui/format'
-import { Row } from '@/ui/layout'
 import { List, ListRow } from '@/ui/list'
 import { Screen } from '@/ui/screen'
 import { Empty } from '@/ui/states'
 import { Detail } from '@/ui/text'
-
-export const TYPE_NAMES = { drive: 'Carpool', walk: 'Walking bus' }
-
-export function groupSummary(group: GroupState): string {
-  return `${TYPE_NAMES[group.info.type]} · ${counted(currentFamilies(group).length, 'family', 'families')}`
-}
-
-export function GroupEntrances(): ReactElement {
-  return (
-    <Row wrap>
-      <Button grow icon="add" label="Create group" onPress={() => router.push('/groups/new')} />
-      <Button
-        grow
-        kind="secondary"
-        icon="key"
-        label="Join with code"
-        onPress={() => router.push('/join')}
-      />
-    </Row>
-  )
-}
+import { GroupEntrances } from './group-entrances'
+import { groupSummary } from './group-words'
 
 export function GroupsScreen(): ReactElement {
   const groups = useGroups()

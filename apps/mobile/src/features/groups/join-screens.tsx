@@ -13,7 +13,7 @@ import { Empty, Loading } from '@/ui/states'
 import { TextField } from '@/ui/text-field'
 import { AcceptChild } from '../homes/accept-child'
 import { useFamilyChoice } from './family-choice'
-import { TYPE_NAMES } from './groups-screen'
+import { TYPE_NAMES } from './group-words'
 
 export function EnterCodeScreen(): ReactElement {
   const form = useZodForm(z.object({ code: inviteCode }), { code: '' }, async ({ code }) => {

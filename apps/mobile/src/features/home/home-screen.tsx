@@ -15,29 +15,25 @@ import type { ReactElement } from 'react'
 import { can } from '@/data/commands'
 import { useGroups, useNow, useUser } from '@/data/state'
 import { Button, IconButton } from '@/ui/button'
-import { deviceLocale, longDay, relativeDay } from '@/ui/format'
+import { longDay, relativeDay } from '@/ui/format'
 import { List, ListRow, Section } from '@/ui/list'
 import { Notice } from '@/ui/notice'
 import { Screen } from '@/ui/screen'
 import { Empty } from '@/ui/states'
 import { ReachWarning } from '../alerts/reach-warning'
 import { CalendarTrouble } from '../calendar/calendar-trouble'
-import { GroupEntrances } from '../groups/groups-screen'
+import { GroupEntrances } from '../groups/group-entrances'
 import { SeatDecisions } from '../homes/seat-decisions'
 import { isUnseen } from '../rides/change-receipts'
-import { TradeOffer } from '../rides/crew-section'
 import { NoRideHome } from '../rides/no-ride-home'
 import { RideRow } from '../rides/ride-row'
 import { isUncovered, pathOf } from '../rides/ride-words'
+import { TradeOffer } from '../rides/trade-offer'
+import { useToday } from '../schedule/use-today'
 import { OutboxNotes } from '../shell/outbox-notes'
 import { useChildFilter } from './child-filter'
 import { ClashNotice } from './clash-notice'
 import { LeadCard, leadingItem } from './lead-card'
-
-/** "Today" is the day where the rides are, wherever the phone is. */
-export function todayIn(groups: GroupState[], now: number): string {
-  return dayAt(now, groups[0]?.info.zone ?? deviceLocale().zone)
-}
 
 function NoRides({ groups }: { groups: GroupState[] }): ReactElement {
   const organised = groups.find(({ id }) => can('addTrip', { groupId: id }))
@@ -65,9 +61,10 @@ function NoRides({ groups }: { groups: GroupState[] }): ReactElement {
 export function HomeScreen(): ReactElement {
   const groups = useGroups()
   const now = useNow(5000)
+  const today = useToday()
   const { carriesChosen = () => true, field: childFilter } = useChildFilter()
   const todays = new Map(groups.map(({ id, info }) => [id, dayAt(now, info.zone)]))
-  const tomorrows = new Map([...todays].map(([id, today]) => [id, addDays(today, 1)]))
+  const tomorrows = new Map([...todays].map(([id, day]) => [id, addDays(day, 1)]))
   const items = agendaOf(
     groups,
     useUser().id,
@@ -92,7 +89,7 @@ export function HomeScreen(): ReactElement {
   return (
     <Screen
       title="Today"
-      subtitle={longDay(todayIn(groups, now))}
+      subtitle={longDay(today)}
       actions={
         items.length > 0 && (
           <IconButton label="Week view" icon="calendar" onPress={() => router.push('/week')} />

@@ -29,15 +29,16 @@ import { takeRide } from '../rides/ride-actions'
 import { RideMenu } from '../rides/ride-row'
 import {
   carPath,
+  countdown,
   crewNames,
   isUncovered,
   namesOf,
   ownRiding,
   plannedClock,
+  riderNames,
 } from '../rides/ride-words'
 import { usePosition } from '../rides/use-position'
 import { headlineOf, signalLine } from '../track/headline'
-import { countdown } from './countdown'
 
 const involvesMe = (item: AgendaItem): boolean =>
   item.role === 'driving' || ownRiding(item).length > 0
@@ -124,10 +125,7 @@ function useLead(item: AgendaItem, now: number): Lead {
           : `No ${words.driver} yet`
     const line = isMine
       ? `It is still your ${words.ride} until someone takes it.`
-      : `Someone is needed for ${namesOf(
-          item,
-          ridersIn(occurrence, ride).map(({ childId }) => childId),
-        )}.`
+      : `Someone is needed for ${riderNames(item, ridersIn(occurrence, ride))}.`
     const canTake = can('takeRide', ids)
     return {
       tone: 'attention',

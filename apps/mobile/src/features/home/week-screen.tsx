@@ -10,8 +10,8 @@ import { Screen } from '@/ui/screen'
 import { Empty } from '@/ui/states'
 import { toast } from '@/ui/toast'
 import { RideRow } from '../rides/ride-row'
+import { useToday } from '../schedule/use-today'
 import { useChildFilter } from './child-filter'
-import { todayIn } from './home-screen'
 import { printableWeek } from './printable-week'
 
 export function WeekScreen(): ReactElement {
@@ -20,7 +20,7 @@ export function WeekScreen(): ReactElement {
   const [weeksAhead, setWeeksAhead] = useState(0)
   const { carriesChosen, field: childFilter } = useChildFilter()
   const children = useFamilies().flatMap((family) => Object.values(family.children))
-  const today = todayIn(groups, now)
+  const today = useToday()
   const first = addDays(today, 7 * weeksAhead)
   const days = daysFrom(first, 7)
   const items = agendaOf(groups, useUser().id, ({ date }) => days.includes(date))

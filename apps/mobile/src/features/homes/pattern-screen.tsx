@@ -11,14 +11,13 @@ import { useLocalSearchParams } from 'expo-router'
 import type { ReactElement } from 'react'
 import { client } from '@/data/client'
 import { orFault } from '@/data/commands'
-import { useGroups, useNow } from '@/data/state'
 import { OneOf, WeekdayPicker } from '@/ui/choices'
 import { Submit, useZodForm } from '@/ui/form'
 import { WEEKDAYS } from '@/ui/format'
 import { Section } from '@/ui/list'
 import { MomentField } from '@/ui/moment-field'
 import { goBack, Screen } from '@/ui/screen'
-import { todayIn } from '../home/home-screen'
+import { useToday } from '../schedule/use-today'
 import { Gone } from '../shell/gone'
 import { inFamily } from '../shell/subjects'
 import { homeName, PATTERN_NAMES, twoHomesPath } from './custody-words'
@@ -30,7 +29,7 @@ const KINDS = custodyPattern.shape.kind.options.map((value) => ({
 }))
 
 function PatternForm({ family, custody }: { family: FamilyState; custody: Custody }): ReactElement {
-  const today = todayIn(useGroups(), useNow())
+  const today = useToday()
   const back = twoHomesPath(family.id, homeIn(custody, family.id).childId)
   const form = useZodForm(custodyPattern, custody.pattern, (pattern) =>
     orFault(

@@ -22,7 +22,7 @@ import { List, ListRow, Section } from '@/ui/list'
 import { Screen } from '@/ui/screen'
 import { Empty } from '@/ui/states'
 import { InviteCard } from '../groups/invite-card'
-import { todayIn } from '../home/home-screen'
+import { useToday } from '../schedule/use-today'
 import { Gone } from '../shell/gone'
 import { inFamily } from '../shell/subjects'
 import { PATTERN_NAMES, patternLine } from './custody-words'
@@ -69,7 +69,7 @@ function Shared({ family, child, custody }: Props & { custody: Custody }): React
   const other = otherHomeIn(custody, family.id)
   const name = child.firstName
   // Last night is shown too, since it decides this morning's door.
-  const first = addDays(todayIn(groups, now), page * NIGHTS_SHOWN - 1)
+  const first = addDays(useToday(), page * NIGHTS_SHOWN - 1)
   const rides = agendaOf(groups, useUser().id).map((item) => ({
     ...item,
     ownRiders: item.ownRiders.filter(({ childId }) => ownChild(family, childId) === child),

@@ -5,7 +5,6 @@ import {
   type EventTrips,
   eventTrips,
   feedSettingsInput,
-  isWelcomed,
   venueName,
 } from '@carpool/domain'
 import { router } from 'expo-router'
@@ -16,6 +15,7 @@ import { Submit, useZodForm } from '@/ui/form'
 import { shortDay, wallClock } from '@/ui/format'
 import { Notice } from '@/ui/notice'
 import { Screen } from '@/ui/screen'
+import { usualRiderIds } from '../schedule/trip-fields'
 import { feedPath, needsText, waitingText } from './feed-words'
 import { ReadingNotes, type StepProps } from './reading-notes'
 import { EventSwitches, SettingsFields } from './settings-fields'
@@ -29,9 +29,7 @@ function lineFor({ date, to, from, needs }: EventTrips, venue: string | null): s
 export function TripsStep({ group, reading, onBack }: StepProps): ReactElement {
   const { source, choices: sheet, preview } = reading
   const groupId = group.id
-  const childIds = Object.values(group.groupChildren)
-    .filter(({ regular, familyId }) => regular && isWelcomed(group, familyId))
-    .map(({ childId }) => childId)
+  const childIds = usualRiderIds(group)
   const initial = preview.updates?.settings ?? { ...DEFAULT_FEED_SETTINGS, childIds }
   const form = useZodForm(feedSettingsInput, initial, (settings) =>
     orFault(client.call(IMPORTS.trips, { groupId, source, sheet, settings }), async (done) => {

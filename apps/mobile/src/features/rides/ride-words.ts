@@ -1,3 +1,4 @@
+import type { RideSheet } from '@carpool/client'
 import {
   type AgendaItem,
   adultName,
@@ -5,6 +6,7 @@ import {
   isAhead,
   isOverdue,
   listed,
+  MINUTE_MS,
   needsAdult,
   needsClosing,
   nextToCover,
@@ -13,7 +15,7 @@ import {
   wordsFor,
 } from '@carpool/domain'
 import type { Status } from '@/ui/chip'
-import { clockAt } from '@/ui/format'
+import { clockAt, duration } from '@/ui/format'
 
 export const pathOf = ({ occurrence }: Pick<AgendaItem, 'occurrence'>): string =>
   `/groups/${occurrence.groupId}/rides/${occurrence.id}`
@@ -24,6 +26,12 @@ export const carPath = (item: AgendaItem, page = ''): string =>
 
 export const namesOf = ({ group }: Pick<AgendaItem, 'group'>, childIds: string[]): string =>
   listed(childIds.map((id) => childName(group, id)))
+
+export const riderNames = (item: Pick<AgendaItem, 'group'>, riders: Rider[]): string =>
+  namesOf(
+    item,
+    riders.map(({ childId }) => childId),
+  )
 
 export const crewNames = ({ group, ride }: AgendaItem): string =>
   listed(ride.crew.map(({ userId }) => adultName(group, userId)))
@@ -97,10 +105,17 @@ export function roleLine(item: AgendaItem): string {
   const crew = crewNames(item)
   if (role === 'driving') return `You ${words.drive}`
   if (role === 'none') return crew && `${words.Driver}: ${crew}`
-  if (riding.length === 0)
-    return `${namesOf(
-      item,
-      ownRiders.map(({ childId }) => childId),
-    )} not riding`
+  if (riding.length === 0) return `${riderNames(item, ownRiders)} not riding`
   return `${namesOf(item, riding)} ${words.ride}${riding.length === 1 ? 's' : ''}${crew && ` with ${crew}`}`
+}
+
+export function notesFor(sheet: RideSheet | undefined, childId: string): string {
+  const child = sheet?.children.find((it) => it.childId === childId)
+  return [child?.needsBooster && 'Needs a booster', child?.notes].filter(Boolean).join('. ')
+}
+
+/** "Leave in 12 min." */
+export function countdown(verb: string, at: number, now: number): string {
+  if (at - now > MINUTE_MS / 2) return `${verb} in ${duration(at - now)}.`
+  return now - at < 2 * MINUTE_MS ? `${verb} now.` : `Due ${duration(now - at)} ago.`
 }

@@ -18,12 +18,7 @@ import { List, ListRow, Section } from '@/ui/list'
 import { doorLine } from '../homes/door-line'
 import { moveActions } from '../seating/move-actions'
 import { type Action, absenceActions } from './ride-actions'
-import { riderStatus } from './ride-words'
-
-export function notesFor(sheet: RideSheet | undefined, childId: string): string {
-  const child = sheet?.children.find((it) => it.childId === childId)
-  return [child?.needsBooster && 'Needs a booster', child?.notes].filter(Boolean).join('. ')
-}
+import { notesFor, riderStatus } from './ride-words'
 
 export function RidersSection({
   item,

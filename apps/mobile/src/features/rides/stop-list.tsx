@@ -4,14 +4,11 @@ import type { ReactElement, ReactNode } from 'react'
 import { Chip } from '@/ui/chip'
 import { Stack } from '@/ui/layout'
 import { RouteLine } from '@/ui/route-line'
-import { namesOf, plannedClock } from './ride-words'
+import { plannedClock, riderNames } from './ride-words'
 
 export function stopTitle(item: AgendaItem, stop: PlannedStop): string {
   if (stop.place === 'destination') return item.occurrence.place.label
-  return namesOf(
-    item,
-    ridersAt(item.occurrence, stop).map(({ childId }) => childId),
-  )
+  return riderNames(item, ridersAt(item.occurrence, stop))
 }
 
 /** A stop whose children have all been withdrawn goes at once, before the server has planned again. */

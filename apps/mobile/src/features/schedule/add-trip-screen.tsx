@@ -1,4 +1,4 @@
-import { dayAt, field, isWelcomed, tripInput } from '@carpool/domain'
+import { dayAt, field, tripInput } from '@carpool/domain'
 import { router } from 'expo-router'
 import { type ReactElement, useState } from 'react'
 import { z } from 'zod'
@@ -20,6 +20,7 @@ import {
   RiderPicker,
   RotationRow,
   TimeFields,
+  usualRiderIds,
 } from './trip-fields'
 
 const { direction, timeIs, homeTime, meetingPoint } = tripInput.shape
@@ -48,9 +49,7 @@ export const AddTripScreen = inGroup(function AddTrip({ group }): ReactElement {
     homeTime: null,
     place: group.info.destination,
     meetingPoint: null,
-    childIds: Object.values(group.groupChildren)
-      .filter(({ regular, familyId }) => regular && isWelcomed(group, familyId))
-      .map(({ childId }) => childId),
+    childIds: usualRiderIds(group),
     rotation: true,
   }
   const form = useZodForm(schema, initial, async ({ repeats, weekdays, endDate, ...trip }) => {

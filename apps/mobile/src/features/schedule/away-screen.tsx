@@ -3,15 +3,15 @@ import type { ReactElement } from 'react'
 import { z } from 'zod'
 import { client } from '@/data/client'
 import { act } from '@/data/commands'
-import { useFamilies, useGroups, useNow } from '@/data/state'
+import { useFamilies } from '@/data/state'
 import { IconButton } from '@/ui/button'
 import { AnyOf, OneOf } from '@/ui/choices'
 import { Submit, useZodForm } from '@/ui/form'
 import { dayRange } from '@/ui/format'
 import { List, ListRow, Section } from '@/ui/list'
 import { goBack, Screen } from '@/ui/screen'
-import { todayIn } from '../home/home-screen'
 import { DateRangeFields, dateRange } from './date-range'
+import { useToday } from './use-today'
 
 const schema = dateRange.extend({
   childIds: z.array(z.string()).min(1, 'Choose who is away.'),
@@ -25,7 +25,7 @@ const WAYS = [
 
 export function AwayScreen(): ReactElement {
   const families = useFamilies()
-  const today = todayIn(useGroups(), useNow())
+  const today = useToday()
   const children = families.flatMap((family) => Object.values(family.children))
   const absences = families
     .flatMap((family) => Object.values(family.absences))

@@ -2,6 +2,7 @@ import {
   type Direction,
   familyIn,
   type GroupState,
+  isWelcomed,
   type Place,
   type TripDetails,
   wordsFor,
@@ -13,6 +14,13 @@ import { List } from '@/ui/list'
 import { MomentField } from '@/ui/moment-field'
 import { ToggleRow } from '@/ui/toggle-row'
 import { PlaceField } from '../places/place-field'
+
+/** The riders that a new trip starts with. */
+export function usualRiderIds(group: GroupState): string[] {
+  return Object.values(group.groupChildren)
+    .filter(({ regular, familyId }) => regular && isWelcomed(group, familyId))
+    .map(({ childId }) => childId)
+}
 
 export function RiderPicker({
   group,

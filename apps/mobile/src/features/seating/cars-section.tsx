@@ -1,11 +1,11 @@
-import { type AgendaItem, agendaItem, type Rider, ridersIn, unseatedOn } from '@carpool/domain'
+import { type AgendaItem, agendaItem, ridersIn, unseatedOn } from '@carpool/domain'
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { Chip } from '@/ui/chip'
 import { Row } from '@/ui/layout'
 import { List, ListRow, Section } from '@/ui/list'
 import { Notice } from '@/ui/notice'
-import { crewNames, namesOf, rideStatus } from '../rides/ride-words'
+import { crewNames, riderNames, rideStatus } from '../rides/ride-words'
 import { CarsMap } from './cars-map'
 import { seatedLine } from './seating-status'
 
@@ -15,17 +15,12 @@ export function CarsSection({ item, now }: { item: AgendaItem; now: number }): R
   if (occurrence.rides.length < 2) return null
   const cars = occurrence.rides.map(({ id }) => agendaItem(group, viewer, occurrence, id))
   const unseated = unseatedOn(occurrence)
-  const names = (riders: Rider[]): string =>
-    namesOf(
-      item,
-      riders.map(({ childId }) => childId),
-    )
 
   return (
     <Section title={seatedLine(occurrence)}>
       {unseated.length > 0 && (
         <Notice
-          title={`No seat yet for ${names(unseated)}`}
+          title={`No seat yet for ${riderNames(item, unseated)}`}
           body="Choose a car that has no driver to take it."
         />
       )}
@@ -35,7 +30,7 @@ export function CarsSection({ item, now }: { item: AgendaItem; now: number }): R
           <ListRow
             key={car.ride.id}
             title={`Car ${index + 1}: ${crewNames(car) || 'nobody yet'}`}
-            detail={names(ridersIn(occurrence, car.ride))}
+            detail={riderNames(item, ridersIn(occurrence, car.ride))}
             onPress={() => router.setParams({ ride: car.ride.id })}
           >
             <Row wrap style={{ paddingTop: 2 }}>

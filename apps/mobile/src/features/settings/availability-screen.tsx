@@ -2,7 +2,7 @@ import type { Direction } from '@carpool/domain'
 import type { ReactElement } from 'react'
 import { client } from '@/data/client'
 import { act, orFault } from '@/data/commands'
-import { useGroups, useNow, useUser } from '@/data/state'
+import { useUser } from '@/data/state'
 import { Button, IconButton } from '@/ui/button'
 import { WeekdayPicker } from '@/ui/choices'
 import { useZodForm } from '@/ui/form'
@@ -10,12 +10,12 @@ import { dayRange, WEEKDAYS } from '@/ui/format'
 import { Card, List, ListRow, Section } from '@/ui/list'
 import { Notice } from '@/ui/notice'
 import { Screen } from '@/ui/screen'
-import { todayIn } from '../home/home-screen'
 import { DateRangeFields, dateRange } from '../schedule/date-range'
+import { useToday } from '../schedule/use-today'
 
 export function AvailabilityScreen(): ReactElement {
   const rules = Object.values(useUser().unavailability)
-  const today = todayIn(useGroups(), useNow())
+  const today = useToday()
   const form = useZodForm(dateRange, { firstDate: today, lastDate: today }, (dates) =>
     orFault(client.send('addAway', dates), () => {}),
   )
