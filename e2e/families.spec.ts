@@ -222,7 +222,8 @@ test('Journey: grandparent link', async ({ server, phone }) => {
   june.on('request', (request) => requested.push(request.url(), request.headers().referer ?? ''))
 
   async function sendLink(page: Page, kind: string, name: string) {
-    await tap(page, `Send a ${kind} link`)
+    await tap(page, 'Send to someone without the app')
+    await inDialog(page, `Send a ${kind} link`)
     await fill(page, 'Their name', name)
     await looksRight(page, `${kind}-name`)
     await tap(page, 'Make the link')

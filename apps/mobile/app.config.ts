@@ -34,7 +34,11 @@ const config: ExpoConfig = {
     package: APP_ID,
     allowBackup: false,
     googleServicesFile: GOOGLE_SERVICES_FILE,
-    adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: BLUE },
+    adaptiveIcon: {
+      foregroundImage: './assets/mark.png',
+      monochromeImage: './assets/mark.png',
+      backgroundColor: BLUE,
+    },
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: [
       'READ_EXTERNAL_STORAGE',

@@ -1,5 +1,7 @@
 import { memo, type ReactElement } from 'react'
 import { Text, View } from 'react-native'
+import { Icon, type IconName } from './icon'
+import { type Tone, useTheme } from './theme'
 
 /** Each carries white text at 4.5:1 or more, in either theme. */
 const COLOURS = [
@@ -45,3 +47,12 @@ export const Avatar = memo(function Avatar({
     </View>
   )
 })
+
+/** Stands where an avatar would, for something that is not a person. */
+export function IconDisc({ icon, tone }: { icon: IconName; tone: Tone }): ReactElement {
+  return (
+    <View style={{ backgroundColor: useTheme().wash[tone], borderRadius: 22, padding: 10 }}>
+      <Icon name={icon} ink={tone} size={22} />
+    </View>
+  )
+}

@@ -79,6 +79,45 @@ export function OneOf<Value>({
   )
 }
 
+/** Narrows the list below it. It is quieter than a form's choice, and its label is only spoken. */
+export function Filter<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: FieldProps<Value> & { options: Option<Value>[] }): ReactElement {
+  const { text, wash } = useTheme()
+  return (
+    <Row role="radiogroup" aria-label={label} wrap style={{ rowGap: 0, marginVertical: -8 }}>
+      {options.map((option) => {
+        const checked = option.value === value
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={checked}
+            onPress={() => onChange(option.value)}
+            style={{ paddingVertical: 6, maxWidth: '100%' }}
+          >
+            <Row
+              style={{
+                backgroundColor: checked ? text : wash.secondary,
+                borderRadius: TARGET,
+                paddingHorizontal: 16,
+                paddingVertical: 8,
+              }}
+            >
+              <Text variant="label" ink={checked ? 'onSolid' : 'text'}>
+                {option.label}
+              </Text>
+            </Row>
+          </Touchable>
+        )
+      })}
+    </Row>
+  )
+}
+
 export function AnyOf<Value>({
   options,
   value,

@@ -57,6 +57,8 @@ export interface Choice<Value> {
   detail?: string
   icon?: IconName
   tone?: Tone
+  /** A variant of this choice, as a button on its row. */
+  beside?: { label: string; spoken: string; value: Value }
 }
 
 export function choose<Value>(
@@ -66,9 +68,18 @@ export function choose<Value>(
 ): Promise<Value | undefined> {
   return ask<Value>(title, body, (reply) => (
     <List>
-      {choices.map(({ value, label, ...looks }, index) => (
-        // biome-ignore lint/suspicious/noArrayIndexKey: the list never changes, and labels can repeat
-        <ListRow key={index} isAnswer title={label} {...looks} onPress={() => reply(value)} />
+      {choices.map(({ value, label, beside, ...looks }, index) => (
+        <ListRow
+          // biome-ignore lint/suspicious/noArrayIndexKey: the list never changes, and labels can repeat
+          key={index}
+          isAnswer
+          title={label}
+          {...looks}
+          trailing={
+            beside && <Button kind="secondary" {...beside} onPress={() => reply(beside.value)} />
+          }
+          onPress={() => reply(value)}
+        />
       ))}
     </List>
   ))

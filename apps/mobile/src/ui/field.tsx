@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode } from 'react'
-import type { ViewStyle } from 'react-native'
+import { type ReactElement, type ReactNode, useContext, useLayoutEffect, useRef } from 'react'
+import type { View, ViewStyle } from 'react-native'
 import { Stack } from './layout'
+import { ScreenFields } from './marked-fields'
 import { Detail, Text } from './text'
 import { TARGET, useTheme } from './theme'
 
@@ -22,8 +23,17 @@ export function Field({
   error,
   children,
 }: Pick<FieldProps<unknown>, 'label' | 'hint' | 'error'> & { children: ReactNode }): ReactElement {
+  const { fields } = useContext(ScreenFields)
+  const frame = useRef<View>(null)
+  useLayoutEffect(() => {
+    const field = frame.current
+    if (!error || !field) return undefined
+    fields.add(field)
+    return () => void fields.delete(field)
+  }, [error, fields])
+
   return (
-    <Stack gap={6}>
+    <Stack ref={frame} gap={6}>
       <Text variant="label">{label}</Text>
       {children}
       {error ? (

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import { useNavigation } from 'expo-router'
 import { usePreventRemove } from 'expo-router/react-navigation'
-import type { ReactElement } from 'react'
+import { type ReactElement, useContext, useEffect } from 'react'
 import {
   type DefaultValues,
   type FieldValues,
@@ -14,6 +14,7 @@ import type { z } from 'zod'
 import { Button } from './button'
 import { confirm } from './dialogs'
 import type { Bound } from './field'
+import { ScreenFields } from './marked-fields'
 import { Notice } from './notice'
 
 /** Why a form was not taken, and which field it concerns if any does. */
@@ -28,6 +29,7 @@ export interface Form<Values extends FieldValues> {
   submit(): Promise<void>
   fault: string | undefined
   hasUnsaved: boolean
+  submitCount: number
 }
 
 export function useZodForm<Values extends FieldValues, Output extends FieldValues>(
@@ -40,8 +42,15 @@ export function useZodForm<Values extends FieldValues, Output extends FieldValue
     resolver: zodResolver(schema),
     defaultValues: initial as DefaultValues<Values>,
   })
-  const { errors, defaultValues, isDirty, isSubmitted, isSubmitting, isSubmitSuccessful } =
-    form.formState
+  const {
+    errors,
+    defaultValues,
+    isDirty,
+    isSubmitted,
+    isSubmitting,
+    isSubmitSuccessful,
+    submitCount,
+  } = form.formState
   const values = form.watch()
 
   async function send(output: Output): Promise<void> {
@@ -57,6 +66,7 @@ export function useZodForm<Values extends FieldValues, Output extends FieldValue
 
   return {
     values,
+    submitCount,
     submit: () => (isSubmitting ? Promise.resolve() : form.handleSubmit(send)()),
     fault:
       errors.root?.message ??
@@ -79,11 +89,15 @@ export function Submit({
   label,
   danger,
 }: {
-  form: Pick<Form<FieldValues>, 'submit' | 'fault' | 'hasUnsaved'>
+  form: Pick<Form<FieldValues>, 'submit' | 'fault' | 'hasUnsaved' | 'submitCount'>
   label: string
   danger?: boolean
 }): ReactElement {
   const navigation = useNavigation()
+  const marked = useContext(ScreenFields)
+  useEffect(() => {
+    if (form.submitCount > 0) marked.showFirst()
+  }, [form.submitCount, marked])
   usePreventRemove(form.hasUnsaved, async ({ data }) => {
     if (
       await confirm({

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react'
+import type { ReactElement, Ref } from 'react'
 import { StyleSheet, View, type ViewProps } from 'react-native'
 
 interface Props extends ViewProps {
+  ref?: Ref<View>
   gap?: number
   /** Takes the room that its siblings leave. */
   grow?: boolean

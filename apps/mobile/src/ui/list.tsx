@@ -97,7 +97,7 @@ export function ListRow({
     >
       {leading ?? (icon && <Icon name={icon} ink={tone ?? 'secondary'} />)}
       <Stack gap={2} grow>
-        <Text variant={detail || tone ? 'strong' : 'body'} ink={tone}>
+        <Text variant={detail || tone || leading || children ? 'strong' : 'body'} ink={tone}>
           {title}
         </Text>
         {detail ? <Detail>{detail}</Detail> : null}

@@ -17,7 +17,7 @@ export function Notice({ title, body, tone = 'attention', icon, children }: Prop
   const isWarning = tone === 'attention' || tone === 'danger'
   return (
     <Stack
-      gap={8}
+      gap={4}
       role={tone === 'danger' ? 'alert' : undefined}
       style={{ backgroundColor: useTheme().wash[tone], borderRadius: RADIUS, padding: 12 }}
     >
@@ -30,7 +30,11 @@ export function Notice({ title, body, tone = 'attention', icon, children }: Prop
           {body ? <Text variant="detail">{body}</Text> : null}
         </Stack>
       </Row>
-      {children ? <Row wrap>{children}</Row> : null}
+      {children ? (
+        <Row wrap style={{ paddingLeft: 22 }}>
+          {children}
+        </Row>
+      ) : null}
     </Stack>
   )
 }

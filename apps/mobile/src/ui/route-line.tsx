@@ -44,7 +44,7 @@ export function RouteLine({
       {stops.map(({ key, time, title, detail, reached, tone = 'action', trailing }, index) => {
         const piece = (drawn: boolean): ReactElement => (
           <View
-            style={{ flex: 1, width: LINE, backgroundColor: drawn ? theme.wash.action : undefined }}
+            style={{ flex: 1, width: LINE, backgroundColor: drawn ? theme[tone] : undefined }}
           />
         )
         return (

@@ -1,10 +1,18 @@
 import { type Href, router, useNavigation } from 'expo-router'
-import { createContext, type ReactElement, type ReactNode, useContext, useEffect } from 'react'
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useState,
+} from 'react'
 import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { IconButton } from './button'
 import { useIsCramped } from './cramped'
 import { Row, Stack } from './layout'
+import { MarkedFields, ScreenFields } from './marked-fields'
 import { Detail, Text } from './text'
 import { COLUMN_WIDTH, MARGIN, TARGET, useTheme } from './theme'
 
@@ -47,7 +55,9 @@ export function Screen({
   const theme = useTheme()
   const insets = useSafeAreaInsets()
   const navigation = useNavigation()
-  const subtitleScrolls = useIsCramped() && !fixed
+  const cramped = useIsCramped()
+  const [marked] = useState(() => new MarkedFields())
+  const hasSubtitle = Boolean(subtitle) && subtitle !== title
   useEffect(() => navigation.setOptions({ title }), [navigation, title])
 
   return (
@@ -82,10 +92,14 @@ export function Screen({
           />
         )}
         <Stack gap={0} grow style={{ paddingRight: 12 }}>
-          <Text variant={back ? 'title' : 'display'} heading={1} numberOfLines={1}>
+          <Text
+            variant={cramped ? 'label' : back ? 'title' : 'display'}
+            heading={1}
+            numberOfLines={2}
+          >
             {title}
           </Text>
-          {subtitle && !subtitleScrolls ? <Detail numberOfLines={1}>{subtitle}</Detail> : null}
+          {hasSubtitle && !cramped && <Detail numberOfLines={2}>{subtitle}</Detail>}
         </Stack>
         {actions}
       </Row>
@@ -96,20 +110,25 @@ export function Screen({
       {fixed ? (
         <View style={{ flex: 1 }}>{children}</View>
       ) : (
-        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+        <ScrollView ref={marked.scroller} tabIndex={0} keyboardShouldPersistTaps="handled">
           <Stack
+            ref={marked.content}
             gap={20}
             style={[
               COLUMN,
               { padding: MARGIN, paddingBottom: 32 + (footer || !back ? 0 : insets.bottom) },
             ]}
           >
-            {subtitle && subtitleScrolls ? <Detail>{subtitle}</Detail> : null}
-            {children}
+            {hasSubtitle && cramped && <Detail>{subtitle}</Detail>}
+            <ScreenFields value={marked}>{children}</ScreenFields>
           </Stack>
         </ScrollView>
       )}
-      {footer && <Footer>{footer}</Footer>}
+      {footer && (
+        <Footer>
+          <ScreenFields value={marked}>{footer}</ScreenFields>
+        </Footer>
+      )}
     </KeyboardAvoidingView>
   )
 }

@@ -11,6 +11,13 @@ export function useInk(ink: Ink): string {
 
 const VARIANTS = StyleSheet.create(TYPE)
 
+/** Without these, iOS would enlarge a heading as many times as it does body text. */
+const RAMPS: Partial<Record<keyof typeof TYPE, TextProps['dynamicTypeRamp']>> = {
+  display: 'largeTitle',
+  address: 'title2',
+  title: 'title2',
+}
+
 interface Props extends TextProps {
   variant?: keyof typeof TYPE
   ink?: Ink
@@ -29,6 +36,7 @@ export const Text = memo(function Text({
   return (
     <NativeText
       allowFontScaling={variant !== 'fixed'}
+      dynamicTypeRamp={RAMPS[variant]}
       {...(heading && { role: 'heading', 'aria-level': heading })}
       style={[
         VARIANTS[variant],

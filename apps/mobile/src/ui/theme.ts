@@ -23,7 +23,7 @@ const LIGHT = {
     danger: '#FCE8E6',
   },
 }
-export type Theme = typeof LIGHT
+type Theme = typeof LIGHT
 
 const DARK: Theme = {
   ground: '#101317',
@@ -69,9 +69,15 @@ export const TARGET = 48
 export const RADIUS = 14
 export const COLUMN_WIDTH = 640
 
-/** On the web, sizes follow the browser's font setting as they follow the system's on a phone. */
-const scalable = (points: number): number =>
-  Platform.OS === 'web' ? (`${points / 16}rem` as unknown as number) : points
+/**
+ * On the web, sizes follow the browser's font setting as they follow the system's on a phone.
+ * As there, a heading grows by no more than body text does, or it would fill the screen.
+ */
+function scalable(points: number, bodyPoints: number): number {
+  const growing = Math.min(points, bodyPoints)
+  const size = `calc(${growing / 16}rem + ${points - growing}px)`
+  return Platform.OS === 'web' ? (size as unknown as number) : points
+}
 
 const font = (
   size: number,
@@ -79,8 +85,8 @@ const font = (
   fontWeight: TextStyle['fontWeight'],
   letterSpacing = 0,
 ): TextStyle => ({
-  fontSize: scalable(size),
-  lineHeight: scalable(height),
+  fontSize: scalable(size, 17),
+  lineHeight: scalable(height, 23),
   fontWeight,
   letterSpacing,
   fontVariant: ['tabular-nums'],

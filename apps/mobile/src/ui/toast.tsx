@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router'
 import { type ReactElement, useEffect } from 'react'
 import { AccessibilityInfo, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -18,7 +19,7 @@ interface Toast {
   action?: { label: string; run(): unknown }
 }
 
-const useToast = create<{ shown?: Toast }>(() => ({}))
+const useToast = create<{ shown?: Toast; below?: boolean }>(() => ({}))
 const hide = (): void => useToast.setState({ shown: undefined })
 
 export function toast(message: string, more: Omit<Toast, 'message'> = {}): void {
@@ -26,12 +27,21 @@ export function toast(message: string, more: Omit<Toast, 'message'> = {}): void 
   AccessibilityInfo.announceForAccessibility(message)
 }
 
+/** For a screen whose top is what people are watching, and which has no button at the bottom. */
+export function useToastsBelow(): void {
+  const below = useIsFocused()
+  useEffect(() => {
+    useToast.setState({ below })
+    return () => useToast.setState({ below: false })
+  }, [below])
+}
+
 /** At the top, where it never covers the button that a thumb is about to press. */
 export function Toasts(): ReactElement {
-  const { shown } = useToast()
+  const { shown, below } = useToast()
   const theme = useTheme()
   const cramped = useIsCramped()
-  const { top } = useSafeAreaInsets()
+  const { top, bottom } = useSafeAreaInsets()
   useEffect(() => {
     const timer = shown && setTimeout(hide, shown.failed ? 2 * SHOWN_MS : SHOWN_MS)
     return () => clearTimeout(timer)
@@ -44,10 +54,10 @@ export function Toasts(): ReactElement {
         COLUMN,
         {
           position: 'absolute',
-          top: top + 60,
           paddingHorizontal: MARGIN,
           pointerEvents: 'box-none',
         },
+        below ? { bottom: bottom + MARGIN } : { top: top + 60 },
       ]}
     >
       {shown && (

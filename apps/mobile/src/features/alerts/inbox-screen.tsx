@@ -4,9 +4,10 @@ import { type ReactElement, useEffect } from 'react'
 import { FlatList } from 'react-native'
 import { client } from '@/data/client'
 import { useAlerts, useNow } from '@/data/state'
+import { IconDisc } from '@/ui/avatar'
 import { IconButton } from '@/ui/button'
 import { age } from '@/ui/format'
-import { Icon, type IconName } from '@/ui/icon'
+import type { IconName } from '@/ui/icon'
 import { List, ListRow } from '@/ui/list'
 import { COLUMN, Screen } from '@/ui/screen'
 import { Empty } from '@/ui/states'
@@ -65,7 +66,9 @@ export function InboxScreen(): ReactElement {
           return (
             <List>
               <ListRow
-                leading={<Icon name={ICONS[alert.topic]} ink={isNew ? 'action' : 'secondary'} />}
+                leading={
+                  <IconDisc icon={ICONS[alert.topic]} tone={isNew ? 'action' : 'secondary'} />
+                }
                 title={alert.title}
                 detail={alert.body}
                 onPress={alert.groupId ? () => router.push(alertUrl(alert)) : undefined}

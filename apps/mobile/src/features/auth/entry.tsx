@@ -8,6 +8,7 @@ import { useClient } from '@/data/state'
 import { Button } from '@/ui/button'
 import type { Form } from '@/ui/form'
 import { Stack } from '@/ui/layout'
+import { Hero } from '@/ui/list'
 import { Notice } from '@/ui/notice'
 import { Screen } from '@/ui/screen'
 import { RouteDrawing } from '@/ui/states'
@@ -60,12 +61,21 @@ export function EntryScreen({
   if (useClient(({ phase }) => phase === 'signed_in')) return <Redirect href={next} />
   return (
     <Screen title={title} subtitle="Carpool Organizer">
-      <RouteDrawing icon="car" />
-      <Text ink="secondary" centred>
-        {lead}
-      </Text>
-      <Stack gap={16}>{children}</Stack>
-      <Button kind="quiet" icon="shield" label="Privacy" onPress={() => router.push('/privacy')} />
+      <Hero tone="action">
+        <RouteDrawing icon="car" />
+        <Text variant="strong" centred>
+          {lead}
+        </Text>
+      </Hero>
+      <Stack>
+        {children}
+        <Button
+          kind="quiet"
+          icon="shield"
+          label="Privacy"
+          onPress={() => router.push('/privacy')}
+        />
+      </Stack>
     </Screen>
   )
 }

@@ -7,6 +7,7 @@ import { orFault } from '@/data/commands'
 import { useFamilies, useUser } from '@/data/state'
 import { Avatar } from '@/ui/avatar'
 import { Button, IconButton } from '@/ui/button'
+import { offer } from '@/ui/dialogs'
 import { Submit, useZodForm } from '@/ui/form'
 import { Row, Stack } from '@/ui/layout'
 import { Card, Section } from '@/ui/list'
@@ -22,6 +23,18 @@ const childRow = z.object({
   notes: childDetails.shape.notes.unwrap(),
 })
 const schema = familyDetails.extend({ children: z.array(childRow) })
+
+/** Settings is out of reach until there is a family. */
+const accountMenu = (): Promise<void> =>
+  offer('Your account', [
+    { label: 'Sign out', icon: 'signOut', value: () => client.signOut() },
+    {
+      label: 'Delete my account',
+      icon: 'remove',
+      tone: 'danger',
+      value: () => router.push('/settings/delete-account'),
+    },
+  ])
 
 export function SetupScreen(): ReactElement {
   const { next = '/' } = useNextPath()
@@ -48,6 +61,7 @@ export function SetupScreen(): ReactElement {
       title="Your family"
       subtitle="Who rides, and from where"
       back={hasFamily ? '/settings' : undefined}
+      actions={!hasFamily && <IconButton label="Your account" icon="more" onPress={accountMenu} />}
       footer={<Submit form={form} label="Save family" />}
     >
       <TextField label="Family name" autoCapitalize="words" {...form.bind('name')} />
@@ -100,19 +114,11 @@ export function SetupScreen(): ReactElement {
         )}
       </Section>
       {!hasFamily && (
-        <Stack gap={0}>
-          <Button
-            kind="quiet"
-            label="I have a code to join a family"
-            onPress={() => router.push('/join')}
-          />
-          <Button kind="quiet" label="Sign out" onPress={() => client.signOut()} />
-          <Button
-            kind="quiet"
-            label="Delete my account"
-            onPress={() => router.push('/settings/delete-account')}
-          />
-        </Stack>
+        <Button
+          kind="quiet"
+          label="I have a code to join a family"
+          onPress={() => router.push('/join')}
+        />
       )}
     </Screen>
   )

@@ -59,9 +59,9 @@ export const RouteScreen = inGroup(function Route({ group }): ReactElement {
             ...stops.map(({ place }, index) => ({
               id: `${index}`,
               point: place,
-              mark: `${index + 1}`,
+              mark: index + 1,
             })),
-            { id: 'end', point: destination, mark: '★' },
+            { id: 'end', point: destination, mark: 'flag' },
           ]}
         />
       )}

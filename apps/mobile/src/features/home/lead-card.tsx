@@ -146,7 +146,7 @@ function useLead(item: AgendaItem, now: number): Lead {
     return {
       tone: isOverdue(occurrence, ride, now) ? 'attention' : 'action',
       title: `You ${words.drive} at ${clockAt(at, occurrence.zone)}`,
-      line: countdown('Leave', at, now),
+      line: `${countdown('Leave', at, now)} You take ${riderNames(item, ridersIn(occurrence, ride))}.`,
       buttons: (
         <>
           {unconfirmed && (

@@ -3,8 +3,8 @@ import { type ReactElement, useState } from 'react'
 import { act, can } from '@/data/commands'
 import { useFamilies } from '@/data/state'
 import { Button } from '@/ui/button'
-import { choose, confirm } from '@/ui/dialogs'
-import { List, ListRow, Section } from '@/ui/list'
+import { choose, confirm, offer } from '@/ui/dialogs'
+import { List, ListRow } from '@/ui/list'
 import { LINK_COMMANDS, type LinkRequest, SendLinkSheet } from './send-link-sheet'
 
 async function revoke({ group, ride }: AgendaItem, link: RideLink): Promise<void> {
@@ -60,8 +60,24 @@ export function LinksSection({
     if (familyId) setRequest({ kind, familyId })
   }
 
+  const chooseKind = (): Promise<void> =>
+    offer('Someone without the app', [
+      senders.driver.length > 0 && {
+        label: `Send a ${words.driver} link`,
+        detail: `They ${words.drive} this ${words.ride} for your family`,
+        icon: 'car',
+        value: () => begin('driver'),
+      },
+      senders.follow.length > 0 && {
+        label: 'Send a follow link',
+        detail: 'They watch your children get there',
+        icon: 'live',
+        value: () => begin('follow'),
+      },
+    ])
+
   return (
-    <Section title="Someone without the app">
+    <>
       <List>
         {links.map((link) => (
           <ListRow
@@ -81,18 +97,11 @@ export function LinksSection({
             }
           />
         ))}
-        {senders.driver.length > 0 && (
-          <ListRow
-            icon="car"
-            title={`Send a ${words.driver} link`}
-            onPress={() => begin('driver')}
-          />
-        )}
-        {senders.follow.length > 0 && (
-          <ListRow icon="live" title="Send a follow link" onPress={() => begin('follow')} />
+        {senders.driver.length + senders.follow.length > 0 && (
+          <ListRow icon="share" title="Send to someone without the app" onPress={chooseKind} />
         )}
       </List>
       {request && <SendLinkSheet item={item} {...request} onClose={() => setRequest(undefined)} />}
-    </Section>
+    </>
   )
 }

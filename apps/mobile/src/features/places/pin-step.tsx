@@ -46,7 +46,7 @@ export function PinStep({
         description={
           pin ? `A pin at ${pin.lat.toFixed(5)}, ${pin.lng.toFixed(5)}` : 'A map with no pin yet'
         }
-        stops={pin ? [{ id: 'pin', point: pin, mark: '●' }] : []}
+        stops={pin ? [{ id: 'pin', point: pin, mark: 'pin', tone: 'action' }] : []}
         focus={draft}
         onPick={setPin}
       />

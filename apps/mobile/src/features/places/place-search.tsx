@@ -5,6 +5,7 @@ import { type ReactElement, useEffect, useState } from 'react'
 import { client } from '@/data/client'
 import { unwrap } from '@/data/queries'
 import { location } from '@/platform/location'
+import type { IconName } from '@/ui/icon'
 import { List, ListRow } from '@/ui/list'
 import { Notice } from '@/ui/notice'
 import { Failed } from '@/ui/states'
@@ -15,6 +16,12 @@ import type { Draft } from './pin-step'
 const TYPING_PAUSE_MS = 150
 const DOOR_VIEW_METRES = 400
 const ROUGH_VIEW_METRES = { street: 800, town: 4000 }
+const KINDS: Record<PlaceMatch['kind'], { icon: IconName; detail: string }> = {
+  address: { icon: 'home', detail: 'Address' },
+  place: { icon: 'flag', detail: 'Place' },
+  street: { icon: 'pin', detail: 'Street: then place a pin' },
+  town: { icon: 'pin', detail: 'Town: then place a pin' },
+}
 
 interface Props {
   text: string
@@ -92,11 +99,8 @@ export function PlaceSearch({ text, onText, near, onFound, onDraft }: Props): Re
           results.data?.map((match) => (
             <ListRow
               key={`${match.label} ${match.lat}`}
-              icon={match.kind === 'address' ? 'home' : match.kind === 'place' ? 'flag' : 'pin'}
+              {...KINDS[match.kind]}
               title={match.label}
-              detail={
-                match.kind === 'street' || match.kind === 'town' ? 'Then place a pin' : undefined
-              }
               onPress={() => choose(match)}
             />
           ))}

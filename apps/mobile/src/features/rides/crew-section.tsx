@@ -5,48 +5,25 @@ import {
   askingForCover,
   counted,
   familyIn,
-  idsOf,
-  isWelcomed,
-  whyAssigned,
   wordsFor,
 } from '@carpool/domain'
 import type { ReactElement } from 'react'
-import { act, can } from '@/data/commands'
 import { Avatar } from '@/ui/avatar'
-import { offer } from '@/ui/dialogs'
+import { Button } from '@/ui/button'
+import { Row, Stack } from '@/ui/layout'
 import { List, ListRow, Section } from '@/ui/list'
 import { Notice } from '@/ui/notice'
 import { CallButton } from '../groups/call-button'
 import { SeatsQuestion, SeatsRow, showsSeats } from '../seating/seat-count'
-import { askForCover, book, takeRide } from './ride-actions'
-import { offerTrade, TradeOffer, tradeableRides } from './trade-offer'
-
-function chooseDriver({ group, viewer, occurrence, ride }: AgendaItem): Promise<void> {
-  const ids = idsOf(occurrence, ride)
-  const adults = Object.values(group.groupAdults).filter(
-    ({ familyId }) => viewer.organises || isWelcomed(group, familyId),
-  )
-  return offer(`Who will ${wordsFor(group).drive}?`, [
-    ...adults.map(({ userId, familyId, name }) => ({
-      label: name,
-      detail: `${familyIn(group, familyId)?.name} family`,
-      value: () => book('setDriver', { ...ids, driver: { userId, familyId } }),
-    })),
-    ride.crew.length > 0 && {
-      label: occurrence.rotation ? 'Let rotation choose' : 'Nobody yet',
-      icon: 'repeat',
-      value: () => act('setDriver', { ...ids, driver: null }),
-    },
-  ])
-}
+import { crewActions } from './crew-actions'
+import { TradeOffer } from './trade-offer'
 
 export function CrewSection({ item, now }: { item: AgendaItem; now: number }): ReactElement {
   const { group, viewer, occurrence, ride } = item
-  const ids = idsOf(occurrence, ride)
   const words = wordsFor(group)
   const me = ride.crew.find(({ userId }) => userId === viewer.userId)
   const needed = adultsNeeded(group, occurrence)
-  const ahead = can('confirmRide', ids)
+  const { answers, others } = crewActions(item, now)
   const adults = ride.crew.length
   const title =
     adults > needed
@@ -93,52 +70,24 @@ export function CrewSection({ item, now }: { item: AgendaItem; now: number }): R
         ))}
         {ride.crew.length === 0 && <ListRow icon="warning" tone="attention" title="Nobody yet" />}
         {showsSeats(item) && <SeatsRow item={item} />}
-        {can('takeRide', ids) && (
-          <ListRow
-            icon="check"
-            tone="action"
-            title={`I'll ${words.drive}`}
-            onPress={() => takeRide(item)}
-          />
-        )}
-        {!can('takeRide', ids) && can('joinWalk', ids) && (
-          <ListRow
-            icon="check"
-            title="I'll come along too"
-            onPress={() => takeRide(item, 'joinWalk')}
-          />
-        )}
-        {ahead && !me?.confirmedAt && (
-          <ListRow
-            icon="check"
-            tone="action"
-            title={me?.coverAskedAt ? `I can ${words.drive} after all` : 'Confirm'}
-            onPress={() => act('confirmRide', ids)}
-          />
-        )}
-        {can('askForCover', ids) && (
-          <ListRow
-            icon="warning"
-            title={`I can't ${words.drive}`}
-            onPress={() => askForCover(item)}
-          />
-        )}
-        {me && ahead && (
-          <ListRow
-            icon="info"
-            title="Why me?"
-            onPress={() => offer('Why me?', [], whyAssigned(group, occurrence, me, now))}
-          />
-        )}
-        {can('offerTrade', ids) && tradeableRides(item).length > 0 && (
-          <ListRow icon="trade" title="Offer a trade" onPress={() => offerTrade(item)} />
-        )}
-        {can('setDriver', ids) && (
-          <ListRow
-            icon="person"
-            title={ride.crew.length > 0 ? `Change ${words.driver}` : `Choose a ${words.driver}`}
-            onPress={() => chooseDriver(item)}
-          />
+        {answers.length + others.length > 0 && (
+          <Stack
+            gap={0}
+            style={{ padding: 8, paddingBottom: 4, paddingTop: answers.length > 0 ? 8 : 4 }}
+          >
+            {answers.length > 0 && (
+              <Row wrap style={{ padding: 4 }}>
+                {answers.map((it) => (
+                  <Button key={it.label} grow kind="secondary" {...it} />
+                ))}
+              </Row>
+            )}
+            <Row wrap gap={0}>
+              {others.map((it) => (
+                <Button key={it.label} grow kind="quiet" {...it} />
+              ))}
+            </Row>
+          </Stack>
         )}
       </List>
     </Section>

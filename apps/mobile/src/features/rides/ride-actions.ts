@@ -17,7 +17,7 @@ import { act, can, shown } from '@/data/commands'
 import { type Choice, choose, confirm } from '@/ui/dialogs'
 import { dayRange } from '@/ui/format'
 import { toast } from '@/ui/toast'
-import { namesOf } from './ride-words'
+import { riderNames } from './ride-words'
 
 export type Action = Choice<() => unknown>
 
@@ -66,10 +66,8 @@ export async function askForCover({ group, viewer, occurrence, ride }: AgendaIte
 }
 
 /** "Ann is", "Ben and Isha are". */
-function theyAre(item: AgendaItem, riders: Rider[]): string {
-  const childIds = riders.map(({ childId }) => childId)
-  return `${namesOf(item, childIds)} ${isOrAre(childIds)}`
-}
+const theyAre = (item: AgendaItem, riders: Rider[]): string =>
+  `${riderNames(item, riders)} ${isOrAre(riders)}`
 
 async function withdraw(item: AgendaItem, riders: Rider[], wholeDay: boolean): Promise<void> {
   const { id, date } = item.occurrence
@@ -83,7 +81,9 @@ async function withdraw(item: AgendaItem, riders: Rider[], wholeDay: boolean): P
   // A refusal has a toast of its own, which must not be covered.
   if (absences.flat().length < riders.length) return
   const run = (): unknown => Promise.all(absences.flat().map((it) => act('undoNotRiding', it)))
-  toast(`${theyAre(item, riders)} not riding.`, { action: { label: 'Undo', run } })
+  toast(`${theyAre(item, riders)} ${wholeDay ? 'off all day, in every group' : 'not riding'}.`, {
+    action: { label: 'Undo', run },
+  })
 }
 
 const notRiding = (item: AgendaItem, riders: Rider[]): Action => ({
@@ -91,6 +91,11 @@ const notRiding = (item: AgendaItem, riders: Rider[]): Action => ({
   detail: 'This ride only',
   icon: 'absent',
   value: () => withdraw(item, riders, false),
+  beside: {
+    label: 'All day',
+    spoken: `${theyAre(item, riders)} off all day`,
+    value: () => withdraw(item, riders, true),
+  },
 })
 
 /** Taking one of my children off a ride, or putting them back. */
@@ -102,17 +107,7 @@ export function absenceActions(item: AgendaItem, rider: Rider, now: number): Act
   if (!family) return []
   if (rider.state !== 'expected' || occurrence.cancelledBy !== null || !isOpen(occurrence, now))
     return []
-  if (!rider.withdrawn) {
-    return [
-      notRiding(item, [rider]),
-      {
-        label: `${theyAre(item, [rider])} off all day`,
-        detail: 'Every ride that day, in all groups',
-        icon: 'dayOff',
-        value: () => withdraw(item, [rider], true),
-      },
-    ]
-  }
+  if (!rider.withdrawn) return [notRiding(item, [rider])]
   const absences = absencesFrom(family, childId, occurrence)
   const span = absences.find(({ occurrenceId }) => occurrenceId === null)
   return [

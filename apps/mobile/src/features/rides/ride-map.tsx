@@ -5,6 +5,7 @@ import {
   counted,
   idsOf,
   type LivePosition,
+  type PlannedStop,
   signalOf,
   waitingAt,
   wordsFor,
@@ -13,7 +14,9 @@ import { useQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { client } from '@/data/client'
 import { unwrap } from '@/data/queries'
+import type { MapStop } from '@/platform/map/map-types'
 import { StreetMap } from '../places/street-map'
+import { ownRiding } from './ride-words'
 import { shownStops, stopTitle } from './stop-list'
 
 interface Props {
@@ -21,6 +24,17 @@ interface Props {
   sheet: RideSheet | undefined
   position: LivePosition | undefined
   now: number
+}
+
+function markerOf(
+  item: AgendaItem,
+  stop: PlannedStop,
+  number: number,
+): Pick<MapStop, 'mark' | 'tone'> {
+  if (waitingAt(item.occurrence, stop).length === 0) return { mark: 'check', tone: 'done' }
+  if (stop.place === 'destination') return { mark: 'flag' }
+  const isOurs = item.role === 'riding' && ownRiding(item).some((id) => stop.childIds.includes(id))
+  return isOurs ? { mark: 'home', tone: 'action' } : { mark: number }
 }
 
 export function RideMap({ item, sheet, position, now }: Props): ReactElement | null {
@@ -34,10 +48,7 @@ export function RideMap({ item, sheet, position, now }: Props): ReactElement | n
   const planned = shownStops(item)
   const stops = planned.flatMap((stop, index) => {
     const point = sheet?.places[stop.id]
-    const done = waitingAt(occurrence, stop).length === 0
-    return point
-      ? [{ id: stop.id, point, done, mark: stop.place === 'destination' ? '★' : `${index + 1}` }]
-      : []
+    return point ? [{ id: stop.id, point, ...markerOf(item, stop, index + 1) }] : []
   })
   if (stops.length === 0) return null
 

@@ -8,14 +8,22 @@ import { offer } from '@/ui/dialogs'
 import { clockAt, shortDay } from '@/ui/format'
 import { Row, Stack } from '@/ui/layout'
 import { ListRow } from '@/ui/list'
-import { Text } from '@/ui/text'
+import { Detail, Text } from '@/ui/text'
 import { doorLine } from '../homes/door-line'
 import { seatingStatus } from '../seating/seating-status'
 import { quickActions } from './ride-actions'
-import { carPath, plannedClock, rideStatus, roleLine, SCHEDULED } from './ride-words'
+import { carPath, ownTimeLine, rideStatus, roleLine, SCHEDULED } from './ride-words'
 
 /** A time as in a timetable: the figures large, and any "AM" under them. */
-function Time({ at, zone }: { at: number; zone: string }): ReactElement {
+function Time({
+  at,
+  zone,
+  isMyTurn,
+}: {
+  at: number
+  zone: string
+  isMyTurn: boolean
+}): ReactElement {
   const [, figures, rest] = clockAt(at, zone).match(/^(\d\S*)\s*(.*)$/) ?? [
     '',
     clockAt(at, zone),
@@ -23,9 +31,11 @@ function Time({ at, zone }: { at: number; zone: string }): ReactElement {
   ]
   return (
     <Stack gap={0} style={{ minWidth: 56 }}>
-      <Text variant="title">{figures}</Text>
+      <Text variant="title" ink={isMyTurn ? 'action' : 'text'}>
+        {figures}
+      </Text>
       {rest ? (
-        <Text variant="caption" ink="secondary">
+        <Text variant="caption" ink={isMyTurn ? 'action' : 'secondary'}>
           {rest}
         </Text>
       ) : null}
@@ -46,28 +56,29 @@ export function RideMenu({ item, now }: { item: AgendaItem; now: number }): Reac
   ) : null
 }
 
-export function RideRow({
-  item,
-  now,
-  dated,
-}: {
+interface Props {
   item: AgendaItem
   now: number
   dated?: boolean
-}): ReactElement {
-  const { occurrence, ride, role, at } = item
-  const ownTime =
-    role !== 'none' &&
-    at !== occurrence.at &&
-    ride.status === 'scheduled' &&
-    `${role === 'driving' ? 'leave' : 'pickup'} at ${plannedClock(item, at)}`
+  /** Says "Scheduled" too, which a long list leaves out. */
+  everyStatus?: boolean
+}
+
+export function RideRow({ item, now, dated, everyStatus }: Props): ReactElement {
+  const { occurrence, role } = item
   const cramped = useIsCramped()
+  const isMyTurn = role === 'driving' && occurrence.cancelledBy === null
+  const lines = [role !== 'driving' && roleLine(item), ownTimeLine(item), doorLine(item)].filter(
+    Boolean,
+  )
   const statuses = [rideStatus(item, now), seatingStatus(item, now)]
     .filter((status) => status !== undefined)
-    .filter((status) => status !== SCHEDULED)
+    .filter((status) => everyStatus || status !== SCHEDULED)
   return (
     <ListRow
-      leading={cramped ? undefined : <Time at={occurrence.at} zone={occurrence.zone} />}
+      leading={
+        cramped ? null : <Time at={occurrence.at} zone={occurrence.zone} isMyTurn={isMyTurn} />
+      }
       title={[
         dated && shortDay(occurrence.date),
         cramped && clockAt(occurrence.at, occurrence.zone),
@@ -75,18 +86,17 @@ export function RideRow({
       ]
         .filter(Boolean)
         .join(cramped ? '\n' : ' · ')}
-      detail={[
-        roleLine(item),
-        occurrence.cancelledBy === null && ownTime,
-        doorLine(item).replace(/^./, (it) => it.toLowerCase()),
-      ]
-        .filter(Boolean)
-        .join(', ')}
       trailing={<RideMenu item={item} now={now} />}
       onPress={() => router.push(carPath(item))}
     >
+      {isMyTurn && (
+        <Text variant="label" ink="action">
+          {roleLine(item)}
+        </Text>
+      )}
+      {lines.length > 0 && <Detail>{lines.join('\n')}</Detail>}
       {statuses.length > 0 && (
-        <Row wrap style={{ paddingTop: 2 }}>
+        <Row wrap gap={4} style={{ paddingTop: 2 }}>
           {statuses.map((status) => (
             <Chip key={status.label} {...status} />
           ))}

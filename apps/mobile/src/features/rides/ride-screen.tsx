@@ -29,7 +29,7 @@ import { onOccurrence } from '../shell/subjects'
 import { ChangeReceipts } from './change-receipts'
 import { CrewSection } from './crew-section'
 import { NoRideHome } from './no-ride-home'
-import { carPath, rideStatus } from './ride-words'
+import { carPath, ownTimeLine, rideStatus } from './ride-words'
 import { RidersSection } from './riders-section'
 import { ScheduleActions } from './schedule-actions'
 import { StopList } from './stop-list'
@@ -50,12 +50,17 @@ export const RideScreen = onOccurrence(function Ride({ item }): ReactElement {
         ? 'Arrive by'
         : 'Leave at'
   const [lead] = ride.crew
+  const ownTime = ownTimeLine(item)
 
   const footer =
-    role === 'driving' && isOpen(occurrence, now) ? (
+    role === 'driving' && ride.status !== 'completed' && isOpen(occurrence, now) ? (
       <Button
         icon="navigate"
-        label={`Open ${words.ride}`}
+        label={
+          ride.status === 'in_progress'
+            ? `Back to the ${words.ride}`
+            : `Get ready to ${words.drive}`
+        }
         onPress={() => router.push(carPath(item, '/drive'))}
       />
     ) : (
@@ -84,6 +89,11 @@ export const RideScreen = onOccurrence(function Ride({ item }): ReactElement {
           {clockAt(occurrence.at, occurrence.zone)}
         </Text>
         <Text>{`${occurrence.direction === 'to' ? 'To' : 'Home from'} ${occurrence.place.label}`}</Text>
+        {ownTime ? (
+          <Text variant="strong" ink="action" style={{ marginTop: -8 }}>
+            {ownTime}
+          </Text>
+        ) : null}
         <Row wrap>
           <Chip {...rideStatus(item, now)} />
           {series && (

@@ -3,6 +3,7 @@ import {
   type AgendaItem,
   adultName,
   childName,
+  doorOf,
   isAhead,
   isOverdue,
   listed,
@@ -45,6 +46,20 @@ export function plannedClock({ occurrence, ride }: AgendaItem, at: number): stri
   return `${exact ? '' : 'about '}${clockAt(at, occurrence.zone)}`
 }
 
+/** When my part in a coming ride is: "Leave at 7:37", "Pickup at 7:46", "Home at 3:22". */
+export function ownTimeLine(item: AgendaItem): string | undefined {
+  const { occurrence, ride, role, at } = item
+  if (occurrence.cancelledBy !== null || ride.status !== 'scheduled') return undefined
+  const [childId] = ownRiding(item)
+  const unlessSame = (verb: string, time = occurrence.at): string | undefined =>
+    time === occurrence.at ? undefined : `${verb} at ${plannedClock(item, time)}`
+  if (role === 'driving') return unlessSame('Leave', at)
+  if (!childId) return undefined
+  if (occurrence.direction === 'to') return unlessSame('Pickup', at)
+  const stop = doorOf(ride, childId)
+  return unlessSame(stop?.place === 'door' ? 'Home' : 'Back', stop?.at)
+}
+
 /** Whether the ride is still to come, has riders, and lacks someone to take them. */
 export function isUncovered({ group, occurrence, ride }: AgendaItem, now: number): boolean {
   return (
@@ -55,7 +70,6 @@ export function isUncovered({ group, occurrence, ride }: AgendaItem, now: number
   )
 }
 
-/** The status of most rides, which a list therefore leaves out. */
 export const SCHEDULED: Status = { label: 'Scheduled', icon: 'clock', tone: 'secondary' }
 
 export function rideStatus(item: AgendaItem, now: number): Status {

@@ -1,4 +1,4 @@
-import { dayAt, field, tripInput } from '@carpool/domain'
+import { type Direction, dayAt, field, tripInput } from '@carpool/domain'
 import { router } from 'expo-router'
 import { type ReactElement, useState } from 'react'
 import { z } from 'zod'
@@ -11,12 +11,12 @@ import { List } from '@/ui/list'
 import { MomentField } from '@/ui/moment-field'
 import { Screen } from '@/ui/screen'
 import { TextField } from '@/ui/text-field'
-import { ToggleRow } from '@/ui/toggle-row'
 import { PlaceField } from '../places/place-field'
 import { inGroup } from '../shell/subjects'
 import {
   EndDateField,
   MeetingPointField,
+  OptionalMoment,
   RiderPicker,
   RotationRow,
   TimeFields,
@@ -54,15 +54,13 @@ export const AddTripScreen = inGroup(function AddTrip({ group }): ReactElement {
   }
   const form = useZodForm(schema, initial, async ({ repeats, weekdays, endDate, ...trip }) => {
     const repeat = repeats ? { weekdays, endDate } : null
-    const homeTime = trip.direction === 'to' ? trip.homeTime : null
     const failure = await orFault(
-      client.send('addTrip', { ...trip, homeTime, repeat, groupId: group.id }),
+      client.send('addTrip', { ...trip, repeat, groupId: group.id }),
       () => router.dismissTo(back),
     )
     return failure && { ...failure, field: failure.field?.replace('repeat.', '') }
   })
   const { values, bind } = form
-  const home = bind('homeTime')
 
   return (
     <Screen
@@ -80,10 +78,20 @@ export const AddTripScreen = inGroup(function AddTrip({ group }): ReactElement {
         ]}
         {...bind('repeats')}
       />
-      {values.repeats && <WeekdayPicker label="Days" {...bind('weekdays')} />}
-      <MomentField mode="date" label={values.repeats ? 'Start date' : 'Date'} {...bind('date')} />
-      {values.repeats && <EndDateField from={values.date} {...bind('endDate')} />}
+      {values.repeats ? (
+        <WeekdayPicker label="Days" {...bind('weekdays')} />
+      ) : (
+        <MomentField mode="date" label="Date" {...bind('date')} />
+      )}
       <TimeFields direction={values.direction} time={bind('time')} timeIs={bind('timeIs')} />
+      {values.direction === 'to' && (
+        <OptionalMoment
+          ask="Add the ride home"
+          mode="time"
+          label="Collect for the ride home at"
+          {...bind('homeTime')}
+        />
+      )}
       <PlaceField
         label={values.direction === 'to' ? 'Destination' : 'Collect from'}
         {...bind('place')}
@@ -91,32 +99,26 @@ export const AddTripScreen = inGroup(function AddTrip({ group }): ReactElement {
       <RiderPicker group={group} {...bind('childIds')} />
       <List>
         <RotationRow group={group} {...bind('rotation')} />
-        {values.direction === 'to' && (
-          <ToggleRow
-            label="Add the ride home"
-            hint="A second trip, with its own turns"
-            value={home.value !== null}
-            onChange={(wanted) => home.onChange(wanted ? '' : null)}
-          />
-        )}
       </List>
-      {values.direction === 'to' && home.value !== null && (
-        <MomentField
-          mode="time"
-          label="Collect for the ride home at"
-          {...home}
-          value={home.value}
-        />
+      {values.repeats && (
+        <>
+          <MomentField mode="date" label="Start date" {...bind('date')} />
+          <EndDateField from={values.date} {...bind('endDate')} />
+        </>
       )}
       {showMore ? (
         <>
-          <OneOf
+          <OneOf<Direction>
             label="Direction"
             options={[
               { value: 'to', label: 'There' },
               { value: 'from', label: 'Home only' },
             ]}
-            {...bind('direction')}
+            value={values.direction}
+            onChange={(way) => {
+              bind('direction').onChange(way)
+              if (way === 'from') bind('homeTime').onChange(null)
+            }}
           />
           <MeetingPointField group={group} {...bind('meetingPoint')} />
         </>

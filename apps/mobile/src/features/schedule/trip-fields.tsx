@@ -9,7 +9,8 @@ import {
 } from '@carpool/domain'
 import type { ReactElement } from 'react'
 import { AnyOf, OneOf } from '@/ui/choices'
-import type { Bound } from '@/ui/field'
+import type { Bound, FieldProps } from '@/ui/field'
+import { Stack } from '@/ui/layout'
 import { List } from '@/ui/list'
 import { MomentField } from '@/ui/moment-field'
 import { ToggleRow } from '@/ui/toggle-row'
@@ -76,25 +77,41 @@ export function TimeFields({
   )
 }
 
-export function EndDateField({
+interface OptionalProps extends FieldProps<string | null> {
+  /** The switch that brings up the field. */
+  ask: string
+  mode: 'date' | 'time'
+  initial?: string
+}
+
+export function OptionalMoment({
+  ask,
+  initial = '',
   value,
-  onChange,
-  error,
+  ...field
+}: OptionalProps): ReactElement {
+  return (
+    <List>
+      <ToggleRow
+        label={ask}
+        value={value !== null}
+        onChange={(on) => field.onChange(on ? initial : null)}
+      />
+      {value !== null && (
+        <Stack style={{ padding: 16 }}>
+          <MomentField {...field} value={value} />
+        </Stack>
+      )}
+    </List>
+  )
+}
+
+export function EndDateField({
   from,
+  ...bound
 }: Bound<string | null> & { from: string }): ReactElement {
   return (
-    <>
-      <List>
-        <ToggleRow
-          label="Ends on a date"
-          value={value !== null}
-          onChange={(ends) => onChange(ends ? from : null)}
-        />
-      </List>
-      {value !== null && (
-        <MomentField mode="date" label="End date" {...{ value, onChange, error }} />
-      )}
-    </>
+    <OptionalMoment ask="Ends on a date" mode="date" label="End date" initial={from} {...bound} />
   )
 }
 

@@ -1,6 +1,7 @@
 import { type AgendaItem, listed, signalOf } from '@carpool/domain'
 import type { ReactElement } from 'react'
 import { useClient } from '@/data/state'
+import type { Tone } from '@/ui/theme'
 import { StreetMap } from '../places/street-map'
 import { crewNames } from '../rides/ride-words'
 import { useSharedRides } from '../rides/use-position'
@@ -13,8 +14,8 @@ export function CarsMap({ cars, now }: { cars: AgendaItem[]; now: number }): Rea
     const { id } = car.ride
     const position = shared.includes(id) ? positions[id] : undefined
     if (!position?.car) return []
-    const done = signalOf(position, now) !== 'live'
-    return [{ id, point: position.car, mark: `${index + 1}`, done, driver: crewNames(car) }]
+    const tone: Tone = signalOf(position, now) === 'live' ? 'action' : 'secondary'
+    return [{ id, point: position.car, mark: index + 1, tone, driver: crewNames(car) }]
   })
   const place = cars[0]?.occurrence.place
   if (markers.length === 0 || !place) return null
@@ -22,7 +23,7 @@ export function CarsMap({ cars, now }: { cars: AgendaItem[]; now: number }): Rea
     <StreetMap
       height={260}
       description={`A map of the cars of ${listed(markers.map(({ driver }) => driver))}.`}
-      stops={[...markers, { id: 'destination', point: place, mark: '★' }]}
+      stops={[...markers, { id: 'destination', point: place, mark: 'flag' }]}
     />
   )
 }

@@ -31,6 +31,7 @@ export function CarsSection({ item, now }: { item: AgendaItem; now: number }): R
             key={car.ride.id}
             title={`Car ${index + 1}: ${crewNames(car) || 'nobody yet'}`}
             detail={riderNames(item, ridersIn(occurrence, car.ride))}
+            isAnswer
             onPress={() => router.setParams({ ride: car.ride.id })}
           >
             <Row wrap style={{ paddingTop: 2 }}>

@@ -20,10 +20,22 @@ const SEAT_CHOICES = Array.from({ length: MAX_SEATS }, (_, index) => ({
   value: index + 1,
 }))
 
-export const showsSeats = ({ group, ride }: AgendaItem): boolean =>
-  group.info.type !== 'walk' && isDriven(ride) && ride.status === 'scheduled'
+/** A back seat takes this many children, so their driver is not yet asked about seats. */
+const SURE_SEATS = 3
 
 const isLead = ({ ride, viewer }: AgendaItem): boolean => ride.crew[0]?.userId === viewer.userId
+
+/** Seats concern the driver, and everyone once there are several cars or too many children. */
+export function showsSeats(item: AgendaItem): boolean {
+  const { group, viewer, occurrence, ride } = item
+  if (group.info.type === 'walk' || !isDriven(ride) || ride.status !== 'scheduled') return false
+  if (occurrence.rides.length > 1) return true
+  const seats = statedSeats(group, ride)
+  const riders = ridersIn(occurrence, ride).length
+  return seats === null
+    ? riders > SURE_SEATS && (isLead(item) || viewer.organises)
+    : riders > seats || isLead(item)
+}
 
 const askSeats = (): Promise<number | undefined> =>
   choose('How many children can the car take?', SEAT_CHOICES, "Count the driver's own as well.")
@@ -52,11 +64,11 @@ export function SeatsQuestion({ item }: { item: AgendaItem }): ReactElement | nu
   return (
     <Notice
       tone="action"
-      icon="person"
+      icon="seat"
       title="How many children can you take?"
       body="Say it once, and trips get enough cars."
     >
-      <Button grow kind="secondary" label="Set my seats" onPress={answer} />
+      <Button kind="quiet" label="Set my seats" onPress={answer} />
     </Notice>
   )
 }
@@ -68,7 +80,7 @@ export function SeatsRow({ item }: { item: AgendaItem }): ReactElement {
   const isOver = seats !== null && riders > seats
   return (
     <ListRow
-      icon={seats === null || isOver ? 'warning' : 'person'}
+      icon={seats === null || isOver ? 'warning' : 'seat'}
       tone={isOver ? 'attention' : undefined}
       title={seats === null ? 'Seats not known' : `${riders} of ${counted(seats, 'seat')} taken`}
       detail={seats === null ? `Planned for up to ${seatsIn(group, occurrence, ride)}` : undefined}

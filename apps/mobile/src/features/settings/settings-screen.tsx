@@ -4,7 +4,7 @@ import type { ReactElement } from 'react'
 import { client } from '@/data/client'
 import { useFamilies, useUser } from '@/data/state'
 import { Avatar } from '@/ui/avatar'
-import { confirm } from '@/ui/dialogs'
+import { confirm, offer } from '@/ui/dialogs'
 import type { IconName } from '@/ui/icon'
 import { List, ListRow, Section } from '@/ui/list'
 import { Screen } from '@/ui/screen'
@@ -18,6 +18,16 @@ async function signOut(): Promise<void> {
   )
     await client.signOut()
 }
+
+const addFamily = (): Promise<void> =>
+  offer(
+    'Add another family',
+    [
+      { label: 'Join one with a code', icon: 'key', value: () => router.push('/join') },
+      { label: 'Set one up', icon: 'add', value: () => router.push('/setup') },
+    ],
+    'For a nanny or a step-parent, who belongs to more than one.',
+  )
 
 const link = (icon: IconName, title: string, path: string): ReactElement => (
   <ListRow icon={icon} title={title} onPress={() => router.push(path)} />
@@ -49,8 +59,7 @@ export function SettingsScreen(): ReactElement {
               onPress={() => router.push(`/families/${id}`)}
             />
           ))}
-          {link('key', 'Join another family with a code', '/join')}
-          {link('add', 'Set up another family', '/setup')}
+          <ListRow icon="add" title="Add another family" onPress={addFamily} />
         </List>
       </Section>
       <Section title="Rides">

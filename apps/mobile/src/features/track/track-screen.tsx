@@ -18,9 +18,10 @@ import { type LineStop, RouteLine } from '@/ui/route-line'
 import { Screen } from '@/ui/screen'
 import { Empty } from '@/ui/states'
 import { Text } from '@/ui/text'
+import { useToastsBelow } from '@/ui/toast'
 import { CallButton } from '../groups/call-button'
 import { RideMap } from '../rides/ride-map'
-import { crewNames, namesOf, pathOf } from '../rides/ride-words'
+import { crewNames, namesOf, ownTimeLine, pathOf } from '../rides/ride-words'
 import { usePosition } from '../rides/use-position'
 import { useRideSheet } from '../rides/use-ride-sheet'
 import { onOccurrence, type RidePage } from '../shell/subjects'
@@ -78,6 +79,7 @@ export function Track({ item, greeting }: RidePage): ReactElement {
   const follows = mayFollow(group, viewer, occurrence, ride)
   const { title, detail, tone } = headlineOf(item, position, now)
   const [lead] = ride.crew
+  useToastsBelow()
 
   return (
     <Screen
@@ -95,7 +97,9 @@ export function Track({ item, greeting }: RidePage): ReactElement {
               ? `Tracking starts when the ${words.driver} starts the ${words.ride}`
               : `This ${words.ride} is cancelled`
           }
-          body="Location is shared only while it is under way."
+          body={[ownTimeLine(item), 'Location is shared only while it is under way.']
+            .filter(Boolean)
+            .join('. ')}
         />
       ) : (
         <>

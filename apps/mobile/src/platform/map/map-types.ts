@@ -1,11 +1,14 @@
 import type { Point } from '@carpool/domain'
+import type { IconName } from '@/ui/icon'
+import type { Tone } from '@/ui/theme'
 
 export interface MapStop {
   id: string
   point: Point
-  /** A character or two, drawn on the marker. */
-  mark: string
-  done?: boolean
+  /** Drawn on the marker. */
+  mark: number | IconName
+  /** Fills the marker in. */
+  tone?: Tone
 }
 
 export interface MapProps {

@@ -1,15 +1,17 @@
 import type { ReactElement } from 'react'
 import { Text, View } from 'react-native'
 import Svg, { Circle, Path } from 'react-native-svg'
+import { Icon } from '@/ui/icon'
 import { useTheme } from '@/ui/theme'
 import type { MapProps, MapStop } from './map-types'
 
 export const STOP_SIZE = 28
 export const CAR_SIZE = 48
 
-export function StopMarker({ mark, done }: MapStop): ReactElement {
+export function StopMarker({ mark, tone }: MapStop): ReactElement {
   const theme = useTheme()
-  const colour = done ? theme.done : theme.text
+  const colour = theme[tone ?? 'text']
+  const ink = tone ? 'onSolid' : 'text'
   return (
     <View
       style={{
@@ -18,17 +20,21 @@ export function StopMarker({ mark, done }: MapStop): ReactElement {
         borderRadius: STOP_SIZE,
         borderWidth: 3,
         borderColor: colour,
-        backgroundColor: done ? colour : theme.card,
+        backgroundColor: tone ? colour : theme.card,
         alignItems: 'center',
         justifyContent: 'center',
       }}
     >
-      <Text
-        allowFontScaling={false}
-        style={{ fontSize: 13, fontWeight: '800', color: done ? theme.onSolid : colour }}
-      >
-        {done ? '✓' : mark}
-      </Text>
+      {typeof mark === 'number' ? (
+        <Text
+          allowFontScaling={false}
+          style={{ fontSize: 13, fontWeight: '800', color: theme[ink] }}
+        >
+          {mark}
+        </Text>
+      ) : (
+        <Icon name={mark} ink={ink} size={16} />
+      )}
     </View>
   )
 }
