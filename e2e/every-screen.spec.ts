@@ -1,9 +1,28 @@
+import { readdirSync } from 'node:fs'
 import { hashLinkToken, linkUrl } from '@carpool/domain'
 import { HOUSEHOLDS } from '@carpool/domain/testing'
-import { PASSWORD } from '@carpool/server/testing'
+import { icsOf, PASSWORD } from '@carpool/server/testing'
 import { TOTP } from 'otpauth'
-import { expect, fill, ridePath, schoolWeek, sees, tap, test } from './fixtures'
+import {
+  choice,
+  expect,
+  fill,
+  pickPlace,
+  ridePath,
+  schoolWeek,
+  sees,
+  seesNo,
+  tap,
+  test,
+} from './fixtures'
 import { looksRight } from './looks'
+import { upload } from './team-site'
+
+/** A pattern for the address of each of the app's route files. */
+const ROUTES = readdirSync('apps/mobile/src/app', { recursive: true, encoding: 'utf8' })
+  .filter((file) => file.endsWith('.tsx') && !/_layout|\+not-found/.test(file))
+  .map((file) => `/${file.replaceAll('\\', '/')}`.replace(/\/\(\w+\)|(\/index)?\.tsx$/g, ''))
+  .map((path) => new RegExp(`^${path.replace(/\[\w+]/g, '[^/]+')}/?$`))
 
 test('every screen passes axe and fits: light, dark, and small with large text', async ({
   server,
@@ -45,9 +64,11 @@ test('every screen passes axe and fits: light, dark, and small with large text',
   await clock('11 07:25')
 
   const page = await phone()
+  const checked: string[] = []
   async function check(name: string, path?: string) {
     if (path) await page.goto(path)
     await looksRight(page, name)
+    checked.push(new URL(page.url()).pathname)
   }
 
   for (const name of ['sign-up', 'forgot-password', 'reset-password', 'privacy', 'sign-in'])
@@ -81,6 +102,8 @@ test('every screen passes axe and fits: light, dark, and small with large text',
         `${group}/${name}`,
       ]),
     ),
+    'who-rides': `${group}/who-rides`,
+    'not-found': '/nowhere',
     'new-group': '/groups/new',
     invitation: `/join/${await sam.inviteCode()}`,
     family,
@@ -105,6 +128,36 @@ test('every screen passes axe and fits: light, dark, and small with large text',
   await page.goto('/groups/new')
   await tap(page, /^Usual destination/)
   await check('place-search')
+  await tap(page, 'Close')
+  await pickPlace(page, 'Usual destination', '40.75, -73.70', /Use these coordinates/)
+  await check('place-pin')
+
+  const games = icsOf({ SUMMARY: 'Otters at Herons', DTSTART: '20270116', LOCATION: 'Mill Field' })
+  await check('import', `${group}/calendars`)
+  await choice(page, 'radio', 'School days off').click()
+  await upload(page, 'otters.ics', games)
+  await sees(page, 'Which are closures?')
+  await check('import-closures')
+  await tap(page, 'Back')
+  await choice(page, 'radio', 'Games and events').click()
+  await upload(page, 'otters.ics', games)
+  await sees(page, 'Import 1 event')
+  await check('import-preview')
+  await tap(page, 'Import 1 event')
+  await sees(page, 'Riders and events')
+  await check('imported')
+  await tap(page, 'Riders and events')
+  await check('imported-settings')
+
+  await page.goto('/')
+  await tap(page, /^Change plans for School run, Tue/)
+  await check('change-plans')
+  await page.context().setOffline(true)
+  await tap(page, /^Ann is not riding/)
+  await sees(page, '1 change not sent')
+  await check('offline')
+  await page.context().setOffline(false)
+  await seesNo(page, '1 change not sent')
 
   await check('devices', '/settings/devices')
   await tap(page, 'Sign out all other devices')
@@ -126,4 +179,6 @@ test('every screen passes axe and fits: light, dark, and small with large text',
   await tap(page, 'Sign in')
   await sees(page, 'Use a recovery code')
   await check('sign-in-code')
+
+  expect(ROUTES.filter((route) => !checked.some((path) => route.test(path)))).toEqual([])
 })

@@ -14,6 +14,7 @@ import {
   tap,
   tapAtStop,
   test,
+  text,
 } from './fixtures'
 
 const LEE_HOME = { latitude: 40.4312, longitude: -88.9624, accuracy: 10 }
@@ -85,8 +86,9 @@ test('Journey: first carpool', async ({ server, phone }) => {
     await tab(sam, 'Schedule')
     await tap(sam, 'Add trip')
     await fill(sam, 'Trip name', 'School run')
+    await button(sam, 'More options').scrollIntoViewIfNeeded()
     await tap(sam, 'Save trip')
-    await sees(sam, 'Choose a time.')
+    await expect(text(sam, 'Choose a time.')).toBeInViewport()
     await fill(sam, 'Departure time', '07:30')
     for (const name of ['Ann', 'Ben', 'Isha'])
       await expect(choice(sam, 'checkbox', name)).toBeChecked()
@@ -99,6 +101,7 @@ test('Journey: first carpool', async ({ server, phone }) => {
     await tap(sam, 'Choose a driver')
     await tap(sam, /^Sam Lee/)
     await sees(sam, 'Change driver')
+    await seesNo(sam, /seat|link|two homes/i)
   })
 
   await test.step('Both see it on Today, with a countdown', async () => {
@@ -110,6 +113,7 @@ test('Journey: first carpool', async ({ server, phone }) => {
     await sees(priya, /Ben and Isha: pickup at about 7:\d\d/)
     await sees(priya, 'Ben and Isha ride with Sam Lee')
     await sees(priya, 'Tomorrow')
+    await seesNo(priya, 'Everyone')
   })
 
   await test.step('Sam drives, and Priya watches the car come', async () => {

@@ -1,15 +1,7 @@
 import { at, occurrenceOn, rideIds } from '@carpool/domain/testing'
 import { FEED_URL, icsOf } from '@carpool/server/testing'
-import type { Page } from '@playwright/test'
 import { choice, expect, fill, ridePath, schoolWeek, sees, seesNo, tap } from './fixtures'
-
-import { openImport, pin, test } from './team-site'
-
-async function upload(page: Page, name: string, contents: string) {
-  const chooser = page.waitForEvent('filechooser')
-  await tap(page, 'Choose an ICS or CSV file')
-  await (await chooser).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(contents) })
-}
+import { openImport, pin, test, upload } from './team-site'
 
 test('Journey: school holidays', async ({ server, phone }) => {
   const { groupId, parents } = await schoolWeek(server)

@@ -17,7 +17,7 @@ import {
   test,
 } from './fixtures'
 
-test('an invite link survives sign-up, asks which days a child rides, and removal takes effect at once', async ({
+test('three forms lead from an invite link to children on trips, and removal takes effect at once', async ({
   server,
   phone,
 }) => {
@@ -29,16 +29,30 @@ test('an invite link survives sign-up, asks which days a child rides, and remova
   await newcomer.goto(`/join/${await sam.inviteCode()}`)
   await signUp(newcomer, 'Priya Rao', 'priya@example.com')
   await fill(newcomer, 'Child 1: first name', 'Ben')
+  for (const [index, name] of ['Isha', 'Kiran'].entries()) {
+    await tap(newcomer, 'Add another child')
+    await fill(newcomer, `Child ${index + 2}: first name`, name)
+  }
   await pickPlace(newcomer, 'Home', '27 bramble', /^27 Bramble Way/)
   await tap(newcomer, 'Save family')
   await tap(newcomer, 'Join group')
-  await choice(newcomer, 'switch', 'Ben rides School run').click()
-  await choice(newcomer, 'checkbox', 'Monday').click()
+  await choice(newcomer, 'checkbox', 'Kiran').click()
+  await newcomer.getByRole('group', { name: "Ben's days" }).getByLabel('Monday').click()
   await tap(newcomer, 'Done')
-  await expect(newcomer.getByRole('button', { name: /^7:30/ }).nth(1)).toContainText('Ben rides')
-  await expect(newcomer.getByRole('button', { name: /^7:30/ }).nth(0)).not.toContainText('Ben')
+  const rides = newcomer.getByRole('button', { name: /^7:30/ })
+  await expect(rides.nth(1)).toContainText(/(Ben and Isha|Isha and Ben) ride/)
+  await expect(rides.nth(0)).toContainText('Isha rides with Sam Lee')
+  await newcomer.goto('/')
+  await sees(newcomer, 'Waiting for a welcome')
+  await seesNo(newcomer, 'not on any trip')
+  await newcomer.goto(`/groups/${groupId}?tab=members`)
+  await choice(newcomer, 'switch', 'Kiran rides regularly').click()
+  await tap(newcomer, 'Back')
+  await tab(newcomer, 'Today')
+  await sees(newcomer, 'Kiran is not on any trip')
+  await tap(newcomer, 'Choose their days')
 
-  await organiser.goto(`/groups/${groupId}?tab=members`)
+  await tap(organiser, 'See who joined')
   await tap(organiser, 'More for the Rao family')
   await tap(organiser, 'Remove from the group')
   await tap(organiser, 'Remove')

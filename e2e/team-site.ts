@@ -21,3 +21,9 @@ export async function pin(page: Page, venue: string, coordinates: string) {
   await fill(page, 'Address or name', venue)
   await tap(page, 'Use this place')
 }
+
+export async function upload(page: Page, name: string, contents: string) {
+  const chooser = page.waitForEvent('filechooser')
+  await tap(page, 'Choose an ICS or CSV file')
+  await (await chooser).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(contents) })
+}

@@ -1,51 +1,40 @@
 import type { FamilyState } from '@carpool/domain'
 import { type ReactElement, useState } from 'react'
-import { useFamilies } from '@/data/state'
-import { AnyOf, OneOf } from '@/ui/choices'
+import { AnyOf, OneOf, type Option } from '@/ui/choices'
+import type { Bound } from '@/ui/field'
 
 interface FamilyChoice {
   family: FamilyState | undefined
-  regularChildIds: string[]
-  /** Empty for one family with one child, where there is nothing to ask. */
-  fields: ReactElement
+  /** Null for one family, where there is nothing to ask. */
+  field: ReactElement | null
 }
 
-/** Which of my families, and which of its children, take part in a group. */
-export function useFamilyChoice(eligible: (family: FamilyState) => boolean): FamilyChoice {
-  const all = useFamilies()
-  const families = all.filter(eligible)
+export function useFamilyChoice(families: FamilyState[]): FamilyChoice {
   const [familyId, setFamilyId] = useState<string>()
-  const [chosen, setChosen] = useState<string[]>()
-  const family = families.find(({ id }) => id === familyId) ?? families[0] ?? all[0]
-  const children = Object.values(family?.children ?? {})
-  const regularChildIds = chosen ?? children.map(({ id }) => id)
+  const family = families.find(({ id }) => id === familyId) ?? families[0]
+  const field =
+    families.length > 1 ? (
+      <OneOf
+        label="For which family?"
+        options={families.map(({ id, info }) => ({ value: id, label: info.name }))}
+        value={family?.id}
+        onChange={setFamilyId}
+      />
+    ) : null
+  return { family, field }
+}
 
-  function changeFamily(id: string | undefined): void {
-    setFamilyId(id)
-    setChosen(undefined)
-  }
-
-  const fields = (
-    <>
-      {families.length > 1 && (
-        <OneOf
-          label="For which family?"
-          options={families.map(({ id, info }) => ({ value: id, label: info.name }))}
-          value={family?.id}
-          onChange={changeFamily}
-        />
-      )}
-      {children.length > 1 && (
-        <AnyOf
-          ticks
-          label="Who rides with this group?"
-          hint="Your share of the driving goes by this."
-          options={children.map(({ id, firstName }) => ({ value: id, label: firstName }))}
-          value={regularChildIds}
-          onChange={setChosen}
-        />
-      )}
-    </>
+/** Which of a family's children take part in a group. With one child, there is nothing to ask. */
+export function RegularsField(
+  props: Bound<string[]> & { options: Option<string>[] },
+): ReactElement | null {
+  if (props.options.length < 2) return null
+  return (
+    <AnyOf
+      ticks
+      label="Who rides with this group?"
+      hint="Your share of the driving goes by this."
+      {...props}
+    />
   )
-  return { family, regularChildIds, fields }
 }

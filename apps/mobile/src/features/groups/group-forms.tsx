@@ -1,9 +1,10 @@
 import { counted, groupDetails, type Place, type Point } from '@carpool/domain'
 import { router } from 'expo-router'
-import type { ReactElement } from 'react'
+import { type ReactElement, useState } from 'react'
 import { z } from 'zod'
 import { client } from '@/data/client'
 import { act, can, orFault } from '@/data/commands'
+import { useFamilies } from '@/data/state'
 import { Button } from '@/ui/button'
 import { OneOf, Stepper } from '@/ui/choices'
 import { confirm } from '@/ui/dialogs'
@@ -13,7 +14,7 @@ import { goBack, Screen } from '@/ui/screen'
 import { TextField } from '@/ui/text-field'
 import { PlaceField } from '../places/place-field'
 import { inGroup } from '../shell/subjects'
-import { useFamilyChoice } from './family-choice'
+import { RegularsField, useFamilyChoice } from './family-choice'
 import { TYPE_NAMES } from './group-words'
 
 function GroupFields({
@@ -37,9 +38,16 @@ function GroupFields({
 }
 
 export function CreateGroupScreen(): ReactElement {
-  const { family, regularChildIds, fields } = useFamilyChoice(({ id }) =>
-    can('createGroup', { familyId: id }),
+  const families = useFamilies()
+  // With no family that may, the first is sent, and its refusal says why.
+  const { family = families[0], field } = useFamilyChoice(
+    families.filter(({ id }) => can('createGroup', { familyId: id })),
   )
+  const children = Object.values(family?.children ?? {})
+  const except = (ids: string[]): string[] =>
+    children.map(({ id }) => id).filter((id) => !ids.includes(id))
+  const [leftOutIds, setLeftOutIds] = useState<string[]>([])
+  const regularChildIds = except(leftOutIds)
   const form = useZodForm(
     groupDetails,
     { name: '', type: 'drive', destination: undefined as unknown as Place },
@@ -64,7 +72,12 @@ export function CreateGroupScreen(): ReactElement {
       footer={<Submit form={form} label="Create group" />}
     >
       <GroupFields bind={form.bind} near={family?.info.home} />
-      {fields}
+      {field}
+      <RegularsField
+        options={children.map(({ id, firstName }) => ({ value: id, label: firstName }))}
+        value={regularChildIds}
+        onChange={(ids) => setLeftOutIds(except(ids))}
+      />
     </Screen>
   )
 }

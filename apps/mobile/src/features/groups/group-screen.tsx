@@ -1,4 +1,4 @@
-import { currentFamilies, unreadMessages } from '@carpool/domain'
+import { unreadMessages } from '@carpool/domain'
 import { router, useLocalSearchParams } from 'expo-router'
 import type { ReactElement } from 'react'
 import { can } from '@/data/commands'
@@ -10,6 +10,7 @@ import { ChatTab } from '../chat/chat-tab'
 import { FairnessTab } from '../fairness/fairness-tab'
 import { ScheduleTab } from '../schedule/schedule-tab'
 import { inGroup } from '../shell/subjects'
+import { familiesToWelcome } from './group-notices'
 import { groupSummary } from './group-words'
 import { MembersTab } from './members-tab'
 
@@ -21,9 +22,7 @@ export const GroupScreen = inGroup(function Group({ group, viewer }): ReactEleme
   const tab = (Object.keys(TABS) as TabName[]).find((name) => name === asked) ?? 'schedule'
   const Content = TABS[tab]
   const ids = { groupId: group.id }
-  const newcomers = viewer.organises
-    ? currentFamilies(group).filter(({ welcomedAt }) => welcomedAt === null).length
-    : 0
+  const newcomers = familiesToWelcome({ group, viewer }).length
 
   return (
     <Screen

@@ -2,6 +2,7 @@ import { counted, dayAt, statusOf, unreadMessages, upcomingOf } from '@carpool/d
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useGroups, useNow, useUser } from '@/data/state'
+import { IconDisc } from '@/ui/avatar'
 import { Chip } from '@/ui/chip'
 import { relativeDay, wallClock } from '@/ui/format'
 import { List, ListRow } from '@/ui/list'
@@ -25,7 +26,9 @@ export function GroupsScreen(): ReactElement {
           return (
             <ListRow
               key={group.id}
-              icon={group.info.type === 'walk' ? 'walk' : 'car'}
+              leading={
+                <IconDisc icon={group.info.type === 'walk' ? 'walk' : 'car'} tone="action" />
+              }
               title={group.info.name}
               detail={groupSummary(group)}
               onPress={() => router.push(`/groups/${group.id}`)}

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react'
 import { act } from '@/data/commands'
 import { useView } from '@/data/queries'
 import { Button } from '@/ui/button'
+import { confirm } from '@/ui/dialogs'
 import { shortDay } from '@/ui/format'
 import { Notice } from '@/ui/notice'
 import { Screen } from '@/ui/screen'
@@ -16,6 +17,12 @@ export const InviteScreen = inGroup(function Invite({ group }): ReactElement {
   const path = `/groups/${group.id}`
   const { data: invite, error, refetch } = useView('groupInvite', ids)
   const isNew = Object.keys(group.occurrences).length === 0
+
+  async function renew(): Promise<void> {
+    const body = 'The invites that you have already sent will stop working.'
+    if (invite && !(await confirm({ title: 'Replace this code?', body, yes: 'Replace it' }))) return
+    if (await act('renewInvite', ids)) await refetch()
+  }
 
   return (
     <Screen
@@ -48,12 +55,7 @@ export const InviteScreen = inGroup(function Invite({ group }): ReactElement {
           note={`It works until ${shortDay(dayAt(invite.expiresAt, group.info.zone))}. New families see no addresses until you welcome them.`}
         />
       )}
-      <Button
-        kind="quiet"
-        icon="repeat"
-        label="Make a new code"
-        onPress={() => act('renewInvite', ids).then(() => refetch())}
-      />
+      <Button kind="quiet" icon="repeat" label="Make a new code" onPress={renew} />
     </Screen>
   )
 })

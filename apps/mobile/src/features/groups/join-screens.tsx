@@ -5,6 +5,7 @@ import { z } from 'zod'
 import { client } from '@/data/client'
 import { act, can, orFault } from '@/data/commands'
 import { useView } from '@/data/queries'
+import { useFamilies } from '@/data/state'
 import { Button } from '@/ui/button'
 import { Submit, useZodForm } from '@/ui/form'
 import { Notice } from '@/ui/notice'
@@ -44,8 +45,9 @@ function Invitation({
   code: string
   preview: ViewOutput<'previewCode'>
 }): ReactElement {
-  const { family, regularChildIds, fields } = useFamilyChoice(({ id }) =>
-    can('joinGroup', { familyId: id }),
+  const families = useFamilies()
+  const { family = families[0], field } = useFamilyChoice(
+    families.filter(({ id }) => can('joinGroup', { familyId: id })),
   )
 
   if (!group) {
@@ -65,8 +67,8 @@ function Invitation({
   if (!family) return <Redirect href={{ pathname: '/setup', params: { next: `/join/${code}` } }} />
 
   async function join(): Promise<void> {
-    const joined = await act('joinGroup', { familyId: family?.id ?? '', code, regularChildIds })
-    if (joined) router.replace(`/groups/${joined.id}/our-rides?joined=1`)
+    const joined = await act('joinGroup', { familyId: family?.id ?? '', code })
+    if (joined) router.replace(`/groups/${joined.id}/who-rides`)
   }
   return (
     <Empty
@@ -74,7 +76,7 @@ function Invitation({
       title={group.name}
       body={`${TYPE_NAMES[group.type]} organised by the ${familyName} family. ${counted(group.families, 'family', 'families')} so far.`}
     >
-      {fields}
+      {field}
       <Button label="Join group" onPress={join} />
     </Empty>
   )
@@ -82,7 +84,7 @@ function Invitation({
 
 export function InvitationScreen(): ReactElement {
   const code = inviteCode.safeParse(useLocalSearchParams().code).data ?? ''
-  const { data, error } = useView('previewCode', { code })
+  const { data, error, refetch } = useView('previewCode', { code })
   return (
     <Screen title="You're invited" back="/">
       {data?.childName ? (
@@ -91,6 +93,7 @@ export function InvitationScreen(): ReactElement {
         <Invitation code={code} preview={data} />
       ) : error ? (
         <Notice tone="danger" title={error.message}>
+          <Button kind="quiet" label="Try again" onPress={refetch} />
           <Button kind="quiet" label="Enter a code" onPress={() => router.replace('/join')} />
         </Notice>
       ) : (

@@ -1,6 +1,5 @@
 import {
   adultsOf,
-  belongsTo,
   currentFamilies,
   type GroupFamily,
   listed,
@@ -15,10 +14,11 @@ import { Button, IconButton } from '@/ui/button'
 import { Chip } from '@/ui/chip'
 import { confirm, offer } from '@/ui/dialogs'
 import { List, ListRow } from '@/ui/list'
-import { Notice } from '@/ui/notice'
 import { ToggleRow } from '@/ui/toggle-row'
 import type { InGroup } from '../shell/subjects'
 import { CallButton } from './call-button'
+import { AwaitingWelcome } from './group-notices'
+import { childrenIn } from './own-children'
 
 function familyMenu(
   { group, viewer }: InGroup,
@@ -95,9 +95,7 @@ function FamilyCard({ group, viewer, family }: InGroup & { family: GroupFamily }
   const { familyId, name, welcomedAt, excused } = family
   const ids = { groupId: group.id, familyId }
   const isOurs = viewer.familyIds.includes(familyId)
-  const children = Object.values(group.groupChildren).filter((child) =>
-    belongsTo(group, child, [familyId]),
-  )
+  const children = childrenIn(group, [familyId])
   const regulars = listed(
     children.filter(({ regular }) => regular).map(({ firstName }) => firstName),
   )
@@ -142,7 +140,7 @@ function FamilyCard({ group, viewer, family }: InGroup & { family: GroupFamily }
               ? 'Co-organiser'
               : role === 'carer'
                 ? 'Nanny or carer'
-                : undefined
+                : 'Guardian'
         return (
           <ListRow
             key={id}
@@ -176,14 +174,11 @@ function FamilyCard({ group, viewer, family }: InGroup & { family: GroupFamily }
 }
 
 export function MembersTab({ group, viewer }: InGroup): ReactElement {
+  const isOurs = ({ familyId }: GroupFamily): number => Number(viewer.familyIds.includes(familyId))
+  const families = [...currentFamilies(group)].sort((a, b) => isOurs(b) - isOurs(a))
   return (
     <>
-      {viewer.welcomedFamilyIds.length === 0 && (
-        <Notice
-          title="Waiting for a welcome"
-          body="Until an organiser welcomes your family, you see no addresses or live rides, and do not drive."
-        />
-      )}
+      <AwaitingWelcome group={group} viewer={viewer} />
       {can('renewInvite', { groupId: group.id }) && (
         <Button
           kind="secondary"
@@ -192,7 +187,7 @@ export function MembersTab({ group, viewer }: InGroup): ReactElement {
           onPress={() => router.push(`/groups/${group.id}/invite`)}
         />
       )}
-      {currentFamilies(group).map((family) => (
+      {families.map((family) => (
         <FamilyCard key={family.id} group={group} viewer={viewer} family={family} />
       ))}
     </>

@@ -1,12 +1,12 @@
 import { type AgendaItem, type Child, custodyOf, type FamilyState, ownChild } from '@carpool/domain'
 import { type ReactElement, useState } from 'react'
 import { useFamilies } from '@/data/state'
-import { OneOf } from '@/ui/choices'
+import { Filter } from '@/ui/choices'
 
 interface ChildFilter {
   /** Whether a ride carries the chosen child. Undefined while everyone is shown. */
   carriesChosen: ((item: AgendaItem) => boolean) | undefined
-  /** Null for one child, where there is nothing to choose. */
+  /** Null where the children always ride together, and there is nothing to choose. */
   field: ReactElement | null
 }
 
@@ -20,8 +20,15 @@ function childrenOf(families: FamilyState[]): { family: FamilyState; child: Chil
   return records.filter((it) => records.find(({ key }) => key === it.key) === it)
 }
 
-export function useChildFilter(): ChildFilter {
-  const children = childrenOf(useFamilies())
+function rideApart(items: AgendaItem[]): boolean {
+  const carloads = items.map(({ ownRiders }) => ownRiders).filter(({ length }) => length > 0)
+  const { size } = new Set(carloads.flat().map(({ childId }) => childId))
+  return carloads.some(({ length }) => length < size)
+}
+
+export function useChildFilter(items: AgendaItem[]): ChildFilter {
+  const families = useFamilies()
+  const children = rideApart(items) ? childrenOf(families) : []
   const [childId, setChildId] = useState<string>()
   const chosen =
     children.length > 1 ? children.find(({ child }) => child.id === childId) : undefined
@@ -38,7 +45,7 @@ export function useChildFilter(): ChildFilter {
         ownRiders.some((rider) => ownChild(chosen.family, rider.childId) === chosen.child)),
     field:
       children.length > 1 ? (
-        <OneOf
+        <Filter
           label="Show"
           options={[{ value: undefined, label: 'Everyone' }, ...options]}
           value={chosen?.child.id}

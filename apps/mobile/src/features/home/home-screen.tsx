@@ -8,6 +8,7 @@ import {
   needsClosing,
   nextToCover,
   tripName,
+  viewerOf,
   withOtherCars,
 } from '@carpool/domain'
 import { router } from 'expo-router'
@@ -23,6 +24,7 @@ import { Empty } from '@/ui/states'
 import { ReachWarning } from '../alerts/reach-warning'
 import { CalendarTrouble } from '../calendar/calendar-trouble'
 import { GroupEntrances } from '../groups/group-entrances'
+import { GroupNotices } from '../groups/group-notices'
 import { SeatDecisions } from '../homes/seat-decisions'
 import { isUnseen } from '../rides/change-receipts'
 import { NoRideHome } from '../rides/no-ride-home'
@@ -30,6 +32,7 @@ import { RideRow } from '../rides/ride-row'
 import { isUncovered, pathOf } from '../rides/ride-words'
 import { TradeOffer } from '../rides/trade-offer'
 import { useToday } from '../schedule/use-today'
+import { SeatsQuestion } from '../seating/seat-count'
 import { OutboxNotes } from '../shell/outbox-notes'
 import { useChildFilter } from './child-filter'
 import { ClashNotice } from './clash-notice'
@@ -62,14 +65,15 @@ export function HomeScreen(): ReactElement {
   const groups = useGroups()
   const now = useNow(5000)
   const today = useToday()
-  const { carriesChosen = () => true, field: childFilter } = useChildFilter()
+  const userId = useUser().id
   const todays = new Map(groups.map(({ id, info }) => [id, dayAt(now, info.zone)]))
   const tomorrows = new Map([...todays].map(([id, day]) => [id, addDays(day, 1)]))
   const items = agendaOf(
     groups,
-    useUser().id,
+    userId,
     (it) => it.date >= (todays.get(it.groupId) ?? '') || isOpen(it, now),
   ).flatMap(withOtherCars)
+  const { carriesChosen = () => true, field: childFilter } = useChildFilter(items)
   const concernsMe = (it: AgendaItem): boolean =>
     it.role !== 'none' || it.viewer.organises || isUncovered(it, now)
   const on = (days: Map<string, string>): AgendaItem[] =>
@@ -116,6 +120,7 @@ export function HomeScreen(): ReactElement {
             <Button kind="quiet" label="See the change" onPress={() => router.push(pathOf(it))} />
           </Notice>
         ))}
+      {lead && <SeatsQuestion item={lead} />}
       <ClashNotice items={items} now={now} />
       <SeatDecisions items={open} now={now} />
       {open.map((it) => (
@@ -126,7 +131,11 @@ export function HomeScreen(): ReactElement {
         .map((it) => (
           <TradeOffer key={it.ride.id} item={it} />
         ))}
-      {items.length > 0 && childFilter}
+      {groups.map((group) => {
+        const viewer = viewerOf(group, userId)
+        return viewer && <GroupNotices key={group.id} {...{ group, viewer, now }} />
+      })}
+      {childFilter}
       {items.length > 0 &&
         Object.entries(days).map(([title, rides]) => (
           <Section key={title} title={title}>
@@ -134,7 +143,7 @@ export function HomeScreen(): ReactElement {
               {rides.some(carriesChosen) ? (
                 rides
                   .filter(carriesChosen)
-                  .map((it) => <RideRow key={it.ride.id} item={it} now={now} />)
+                  .map((it) => <RideRow key={it.ride.id} everyStatus item={it} now={now} />)
               ) : (
                 <ListRow icon="dayOff" title="No rides" />
               )}

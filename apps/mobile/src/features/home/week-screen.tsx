@@ -18,14 +18,15 @@ export function WeekScreen(): ReactElement {
   const groups = useGroups()
   const now = useNow()
   const [weeksAhead, setWeeksAhead] = useState(0)
-  const { carriesChosen, field: childFilter } = useChildFilter()
   const children = useFamilies().flatMap((family) => Object.values(family.children))
   const today = useToday()
   const first = addDays(today, 7 * weeksAhead)
   const days = daysFrom(first, 7)
-  const items = agendaOf(groups, useUser().id, ({ date }) => days.includes(date))
-    .flatMap(withOtherCars)
-    .filter(carriesChosen ?? (({ role }) => role !== 'none'))
+  const all = agendaOf(groups, useUser().id, ({ date }) => days.includes(date)).flatMap(
+    withOtherCars,
+  )
+  const { carriesChosen, field: childFilter } = useChildFilter(all)
+  const items = all.filter(carriesChosen ?? (({ role }) => role !== 'none'))
   const print = (): Promise<void> =>
     printPage(printableWeek(days, items, today)).catch(() =>
       toast("Couldn't open the printer. Try again.", { failed: true }),

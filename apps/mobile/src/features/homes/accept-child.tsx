@@ -6,6 +6,7 @@ import { useFamilies } from '@/data/state'
 import { Button } from '@/ui/button'
 import { OneOf } from '@/ui/choices'
 import { Empty } from '@/ui/states'
+import { useFamilyChoice } from '../groups/family-choice'
 import { twoHomesPath } from './custody-words'
 
 interface Props {
@@ -15,10 +16,10 @@ interface Props {
 }
 
 export function AcceptChild({ code, familyName, childName }: Props): ReactElement {
-  const families = useFamilies().filter(({ id }) => can('acceptChild', { familyId: id }))
-  const [familyId, setFamilyId] = useState<string>()
+  const { family, field } = useFamilyChoice(
+    useFamilies().filter(({ id }) => can('acceptChild', { familyId: id })),
+  )
   const [chosenId, setChosenId] = useState<string | null>()
-  const family = families.find(({ id }) => id === familyId) ?? families[0]
   if (!family) return <Redirect href={{ pathname: '/setup', params: { next: `/join/${code}` } }} />
 
   const records = Object.values(family.children).filter(({ id }) => !custodyOf(family, id))
@@ -38,14 +39,7 @@ export function AcceptChild({ code, familyName, childName }: Props): ReactElemen
       title={`A second home for ${childName}`}
       body={`The ${familyName} family would like to share ${childName}'s rides with you. You both see which nights are whose, and neither can see into the other's family.`}
     >
-      {families.length > 1 && (
-        <OneOf
-          label="For which family?"
-          options={families.map(({ id, info }) => ({ value: id, label: info.name }))}
-          value={family.id}
-          onChange={setFamilyId}
-        />
-      )}
+      {field}
       {records.length > 0 && (
         <OneOf
           label={`Is ${childName} in your family already?`}

@@ -1,0 +1,1 @@
+export { WhoRidesScreen as default } from '@/features/groups/who-rides-screen'
