@@ -21,6 +21,7 @@ import {
   test,
   text,
 } from './fixtures'
+import { looksRight } from './looks'
 
 async function drive(server, driver, ids, childIds) {
   await driver.do('startRide', ids)
@@ -42,6 +43,7 @@ test('Acceptance 1: a new family with two children sees "No rides yet"', async (
   await sees(page, 'No rides yet')
   for (const name of ['Create group', 'Join with code'])
     await expect(button(page, name)).toBeVisible()
+  await looksRight(page, 'no-rides')
   await tab(page, 'Settings')
   await sees(page, /Ann and Max|Max and Ann/)
 })

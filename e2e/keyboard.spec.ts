@@ -45,7 +45,7 @@ test('a parent with only a keyboard signs in, changes plans, adds a trip, chats 
   await test.step('A menu takes the focus, and gives it back', async () => {
     const menu = button(page, /^Change plans for School run, Tue/)
     await press(menu)
-    await reach(button(page, /^Ann is off all day/))
+    await reach(button(page, 'Ann is off all day'))
     await keyboard.press('Escape')
     await expect(menu).toBeFocused()
     await keyboard.press('Space')

@@ -81,6 +81,7 @@ test('Journey: before the bell', async ({ server, phone }, testInfo) => {
   })
 
   await test.step('Standing at a door out of order brings up that child, and marks nobody', async () => {
+    await tom.do('editProfile', { phone: '555 0102' })
     await organiser.goto(ridePath(ids, '/drive'))
     await expect(organiser.getByRole('heading', { name: 'Ben', exact: true })).toBeVisible()
     for (const seconds of [300, 15]) {
@@ -89,6 +90,8 @@ test('Journey: before the bell', async ({ server, phone }, testInfo) => {
     }
     await expect(organiser.getByRole('heading', { name: 'Cleo', exact: true })).toBeVisible()
     await expect(button(organiser, 'Cleo: Picked up')).toBeVisible()
+    await tap(organiser, 'Call their family')
+    await expect(button(organiser, /^Tom Diaz.*555 0102/)).toBeVisible()
   })
 })
 

@@ -88,7 +88,13 @@ export function Filter<Value>({
 }: FieldProps<Value> & { options: Option<Value>[] }): ReactElement {
   const { text, wash } = useTheme()
   return (
-    <Row role="radiogroup" aria-label={label} wrap style={{ rowGap: 0, marginVertical: -8 }}>
+    <Row
+      role="radiogroup"
+      aria-label={label}
+      gap={6}
+      wrap
+      style={{ rowGap: 0, marginVertical: -8 }}
+    >
       {options.map((option) => {
         const checked = option.value === value
         return (
@@ -103,7 +109,7 @@ export function Filter<Value>({
               style={{
                 backgroundColor: checked ? text : wash.secondary,
                 borderRadius: TARGET,
-                paddingHorizontal: 16,
+                paddingHorizontal: 14,
                 paddingVertical: 8,
               }}
             >

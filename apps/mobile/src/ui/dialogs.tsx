@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react'
 import { create } from 'zustand'
 import { Button } from './button'
 import type { IconName } from './icon'
+import { Row } from './layout'
 import { List, ListRow } from './list'
 import { Sheet } from './sheet'
 import { Text } from './text'
@@ -57,8 +58,29 @@ export interface Choice<Value> {
   detail?: string
   icon?: IconName
   tone?: Tone
-  /** A variant of this choice, as a button on its row. */
-  beside?: { label: string; spoken: string; value: Value }
+  /** A second way to take this choice. The two are then buttons, and `detail` labels the first. */
+  also?: { label: string; spoken: string; value: Value }
+}
+
+function ChoiceRow<Value>({
+  choice: { value, label, also, ...looks },
+  reply,
+}: {
+  choice: Choice<Value>
+  reply(value: Value): void
+}): ReactElement {
+  if (!also) return <ListRow isAnswer title={label} {...looks} onPress={() => reply(value)} />
+  const { icon, detail = '' } = looks
+  const ways = [{ value, label: detail, spoken: `${label}: ${detail}` }, also]
+  return (
+    <ListRow title={label} icon={icon}>
+      <Row wrap style={{ paddingTop: 6 }}>
+        {ways.map((way) => (
+          <Button key={way.label} grow kind="secondary" {...way} onPress={() => reply(way.value)} />
+        ))}
+      </Row>
+    </ListRow>
+  )
 }
 
 export function choose<Value>(
@@ -68,18 +90,9 @@ export function choose<Value>(
 ): Promise<Value | undefined> {
   return ask<Value>(title, body, (reply) => (
     <List>
-      {choices.map(({ value, label, beside, ...looks }, index) => (
-        <ListRow
-          // biome-ignore lint/suspicious/noArrayIndexKey: the list never changes, and labels can repeat
-          key={index}
-          isAnswer
-          title={label}
-          {...looks}
-          trailing={
-            beside && <Button kind="secondary" {...beside} onPress={() => reply(beside.value)} />
-          }
-          onPress={() => reply(value)}
-        />
+      {choices.map((choice, index) => (
+        // biome-ignore lint/suspicious/noArrayIndexKey: the list never changes, and labels can repeat
+        <ChoiceRow key={index} choice={choice} reply={reply} />
       ))}
     </List>
   ))

@@ -63,7 +63,7 @@ export function duration(ms: number): string {
 
 export function age(ms: number): string {
   if (ms < 10_000) return 'just now'
-  return `${ms < 60_000 ? `${Math.floor(ms / 1000)} s` : duration(ms)} ago`
+  return `${ms < 60_000 ? `${Math.floor(ms / 1000)}\u00a0s` : duration(ms)} ago`
 }
 
 const TWO_FIGURES = new Intl.NumberFormat(undefined, { maximumSignificantDigits: 2 })

@@ -6,7 +6,7 @@ import { Icon, type IconName } from './icon'
 import { Row } from './layout'
 import { COLUMN } from './screen'
 import { Text } from './text'
-import { useTheme } from './theme'
+import { TAB_BAR_HEIGHT, useTheme } from './theme'
 import { Touchable } from './touchable'
 
 interface Tab<Key> {
@@ -78,7 +78,7 @@ export function TabBar({
         paddingBottom: useSafeAreaInsets().bottom,
       }}
     >
-      <Row role="tablist" gap={0} style={COLUMN}>
+      <Row role="tablist" gap={0} style={[COLUMN, { height: TAB_BAR_HEIGHT }]}>
         {tabs.map((tab) => {
           const isSelected = tab.key === selected
           const ink = isSelected ? 'action' : 'secondary'

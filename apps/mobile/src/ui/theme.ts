@@ -66,6 +66,7 @@ export function useTheme(): Theme {
 
 export const MARGIN = 16
 export const TARGET = 48
+export const TAB_BAR_HEIGHT = 62
 export const RADIUS = 14
 export const COLUMN_WIDTH = 640
 

@@ -19,7 +19,7 @@ interface Toast {
   action?: { label: string; run(): unknown }
 }
 
-const useToast = create<{ shown?: Toast; below?: boolean }>(() => ({}))
+const useToast = create<{ shown?: Toast; lift?: number }>(() => ({}))
 const hide = (): void => useToast.setState({ shown: undefined })
 
 export function toast(message: string, more: Omit<Toast, 'message'> = {}): void {
@@ -27,18 +27,19 @@ export function toast(message: string, more: Omit<Toast, 'message'> = {}): void 
   AccessibilityInfo.announceForAccessibility(message)
 }
 
-/** For a screen whose top is what people are watching, and which has no button at the bottom. */
-export function useToastsBelow(): void {
-  const below = useIsFocused()
+/** For a screen that leads with news. Toasts then sit this far above its bottom edge. */
+export function useToastsBelow(lift: number): void {
+  const isFocused = useIsFocused()
   useEffect(() => {
-    useToast.setState({ below })
-    return () => useToast.setState({ below: false })
-  }, [below])
+    if (!isFocused) return undefined
+    useToast.setState({ lift })
+    return () => useToast.setState({ lift: undefined })
+  }, [isFocused, lift])
 }
 
-/** At the top, where it never covers the button that a thumb is about to press. */
+/** Usually at the top, where it never covers the button that a thumb is about to press. */
 export function Toasts(): ReactElement {
-  const { shown, below } = useToast()
+  const { shown, lift } = useToast()
   const theme = useTheme()
   const cramped = useIsCramped()
   const { top, bottom } = useSafeAreaInsets()
@@ -57,7 +58,7 @@ export function Toasts(): ReactElement {
           paddingHorizontal: MARGIN,
           pointerEvents: 'box-none',
         },
-        below ? { bottom: bottom + MARGIN } : { top: top + 60 },
+        lift === undefined ? { top: top + 60 } : { bottom: bottom + lift },
       ]}
     >
       {shown && (

@@ -56,7 +56,10 @@ function StartButton({ item }: { item: AgendaItem }): ReactElement {
   return (
     <>
       {(blocked ?? trouble) ? (
-        <Notice tone={blocked ? 'attention' : 'danger'} title={blocked ?? trouble ?? ''} />
+        <Notice
+          tone={offline ? 'attention' : blocked ? 'secondary' : 'danger'}
+          title={blocked ?? trouble ?? ''}
+        />
       ) : null}
       <Button
         huge

@@ -3,6 +3,7 @@ import {
   type AgendaItem,
   childName,
   type PlannedStop,
+  ridersAt,
   ridersIn,
   taskAt,
   travelModeOf,
@@ -16,6 +17,8 @@ import { Row } from '@/ui/layout'
 import { Card } from '@/ui/list'
 import { Notice } from '@/ui/notice'
 import { Detail, Text } from '@/ui/text'
+import { TARGET } from '@/ui/theme'
+import { CallFamilies } from '../groups/call-button'
 import { namesOf, notesFor, plannedClock } from '../rides/ride-words'
 import { shownStops } from '../rides/stop-list'
 import { mark, unlessDoubleTap } from './marks'
@@ -51,9 +54,16 @@ export function NextStop({
   return (
     <Card>
       <Detail>{`Stop ${stops.indexOf(stop) + 1} of ${stops.length} · ${stop.kind === 'pickup' ? 'Collect' : 'Arrive'} at ${plannedClock(item, stop.at)}`}</Detail>
-      <Text variant="display" heading={2}>
-        {namesOf(item, childIds)}
-      </Text>
+      <Row style={{ minHeight: TARGET, marginVertical: -6 }}>
+        <Text variant="display" heading={2} style={{ flex: 1 }}>
+          {namesOf(item, childIds)}
+        </Text>
+        <CallFamilies
+          group={group}
+          viewer={item.viewer}
+          familyIds={ridersAt(occurrence, stop).map(({ familyId }) => familyId)}
+        />
+      </Row>
       {place && <Text variant="address">{place.label}</Text>}
       {childIds.map((childId) =>
         notesFor(sheet, childId) && stop.kind === 'pickup' ? (

@@ -1,8 +1,9 @@
-import { adultName, type GroupState, type Viewer } from '@carpool/domain'
+import { adultName, adultsOf, type GroupState, type Viewer, type ViewOutput } from '@carpool/domain'
 import type { ReactElement } from 'react'
 import { useView } from '@/data/queries'
 import { dial } from '@/platform/other-apps'
 import { Button, IconButton } from '@/ui/button'
+import { offer } from '@/ui/dialogs'
 import { toast } from '@/ui/toast'
 
 interface Props {
@@ -14,6 +15,11 @@ interface Props {
   quiet?: boolean
 }
 
+function usePhones(group: GroupState, viewer: Viewer): ViewOutput<'groupPhones'> | undefined {
+  const enabled = viewer.welcomedFamilyIds.length > 0
+  return useView('groupPhones', { groupId: group.id }, { enabled }).data
+}
+
 export function CallButton({
   group,
   viewer,
@@ -21,12 +27,8 @@ export function CallButton({
   prominent,
   quiet,
 }: Props): ReactElement | null {
-  const phones = useView(
-    'groupPhones',
-    { groupId: group.id },
-    { enabled: viewer.welcomedFamilyIds.length > 0 },
-  )
-  const phone = phones.data?.[userId]
+  const phones = usePhones(group, viewer)
+  const phone = phones?.[userId]
   const name = adultName(group, userId)
   if (userId === viewer.userId) return null
   if (!prominent)
@@ -35,7 +37,7 @@ export function CallButton({
     ) : null
   const explain = (): void =>
     toast(
-      phones.data
+      phones
         ? `${name} has not given a phone number. Try the chat.`
         : "Phone numbers aren't available just now.",
     )
@@ -48,4 +50,29 @@ export function CallButton({
       onPress={() => (phone ? dial(phone) : explain())}
     />
   )
+}
+
+/** For a driver at a door where nobody has come out. */
+export function CallFamilies({
+  group,
+  viewer,
+  familyIds,
+}: Pick<Props, 'group' | 'viewer'> & { familyIds: string[] }): ReactElement | null {
+  const phones = usePhones(group, viewer)
+  const userIds = new Set(adultsOf(group, familyIds).map(({ userId }) => userId))
+  const calls = [...userIds].flatMap((userId) => {
+    const phone = userId !== viewer.userId && phones?.[userId]
+    return phone
+      ? [
+          {
+            label: adultName(group, userId),
+            detail: phone,
+            icon: 'phone' as const,
+            value: () => dial(phone),
+          },
+        ]
+      : []
+  })
+  if (calls.length === 0) return null
+  return <IconButton label="Call their family" icon="phone" onPress={() => offer('Call', calls)} />
 }

@@ -23,13 +23,19 @@ export function AwaitingWelcome({ group, viewer }: InGroup): ReactElement | null
 
 function ChildrenOnNoTrip({ group, viewer, now }: InGroup & { now: number }): ReactElement | null {
   const trips = repeatingTrips(group, now)
-  const names = childrenIn(group, viewer.familyIds)
+  const idle = childrenIn(group, viewer.familyIds)
     .filter((child) => child.regular && trips.every((it) => daysRidden(it, child).length === 0))
     .filter(({ childId }) =>
       upcomingOf(group, now).every(({ riders }) => riders.every((it) => it.childId !== childId)),
     )
-    .map(({ firstName }) => firstName)
-  if (trips.length === 0 || names.length === 0) return null
+  if (trips.length === 0 || idle.length === 0) return null
+  const names = idle.map(({ firstName }) => firstName)
+  const leaveOut = (): Promise<unknown> =>
+    Promise.all(
+      idle.map(({ groupId, childId }) =>
+        act('editGroupChild', { groupId, childId, regular: false }),
+      ),
+    )
   return (
     <Notice
       icon="calendar"
@@ -41,6 +47,7 @@ function ChildrenOnNoTrip({ group, viewer, now }: InGroup & { now: number }): Re
         label="Choose their days"
         onPress={() => router.push(`/groups/${group.id}/our-rides`)}
       />
+      <Button kind="quiet" label="They don't ride" onPress={leaveOut} />
     </Notice>
   )
 }

@@ -20,7 +20,11 @@ export const InviteScreen = inGroup(function Invite({ group }): ReactElement {
 
   async function renew(): Promise<void> {
     const body = 'The invites that you have already sent will stop working.'
-    if (invite && !(await confirm({ title: 'Replace this code?', body, yes: 'Replace it' }))) return
+    if (
+      invite !== null &&
+      !(await confirm({ title: 'Replace this code?', body, yes: 'Replace it' }))
+    )
+      return
     if (await act('renewInvite', ids)) await refetch()
   }
 

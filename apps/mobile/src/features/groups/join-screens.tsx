@@ -74,7 +74,7 @@ function Invitation({
     <Empty
       icon={group.type === 'walk' ? 'walk' : 'car'}
       title={group.name}
-      body={`${TYPE_NAMES[group.type]} organised by the ${familyName} family. ${counted(group.families, 'family', 'families')} so far.`}
+      body={`${TYPE_NAMES[group.type]} organised by the ${familyName} family.\n${counted(group.families, 'family', 'families')} so far.`}
     >
       {field}
       <Button label="Join group" onPress={join} />

@@ -3,7 +3,6 @@ import {
   addDays,
   agendaOf,
   dayAt,
-  type GroupState,
   isOpen,
   needsClosing,
   nextToCover,
@@ -13,17 +12,16 @@ import {
 } from '@carpool/domain'
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
-import { can } from '@/data/commands'
 import { useGroups, useNow, useUser } from '@/data/state'
 import { Button, IconButton } from '@/ui/button'
 import { longDay, relativeDay } from '@/ui/format'
 import { List, ListRow, Section } from '@/ui/list'
 import { Notice } from '@/ui/notice'
 import { Screen } from '@/ui/screen'
-import { Empty } from '@/ui/states'
+import { MARGIN, TAB_BAR_HEIGHT } from '@/ui/theme'
+import { useToastsBelow } from '@/ui/toast'
 import { ReachWarning } from '../alerts/reach-warning'
 import { CalendarTrouble } from '../calendar/calendar-trouble'
-import { GroupEntrances } from '../groups/group-entrances'
 import { GroupNotices } from '../groups/group-notices'
 import { SeatDecisions } from '../homes/seat-decisions'
 import { isUnseen } from '../rides/change-receipts'
@@ -37,34 +35,13 @@ import { OutboxNotes } from '../shell/outbox-notes'
 import { useChildFilter } from './child-filter'
 import { ClashNotice } from './clash-notice'
 import { LeadCard, leadingItem } from './lead-card'
-
-function NoRides({ groups }: { groups: GroupState[] }): ReactElement {
-  const organised = groups.find(({ id }) => can('addTrip', { groupId: id }))
-  const body =
-    groups.length === 0
-      ? 'Start a group with families you trust, or join theirs.'
-      : organised
-        ? 'Add a trip, and it shows here.'
-        : 'They show here once an organiser adds a trip.'
-  return (
-    <Empty icon="car" title="No rides yet" body={body}>
-      {organised ? (
-        <Button
-          icon="add"
-          label="Add trip"
-          onPress={() => router.push(`/groups/${organised.id}/add-trip`)}
-        />
-      ) : (
-        <GroupEntrances />
-      )}
-    </Empty>
-  )
-}
+import { NoRides } from './no-rides'
 
 export function HomeScreen(): ReactElement {
   const groups = useGroups()
   const now = useNow(5000)
   const today = useToday()
+  useToastsBelow(TAB_BAR_HEIGHT + MARGIN)
   const userId = useUser().id
   const todays = new Map(groups.map(({ id, info }) => [id, dayAt(now, info.zone)]))
   const tomorrows = new Map([...todays].map(([id, day]) => [id, addDays(day, 1)]))
@@ -82,6 +59,7 @@ export function HomeScreen(): ReactElement {
   const soon = [...days.Today, ...days.Tomorrow]
   const lead = leadingItem(items, soon, now)
   const open = soon.filter((it) => isOpen(it.occurrence, now))
+  const uncovered = open.find((it) => isUncovered(it, now))
   const elsewhen = items.filter(
     (it) =>
       !soon.includes(it) &&
@@ -103,12 +81,7 @@ export function HomeScreen(): ReactElement {
       <OutboxNotes refusedOnly about={() => true} />
       {items.length === 0 && <NoRides groups={groups} />}
       {lead && <LeadCard item={lead} now={now} />}
-      {open
-        .filter((it) => it !== lead && isUncovered(it, now))
-        .slice(0, 1)
-        .map((it) => (
-          <LeadCard key={it.ride.id} item={it} now={now} />
-        ))}
+      {uncovered && uncovered !== lead && <LeadCard item={uncovered} now={now} />}
       {open
         .filter((it) => it.role !== 'none' && isUnseen(it))
         .map((it) => (

@@ -34,6 +34,7 @@ import {
   isUncovered,
   namesOf,
   ownRiding,
+  ownTimeLine,
   plannedClock,
   riderNames,
 } from '../rides/ride-words'
@@ -171,9 +172,10 @@ function useLead(item: AgendaItem, now: number): Lead {
       buttons,
     }
   }
+  const when = ownTimeLine(item) ?? `Pickup at ${plannedClock(item, at)}`
   return {
     tone: 'action',
-    title: `${namesOf(item, ownRiding(item))}: pickup at ${plannedClock(item, at)}`,
+    title: `${namesOf(item, ownRiding(item))}: ${when.replace(/^./, (it) => it.toLowerCase())}`,
     line: [doorLine(item), `With ${crewNames(item)}`, countdown('Pickup', at, now)]
       .filter(Boolean)
       .join('. '),

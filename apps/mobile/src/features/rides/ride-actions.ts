@@ -91,7 +91,7 @@ const notRiding = (item: AgendaItem, riders: Rider[]): Action => ({
   detail: 'This ride only',
   icon: 'absent',
   value: () => withdraw(item, riders, false),
-  beside: {
+  also: {
     label: 'All day',
     spoken: `${theyAre(item, riders)} off all day`,
     value: () => withdraw(item, riders, true),

@@ -34,7 +34,7 @@ function markerOf(
   if (waitingAt(item.occurrence, stop).length === 0) return { mark: 'check', tone: 'done' }
   if (stop.place === 'destination') return { mark: 'flag' }
   const isOurs = item.role === 'riding' && ownRiding(item).some((id) => stop.childIds.includes(id))
-  return isOurs ? { mark: 'home', tone: 'action' } : { mark: number }
+  return { mark: isOurs ? 'home' : number }
 }
 
 export function RideMap({ item, sheet, position, now }: Props): ReactElement | null {

@@ -54,7 +54,7 @@ export function ownTimeLine(item: AgendaItem): string | undefined {
   const unlessSame = (verb: string, time = occurrence.at): string | undefined =>
     time === occurrence.at ? undefined : `${verb} at ${plannedClock(item, time)}`
   if (role === 'driving') return unlessSame('Leave', at)
-  if (!childId) return undefined
+  if (!childId || ride.crew.length === 0) return undefined
   if (occurrence.direction === 'to') return unlessSame('Pickup', at)
   const stop = doorOf(ride, childId)
   return unlessSame(stop?.place === 'door' ? 'Home' : 'Back', stop?.at)

@@ -18,6 +18,7 @@ import { type LineStop, RouteLine } from '@/ui/route-line'
 import { Screen } from '@/ui/screen'
 import { Empty } from '@/ui/states'
 import { Text } from '@/ui/text'
+import { MARGIN } from '@/ui/theme'
 import { useToastsBelow } from '@/ui/toast'
 import { CallButton } from '../groups/call-button'
 import { RideMap } from '../rides/ride-map'
@@ -79,7 +80,7 @@ export function Track({ item, greeting }: RidePage): ReactElement {
   const follows = mayFollow(group, viewer, occurrence, ride)
   const { title, detail, tone } = headlineOf(item, position, now)
   const [lead] = ride.crew
-  useToastsBelow()
+  useToastsBelow(MARGIN)
 
   return (
     <Screen
