@@ -37,6 +37,7 @@ test("the web map draws the operator's style, with its credit, under the stops",
   await page.goto(ridePath(on('11'), '/drive'))
   await expect(page.locator('canvas.maplibregl-canvas')).toBeVisible()
   await expect(page.getByText('Test streets')).toBeAttached()
-  await expect(page.getByRole('img', { name: 'A map of 3 stops.' })).toContainText('★')
+  const drawing = page.getByRole('img', { name: 'A map of 3 stops.' })
+  for (const mark of [1, 2, 'flag']) await expect(drawing.getByTestId(`stop-${mark}`)).toBeVisible()
   await page.screenshot({ path: testInfo.outputPath('map.png') })
 })

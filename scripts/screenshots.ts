@@ -45,7 +45,7 @@ await shoot(watching, `/groups/${occurrence.groupId}?tab=fairness`, 'fairness')
 
 const stop = new AbortController()
 driveLive(neighbourhood, occurrence, stop.signal).catch(() => {})
-await watching.waitForTimeout(20_000)
+await watching.waitForTimeout(45_000)
 await shoot(watching, `${ridePath}/track`, 'track')
 await shoot(driving, `${ridePath}/drive`, 'drive')
 

@@ -14,6 +14,7 @@ export function StopMarker({ mark, tone }: MapStop): ReactElement {
   const ink = tone ? 'onSolid' : 'text'
   return (
     <View
+      testID={`stop-${mark}`}
       style={{
         width: STOP_SIZE,
         height: STOP_SIZE,
