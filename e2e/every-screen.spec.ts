@@ -150,6 +150,7 @@ test('every screen passes axe and fits: light, dark, and small with large text',
   await check('imported-settings')
 
   await page.goto('/')
+  await sees(page, /Home at about 3:\d\d/)
   await tap(page, /^Change plans for School run, Tue/)
   await check('change-plans')
   await page.context().setOffline(true)

@@ -113,7 +113,7 @@ test('Journey: first carpool', async ({ server, phone }) => {
     await sees(priya, /Ben and Isha: pickup at about 7:\d\d/)
     await sees(priya, 'Ben and Isha ride with Sam Lee')
     await sees(priya, 'Tomorrow')
-    await sees(priya, /Home at about 3:\d\d/)
+    await expect(button(priya, /^3:10.*No driver/)).not.toContainText('Home at')
     await seesNo(priya, 'Everyone')
   })
 

@@ -50,7 +50,8 @@ test('three forms lead from an invite link to children on trips, and removal tak
   await tap(newcomer, 'Back')
   await tab(newcomer, 'Today')
   await sees(newcomer, 'Kiran is not on any trip')
-  await tap(newcomer, 'Choose their days')
+  await tap(newcomer, "They don't ride")
+  await seesNo(newcomer, 'not on any trip')
 
   await tap(organiser, 'See who joined')
   await tap(organiser, 'More for the Rao family')

@@ -1,6 +1,7 @@
 import { currentFamilies, type GroupFamily, isOrAre, listed, upcomingOf } from '@carpool/domain'
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
+import { act } from '@/data/commands'
 import { Button } from '@/ui/button'
 import { Notice } from '@/ui/notice'
 import type { InGroup } from '../shell/subjects'
