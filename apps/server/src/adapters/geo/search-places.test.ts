@@ -17,6 +17,8 @@ writer.addAddress('12', 'Landstrasse', 'Eschen', '', HERE)
 writer.addAddress('12', 'Landstrasse', 'Mauren', '', { ...HERE, lng: 9.505 })
 writer.addAddress('93-07', '217th Lane', '', '', HERE)
 writer.addAddress('93-07', '217th Street', '', '', HERE)
+writer.addAddress('222-10', '93rd Road', '', '', HERE)
+writer.addAddress('93-22', '210th Place', '', '', HERE)
 writer.addName('place', 'Public School 118', '', HERE)
 writer.finish()
 const index = new PlaceIndex(join(folder, 'places.db'))
@@ -29,6 +31,7 @@ const first = (text, near) => searchPlaces([index], text, near)[0]
 
 test.each([
   ['93-7 217St.', '93-07 217th Street'],
+  ['93-22 210th', '93-22 210th Place'],
   ['P.S. 118', 'Public School 118'],
   ['Landstr12 Eschen', 'Landstrasse 12, Eschen'],
   ['Landstraße Nr. 12, Mauren', 'Landstrasse 12, Mauren'],

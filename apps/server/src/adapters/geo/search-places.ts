@@ -16,7 +16,16 @@ const SHORTEST_PREFIX = 3
 const WORDS_IN_A_NAME = [2, 3, 4]
 
 /** What each word of the query earns or costs a candidate. Distance only breaks near ties. */
-const POINTS = { name: 10, begun: 7, number: 13, area: 5, missing: -3, strayBefore: -4, town: -4 }
+const POINTS = {
+  name: 10,
+  begun: 7,
+  number: 13,
+  numberAfter: -1,
+  area: 5,
+  missing: -3,
+  strayBefore: -4,
+  town: -4,
+}
 
 interface Scored extends PlaceMatch {
   score: number
@@ -81,6 +90,7 @@ function matchesOf(
       numbered(numberKeyOf(query.slice(from, to))).map(({ area, ...address }): Scored => {
         const rest =
           Math.min(from, start) * POINTS.strayBefore +
+          (from > start ? POINTS.numberAfter : 0) +
           areaScore(query.slice(Math.max(end, to)), area)
         return { ...address, kind: 'address', score: score + (to - from) * POINTS.number + rest }
       }),
