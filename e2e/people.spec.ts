@@ -52,6 +52,7 @@ test('three forms lead from an invite link to children on trips, and removal tak
   await sees(newcomer, 'Kiran is not on any trip')
   await tap(newcomer, "They don't ride")
   await seesNo(newcomer, 'not on any trip')
+  await tap(newcomer, 'Details')
 
   await tap(organiser, 'See who joined')
   await tap(organiser, 'More for the Rao family')

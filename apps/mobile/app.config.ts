@@ -61,6 +61,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: `${WHILE_DRIVING} It can also place your home on the map.`,
         locationAlwaysAndWhenInUsePermission: WHILE_DRIVING,
         locationAlwaysPermission: WHILE_DRIVING,
+        motionUsagePermission: 'Carpool Organizer does not use your motion data.',
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,

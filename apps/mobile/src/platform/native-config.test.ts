@@ -14,6 +14,7 @@ test('the built app has the permissions and background modes that a ride needs, 
       'stops when the ride ends',
     )
     expect(ios.infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false)
+    expect(JSON.stringify(ios.infoPlist)).not.toContain('Allow $(PRODUCT_NAME)')
     return
   }
   const { 'uses-permission': permissions, application } = android.manifest.manifest
