@@ -15,6 +15,7 @@ test('Journey: away game', async ({ server, site, phone }) => {
     await phone(parents[1]),
     await phone(parents[11]),
   ]
+  await parents[2].do('editProfile', { phone: '555 0102' })
   const event = {
     SUMMARY: 'Otters at Herons',
     DTSTART: '20270116T100000',
@@ -89,6 +90,10 @@ test('Journey: away game', async ({ server, site, phone }) => {
 
   await test.step('On the day Sam sees all four cars, and Priya only the one with Ben', async () => {
     await server.advanceTo(at('2027-01-16 08:45'))
+    await parents[0].do('editOccurrence', { ...rideIds(game()), time: '09:20' })
+    await sam.goto(ridePath(rideIds(game())))
+    await tap(sam, 'Call one of them')
+    await sees(sam, '555 0102')
     for (const driver of drivers) {
       const ids = rideIds(game(), carOf(driver.id))
       await driver.do('startRide', ids)

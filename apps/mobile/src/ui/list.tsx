@@ -1,5 +1,6 @@
 import { Children, isValidElement, type ReactElement, type ReactNode } from 'react'
 import { View } from 'react-native'
+import { UnlessCramped } from './cramped'
 import { Icon, type IconName } from './icon'
 import { Row, Stack } from './layout'
 import { Detail, OnSolid, Text } from './text'
@@ -63,6 +64,7 @@ interface RowProps {
   title: string
   detail?: string
   icon?: IconName
+  /** Left out when large text needs its room. */
   leading?: ReactNode
   /** Under the detail, and part of what is tapped. */
   children?: ReactNode
@@ -95,7 +97,11 @@ export function ListRow({
         paddingRight: trailing ? 4 : 12,
       }}
     >
-      {leading ?? (icon && <Icon name={icon} ink={tone ?? 'secondary'} />)}
+      {leading ? (
+        <UnlessCramped>{leading}</UnlessCramped>
+      ) : (
+        icon && <Icon name={icon} ink={tone ?? 'secondary'} />
+      )}
       <Stack gap={2} grow>
         <Text variant={detail || tone || leading || children ? 'strong' : 'body'} ink={tone}>
           {title}

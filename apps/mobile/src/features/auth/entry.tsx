@@ -6,6 +6,7 @@ import { client } from '@/data/client'
 import { orFault } from '@/data/commands'
 import { useClient } from '@/data/state'
 import { Button } from '@/ui/button'
+import { UnlessCramped } from '@/ui/cramped'
 import type { Form } from '@/ui/form'
 import { Stack } from '@/ui/layout'
 import { Hero } from '@/ui/list'
@@ -62,7 +63,9 @@ export function EntryScreen({
   return (
     <Screen title={title} subtitle="Carpool Organizer">
       <Hero tone="action">
-        <RouteDrawing icon="car" />
+        <UnlessCramped>
+          <RouteDrawing icon="car" />
+        </UnlessCramped>
         <Text variant="strong" centred>
           {lead}
         </Text>

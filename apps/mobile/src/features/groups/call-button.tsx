@@ -52,12 +52,13 @@ export function CallButton({
   )
 }
 
-/** For a driver at a door where nobody has come out. */
+/** A menu of these families' numbers. With no label, it is an icon, for a driver at their door. */
 export function CallFamilies({
   group,
   viewer,
   familyIds,
-}: Pick<Props, 'group' | 'viewer'> & { familyIds: string[] }): ReactElement | null {
+  label,
+}: Pick<Props, 'group' | 'viewer'> & { familyIds: string[]; label?: string }): ReactElement | null {
   const phones = usePhones(group, viewer)
   const userIds = new Set(adultsOf(group, familyIds).map(({ userId }) => userId))
   const calls = [...userIds].flatMap((userId) => {
@@ -74,5 +75,10 @@ export function CallFamilies({
       : []
   })
   if (calls.length === 0) return null
-  return <IconButton label="Call their family" icon="phone" onPress={() => offer('Call', calls)} />
+  const open = (): Promise<void> => offer('Call', calls)
+  return label ? (
+    <Button kind="quiet" icon="phone" label={label} onPress={open} />
+  ) : (
+    <IconButton label="Call their family" icon="phone" onPress={open} />
+  )
 }

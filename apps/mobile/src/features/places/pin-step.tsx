@@ -54,16 +54,18 @@ export function PinStep({
         <Detail style={{ flexGrow: 1, flexBasis: 100 }}>
           {pin ? 'Tap to move the pin.' : 'Tap the map at the door.'}
         </Detail>
-        {NUDGES.map(([way, icon, north, east]) => (
-          <IconButton
-            key={way}
-            label={`Move the pin ${way}`}
-            icon={icon}
-            onPress={() =>
-              setPin(moved(pin ?? draft.centre, north * NUDGE_METRES, east * NUDGE_METRES))
-            }
-          />
-        ))}
+        <Row gap={0}>
+          {NUDGES.map(([way, icon, north, east]) => (
+            <IconButton
+              key={way}
+              label={`Move the pin ${way}`}
+              icon={icon}
+              onPress={() =>
+                setPin(moved(pin ?? draft.centre, north * NUDGE_METRES, east * NUDGE_METRES))
+              }
+            />
+          ))}
+        </Row>
       </Row>
       <TextField
         label="Address or name"

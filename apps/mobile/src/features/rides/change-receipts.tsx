@@ -12,7 +12,9 @@ import { type ReactElement, useEffect } from 'react'
 import { client } from '@/data/client'
 import { clockAt } from '@/ui/format'
 import { Notice } from '@/ui/notice'
-import { CallButton } from '../groups/call-button'
+import { CallButton, CallFamilies } from '../groups/call-button'
+
+const MOST_CALL_BUTTONS = 3
 
 export function isUnseen({ occurrence: { notice }, viewer }: AgendaItem): boolean {
   return notice !== null && !viewer.familyIds.every((id) => notice.seenByFamilyIds.includes(id))
@@ -53,10 +55,14 @@ export function ChangeReceipts({
       title={`Changed at ${clockAt(notice.at, occurrence.zone)}`}
       body={body}
     >
-      {toCall.length > 0 &&
+      {toCall.length > MOST_CALL_BUTTONS ? (
+        <CallFamilies label="Call one of them" group={group} viewer={viewer} familyIds={unseen} />
+      ) : (
+        toCall.length > 0 &&
         toCall.map(({ id, userId }) => (
           <CallButton key={id} prominent quiet group={group} viewer={viewer} userId={userId} />
-        ))}
+        ))
+      )}
     </Notice>
   )
 }

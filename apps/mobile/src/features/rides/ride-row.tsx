@@ -76,9 +76,7 @@ export function RideRow({ item, now, dated, everyStatus }: Props): ReactElement 
     .filter((status) => everyStatus || status !== SCHEDULED)
   return (
     <ListRow
-      leading={
-        cramped ? null : <Time at={occurrence.at} zone={occurrence.zone} isMyTurn={isMyTurn} />
-      }
+      leading={<Time at={occurrence.at} zone={occurrence.zone} isMyTurn={isMyTurn} />}
       title={[
         dated && shortDay(occurrence.date),
         cramped && clockAt(occurrence.at, occurrence.zone),
