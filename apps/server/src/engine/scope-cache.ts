@@ -1,4 +1,4 @@
-import { applyChanges, type ScopeKey } from '@carpool/domain'
+import { applyChanges, rowsOf, type ScopeKey } from '@carpool/domain'
 import { LRUCache } from 'lru-cache'
 import type { CommittedUpdate } from '../realtime/bus'
 import type { Scope } from './scope-store'
@@ -7,7 +7,7 @@ import type { Scope } from './scope-store'
 const BYTES = { scope: 2000, occurrence: 4400, smallRow: 450 }
 
 function bytesOf({ state }: Scope): number {
-  const count = (rows = {}): number => Object.keys(rows).length
+  const count = (rows?: Record<string, unknown>): number => (rows ? rowsOf(rows).length : 0)
   const small = count(state.notifications) + count(state.bookings) + count(state.messages)
   return BYTES.scope + count(state.occurrences) * BYTES.occurrence + small * BYTES.smallRow
 }

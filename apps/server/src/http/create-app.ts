@@ -1,10 +1,10 @@
 import compress from '@fastify/compress'
 import cors from '@fastify/cors'
-import helmet from '@fastify/helmet'
 import swagger from '@fastify/swagger'
 import websocket from '@fastify/websocket'
 import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify'
 import { jsonSchemaTransform } from 'fastify-type-provider-zod'
+import helmet from 'helmet'
 import type { z } from 'zod'
 import type { Config } from '../config'
 import { boundClosing } from './bounded-close'
@@ -79,7 +79,11 @@ export async function createApp(config: Config, log: FastifyBaseLogger): Promise
   })
 
   const directives = contentSecurityPolicy(config)
-  await app.register(helmet, { contentSecurityPolicy: { useDefaults: false, directives } })
+  // Fastify's own plugin for this works out the policy afresh for each request, twice.
+  const setHeaders = helmet({ contentSecurityPolicy: { useDefaults: false, directives } })
+  app.addHook('onRequest', (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, () => done()),
+  )
   // The web app is served from here, except by Expo's development server, on another local port.
   if (!config.PUBLIC_URL) await app.register(cors, { origin: LOCAL_ORIGIN })
   await app.register(compress, { encodings: ['gzip'], threshold: 8192, globalDecompression: false })

@@ -1,6 +1,6 @@
 import type { World } from '../engine'
 import { childIn } from '../groups/members'
-import type { FamilyState, GroupChild, GroupState, Series } from '../model'
+import { type FamilyState, type GroupChild, type GroupState, rowsOf, type Series } from '../model'
 import { isOpen } from '../rides/ride-state'
 import { hasStarted } from '../schedule/occurrences'
 
@@ -24,7 +24,7 @@ function moveSeats(world: World, group: GroupState, from: string, to: string): v
       settings.childIds = moved(settings.childIds)
     })
   }
-  for (const occurrence of Object.values(group.occurrences)) {
+  for (const occurrence of rowsOf(group.occurrences)) {
     const seated = occurrence.riders.map(({ childId }) => childId)
     world.edit('occurrences', occurrence, (draft) => {
       draft.addedChildIds = moved(draft.addedChildIds)
@@ -43,7 +43,7 @@ function moveSeats(world: World, group: GroupState, from: string, to: string): v
 
 /** When the sharing ends, the scheduled rides from the other home's door become that home's own. */
 function splitSeats(world: World, group: GroupState, childId: string, other: GroupChild): void {
-  for (const occurrence of Object.values(group.occurrences)) {
+  for (const occurrence of rowsOf(group.occurrences)) {
     const isTheirs = occurrence.riders.some(
       (rider) => rider.childId === childId && rider.familyId === other.familyId,
     )

@@ -1,6 +1,6 @@
 import type { World } from '../engine'
 import { adultIn } from '../groups/members'
-import type { CrewMember, GroupState } from '../model'
+import { type CrewMember, type GroupState, rowsOf } from '../model'
 import { editRide, isAhead } from '../rides/ride-state'
 import { DAY_MS } from '../time'
 
@@ -20,7 +20,7 @@ export function revokeLinklessGuests(world: World, group: GroupState): void {
   const isLinkless = ({ guest, familyId, userId }: CrewMember): boolean =>
     guest?.revoked === false &&
     !Object.values(world.findFamily(familyId)?.rideLinks ?? {}).some((it) => it.guestId === userId)
-  for (const occurrence of Object.values(group.occurrences)) {
+  for (const occurrence of rowsOf(group.occurrences)) {
     for (const ride of occurrence.rides) {
       if (!ride.crew.some(isLinkless) || !isAhead(occurrence, ride, world.now)) continue
       editRide(world, occurrence, ride, ({ crew }) => {
@@ -36,7 +36,7 @@ const NAME_KEPT_MS = 5 * DAY_MS
 
 /** A guest has no account to delete, so their name goes by itself: with its sender, or within a week. */
 export function forgetGuests(world: World, group: GroupState): void {
-  for (const occurrence of Object.values(group.occurrences)) {
+  for (const occurrence of rowsOf(group.occurrences)) {
     if (!occurrence.rides.some(({ crew }) => crew.some(({ guest }) => guest))) continue
     const isOld = occurrence.at < world.now - NAME_KEPT_MS
     world.edit('occurrences', occurrence, ({ rides }) => {

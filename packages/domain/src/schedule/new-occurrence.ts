@@ -7,7 +7,7 @@ export function detailsOf(trip: TripDetails): TripDetails {
   return { title, direction, time, timeIs, zone, place, meetingPoint, rotation }
 }
 
-export function newRide(world: World): Ride {
+export function newRide(world: Pick<World, 'newId'>): Ride {
   return {
     id: world.newId(),
     status: 'scheduled',
@@ -25,7 +25,7 @@ export function newRide(world: World): Ride {
 }
 
 export function newOccurrence(
-  world: World,
+  world: Pick<World, 'newId'>,
   groupId: string,
   trip: TripDetails,
   date: Day,

@@ -12,6 +12,8 @@ export interface Reach {
 /** A change to any other table may bear on every occurrence. */
 const NARROW_TABLES: Table[] = ['occurrences', 'absences', 'notifications']
 
+const STATUS_BEFORE = { scheduled: null, in_progress: 'scheduled', completed: 'in_progress' }
+
 export function absenceCovers(absence: Absence, occurrence: Occurrence): boolean {
   if (absence.occurrenceId !== null) return absence.occurrenceId === occurrence.id
   return (
@@ -32,10 +34,12 @@ function asRotationSees({ riders, rides, raised, notice, ...trip }: Occurrence):
 
 function movesTurns({ before, after }: Change<'occurrences'>): boolean {
   if (!before || !after) return true
-  const isEndedOrUndone = after.rides.some(
-    ({ status }, car) => status !== 'in_progress' && status !== before.rides[car]?.status,
-  )
-  return isEndedOrUndone || !dequal(asRotationSees(before), asRotationSees(after))
+  // Rotation has counted on a ride starting and ending, but not on any other step.
+  const isUnforeseen = after.rides.some(({ status }, car) => {
+    const was = before.rides[car]?.status
+    return status !== was && was !== STATUS_BEFORE[status]
+  })
+  return isUnforeseen || !dequal(asRotationSees(before), asRotationSees(after))
 }
 
 export function wholeOf(group: GroupState): Reach {

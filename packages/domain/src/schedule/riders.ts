@@ -66,10 +66,9 @@ export function ridersFor(world: World, group: GroupState, occurrence: Occurrenc
       : (rider?.withdrawn ?? false)
     return [
       {
-        approachedAt: null,
-        toldDoorAt: null,
-        seatedBy: null,
-        ...rider,
+        approachedAt: rider?.approachedAt ?? null,
+        toldDoorAt: rider?.toldDoorAt ?? null,
+        seatedBy: rider?.seatedBy ?? null,
         childId,
         familyId,
         state: 'expected',

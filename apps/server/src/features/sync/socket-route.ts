@@ -2,6 +2,7 @@ import type { Writable } from 'node:stream'
 import { CLOSE, type ClientFrame, clientFrame, HEARTBEAT_MS, SOCKET_PATH } from '@carpool/contract'
 import type { WebSocket } from 'ws'
 import type { Router } from '../../http/router'
+import { bursts } from '../../realtime/bursts'
 import type { Connection } from '../../realtime/hub'
 import { Rounds } from '../../realtime/rounds'
 import type { Services } from '../../services'
@@ -9,6 +10,7 @@ import { hashToken } from '../auth/tokens'
 import { Heartbeats } from './heartbeats'
 
 const HELLO_TIMEOUT_MS = 10_000
+const FIXES_GATHER_MS = 25
 const MAX_FRAMES_PER_HEARTBEAT = 2000
 
 function parseFrame(data: unknown): ClientFrame | undefined {
@@ -30,6 +32,7 @@ export function socketRoute(router: Router, services: Services): void {
   const { sessions, hub, live, log } = services
   const onError = (err: unknown): void => log.error({ err }, 'socket failed')
   const heartbeats = new Heartbeats(services)
+  const nextBurst = bursts(FIXES_GATHER_MS)
 
   const rounds = new Rounds<Peer>(HEARTBEAT_MS, async (peers) => {
     const frames = await heartbeats.framesFor(peers.map((it) => it.connection)).catch(onError)
@@ -95,6 +98,7 @@ export function socketRoute(router: Router, services: Services): void {
     })
     socket.on('message', async (data) => {
       if (++count.frames > MAX_FRAMES_PER_HEARTBEAT) return socket.close(CLOSE.tooMany)
+      if (connecting) await nextBurst()
       const frame = parseFrame(data)
       const isHello = frame?.type === 'hello'
       if (!frame || isHello === Boolean(connecting)) return socket.close(CLOSE.badFrame)
