@@ -3,7 +3,7 @@ import { keptQuery } from './kept-query'
 import { type Db, type StoredRow, untyped } from './schema'
 
 /** Each number of rows is a statement of its own, so this bounds how many there are to keep. */
-const ROWS_A_STATEMENT = 16
+export const ROWS_A_STATEMENT = 16
 
 /** Inserts rows that all have the same columns. On a clash of `replacingBy`, the new values win. */
 export async function insertRows(

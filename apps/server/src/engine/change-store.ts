@@ -1,5 +1,6 @@
 import { type Change, type Purge, type ScopeKey, specOf, type Table } from '@carpool/domain'
-import { insertRows, named } from '../db/insert-rows'
+import { chunksOf } from '../db/chunks'
+import { insertRows, named, ROWS_A_STATEMENT } from '../db/insert-rows'
 import { keptQuery } from '../db/kept-query'
 import { encodeRow } from '../db/row-codec'
 import { type Db, type StoredRow, untyped } from '../db/schema'
@@ -17,11 +18,13 @@ async function updateRow(trx: Db, table: Table, id: string, stored: StoredRow): 
 
 /** Deletes, then updates, then inserts, so that a row can take a place that another gives up. */
 export async function writeChanges(trx: Db, changes: Change[], purges: Purge[]): Promise<void> {
-  for (const { table, id, after, archived } of changes) {
-    if (after || archived) continue
-    await keptQuery(trx, `delete ${table}`, [id], ([key]) =>
-      untyped(trx).deleteFrom(table).where('id', '=', key),
-    )
+  const removed = changes.filter(({ after, archived }) => !after && !archived)
+  for (const table of new Set(removed.map((it) => it.table))) {
+    const ids = removed.filter((it) => it.table === table).map(({ id }) => id)
+    for (const chunk of chunksOf(ids, ROWS_A_STATEMENT))
+      await keptQuery(trx, `delete ${table}`, chunk, (keys) =>
+        untyped(trx).deleteFrom(table).where('id', 'in', keys),
+      )
   }
   for (const { table, where } of purges) {
     await untyped(trx)

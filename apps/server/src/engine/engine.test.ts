@@ -17,6 +17,20 @@ test("the migration has a column for each field of the domain's rows, and no oth
   }
 })
 
+test('a command on scopes that are not in memory changes what it should, and alerts once', async () => {
+  const {
+    server,
+    ride,
+    parents: [sam, priya],
+  } = await mondayRide(2)
+  const [trips, alerts] = [Object.keys(sam.group.occurrences).length, priya.inbox.length]
+  await server.restart()
+  await sam.do('cancelOccurrence', ride)
+  await server.catchUp()
+  expect(Object.keys(sam.group.occurrences)).toHaveLength(trips)
+  expect(priya.inbox.slice(alerts)).toMatchObject([{ occurrenceId: ride.occurrenceId }])
+})
+
 test('a write that fails takes none of its batch with it, and leaves nothing behind', async () => {
   const {
     server,

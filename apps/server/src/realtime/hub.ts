@@ -50,15 +50,15 @@ export class Hub {
     return [...this.byUser.values()].flatMap((connections) => [...connections])
   }
 
-  broadcast(userIds: string[], json: string): void {
-    const frame = textFrame(json)
+  broadcast(userIds: string[], ...json: Buffer[]): void {
+    const frame = textFrame(...json)
     for (const userId of userIds) {
       for (const connection of this.of(userId)) this.write(connection, frame)
     }
   }
 
   send(connection: Connection, json: string): void {
-    this.write(connection, textFrame(json))
+    this.write(connection, textFrame(Buffer.from(json)))
   }
 
   // `socket.send` would frame it again for each reader, and write the header and the text apart.

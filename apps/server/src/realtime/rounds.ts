@@ -6,11 +6,12 @@ export class Rounds<Member> {
   private readonly timer: NodeJS.Timeout
   private visits = 0
   private joined = 0
+  private visiting: Promise<void> | undefined
 
-  constructor(roundMs: number, visit: (members: Member[]) => void) {
+  constructor(roundMs: number, visit: (members: Member[]) => Promise<void>) {
     this.timer = setInterval(() => {
       const members = this.turns[this.visits++ % TURNS_A_ROUND]
-      if (members?.size) visit([...members])
+      if (members?.size) this.visiting = visit([...members])
     }, roundMs / TURNS_A_ROUND).unref()
   }
 
@@ -21,7 +22,8 @@ export class Rounds<Member> {
     return () => turn?.delete(member)
   }
 
-  stop(): void {
+  async stop(): Promise<void> {
     clearInterval(this.timer)
+    await this.visiting
   }
 }

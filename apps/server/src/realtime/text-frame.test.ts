@@ -8,6 +8,6 @@ test.each([0, 125, 126, 65_535, 65_536])('a client reads a frame of %i bytes', (
   const receiver = new Receiver().on('message', (data, isBinary) =>
     heard.push([`${data}`, isBinary]),
   )
-  receiver.write(textFrame(text))
+  receiver.write(textFrame(Buffer.from(text)))
   expect(heard).toEqual([[text, false]])
 })

@@ -72,6 +72,8 @@ export function scopesHolding(table: Table, row: Row): ScopeKey[] {
   return holdersOf(table, row).map(({ kind, id }) => scopeKey(kind, id))
 }
 
+const MAX_MENDED_ROWS = 500
+
 const lists = new WeakMap<object, readonly unknown[]>()
 
 /** `Object.values`, kept until the table changes. Listing a large one afresh at each step is slow. */
@@ -87,14 +89,24 @@ export function rowsOf<Value>(rows: Readonly<Record<string, Value>>): readonly V
 // With no prototype it is a hash table from the start. A spread would make a class for each set of ids.
 function copyOf(rows: Record<string, Row> = {}): Record<string, Row> {
   const copy: Record<string, Row> = Object.create(null)
-  for (const id of Object.keys(rows)) copy[id] = rows[id] as Row
+  for (const row of rowsOf(rows)) copy[row.id] = row
+  lists.set(copy, rowsOf(rows))
   return copy
+}
+
+/** Mending a list is quicker than making it afresh, unless it is long and many rows change. */
+function relist(rows: object, before: Row | undefined, after: Row | null): void {
+  const old = lists.get(rows)
+  if (!old || old.length > MAX_MENDED_ROWS) return void lists.delete(rows)
+  const list = old.slice()
+  list.splice(before ? old.indexOf(before) : old.length, 1, ...(after ? [after] : []))
+  lists.set(rows, list)
 }
 
 export function emptyState(key: ScopeKey): ScopeState {
   const { kind, id } = parseScopeKey(key)
   const state: ScopeState = { id, info: null }
-  for (const table of tablesIn(kind)) if (!specOf(table).root) state[table] = copyOf()
+  for (const table of tablesIn(kind)) if (!specOf(table).root) state[table] = Object.create(null)
   return state
 }
 
@@ -114,8 +126,8 @@ export function writeRow(copy: ScopeState, original: ScopeState, change: RowChan
   }
   const rows =
     (copy[table] === original[table] ? undefined : copy[table]) ?? copyOf(original[table])
+  relist(rows, rows[id], row)
   if (row) rows[id] = row
   else delete rows[id]
-  lists.delete(rows)
   copy[table] = rows
 }

@@ -1,7 +1,11 @@
 import { dequal } from 'dequal/lite'
 import type { Change, World } from '../engine'
+import { weigherFor } from '../fairness/weights'
+import { adultsNeeded } from '../groups/walking-route'
 import { type Absence, type GroupState, type Occurrence, rowsOf, type Table } from '../model'
-import { statusOf } from './occurrences'
+import { dayAt, daysBetween } from '../time'
+import { ridingOn, statusOf } from './occurrences'
+import { WINDOW_DAYS } from './recurrence'
 
 /** How much of a group needs settling. Ask afresh each time: one stage's changes widen it for the next. */
 export interface Reach {
@@ -24,22 +28,33 @@ export function absenceCovers(absence: Absence, occurrence: Occurrence): boolean
 }
 
 /** Leaves out what only confirms a turn or marks its progress, since the best plan stays the best. */
-function asRotationSees({ riders, rides, raised, notice, ...trip }: Occurrence): object {
-  return {
-    ...trip,
-    riders: riders.map(({ childId, familyId, withdrawn }) => [childId, familyId, withdrawn]),
-    rides: rides.map(({ crew }) => crew.map((it) => [it.userId, it.familyId, it.assignedBy])),
+function asRotationSees(group: GroupState): (occurrence: Occurrence) => unknown[] {
+  const weigh = weigherFor(group)
+  return (occurrence) => {
+    const { riders, rides, weights, raised, notice, ...trip } = occurrence
+    return [
+      trip,
+      weigh(occurrence),
+      ridingOn(occurrence).length > 0 && adultsNeeded(group, occurrence),
+      rides.map(({ crew }) => crew.map((it) => [it.userId, it.familyId, it.assignedBy])),
+    ]
   }
 }
 
-function movesTurns({ before, after }: Change<'occurrences'>): boolean {
-  if (!before || !after) return true
-  // Rotation has counted on a ride starting and ending, but not on any other step.
-  const isUnforeseen = after.rides.some(({ status }, car) => {
+/** Rotation has counted on a ride starting and ending, but not on any other step. */
+function isUnforeseen(before: Occurrence, after: Occurrence): boolean {
+  return after.rides.some(({ status }, car) => {
     const was = before.rides[car]?.status
     return status !== was && was !== STATUS_BEFORE[status]
   })
-  return isUnforeseen || !dequal(asRotationSees(before), asRotationSees(after))
+}
+
+function movesTurns(group: GroupState, changes: Change<'occurrences'>[]): boolean {
+  const seen = asRotationSees(group)
+  return changes.some(
+    ({ before, after }) =>
+      !before || !after || isUnforeseen(before, after) || !dequal(seen(before), seen(after)),
+  )
 }
 
 export function wholeOf(group: GroupState): Reach {
@@ -51,6 +66,11 @@ export function reachOfChanges(world: World, group: GroupState): Reach {
   const isWide = (): boolean => world.tablesWritten.some((it) => !NARROW_TABLES.includes(it))
   const absences = (): Absence[] =>
     world.changed('absences').flatMap(({ before, after }) => [before ?? [], after ?? []].flat())
+  // Rotation also plans for dates that have no occurrence yet.
+  const reachesProjected = ({ lastDate }: Absence): boolean =>
+    daysBetween(dayAt(world.now, group.info.zone), lastDate) >= WINDOW_DAYS - 1
+  // Their marks are made without settling.
+  const running = rowsOf(group.occurrences).filter((it) => statusOf(it) === 'in_progress')
   return {
     occurrences(): readonly Occurrence[] {
       const all = rowsOf(group.occurrences)
@@ -60,12 +80,13 @@ export function reachOfChanges(world: World, group: GroupState): Reach {
       return all.filter(
         (it) =>
           changed.has(it) ||
-          // Its marks are made without settling.
-          statusOf(it) === 'in_progress' ||
+          running.includes(it) ||
           away.some((absence) => absenceCovers(absence, it)),
       )
     },
     rotation: () =>
-      isWide() || absences().length > 0 || world.changed('occurrences').some(movesTurns),
+      isWide() ||
+      absences().some(reachesProjected) ||
+      movesTurns(group, world.changed('occurrences')),
   }
 }

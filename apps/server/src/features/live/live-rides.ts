@@ -175,6 +175,6 @@ export class LiveRides {
     entry.track = track
     entry.position = position
     const frame: ServerFrame = { type: 'position', rideId: entry.ids.rideId, position }
-    this.hub.broadcast(ride.followerIds, JSON.stringify(frame))
+    this.hub.broadcast(ride.followerIds, Buffer.from(JSON.stringify(frame)))
   }
 }

@@ -3,20 +3,27 @@ import type { Router } from '../../http/router'
 import { type Audience, audienceOf, shownUpdate } from '../../realtime/shown-update'
 import type { Services } from '../../services'
 
+const COMMA = Buffer.from(',')
+const TAIL = Buffer.from(']}')
+
 /** Passes what any process commits to the sockets of this one. */
 export function fanOut(_router: Router, { bus, hub }: Services): void {
   bus.on('commit', async ({ commandId, updates }) => {
-    const byReader = new Map<string, string[]>()
+    const byReader = new Map<string, Buffer[]>()
+    const head = Buffer.from(
+      `{"type":"changes","commandId":${JSON.stringify(commandId)},"updates":[`,
+    )
     for (const update of updates) {
-      const texts: Partial<Record<Audience, string>> = {}
+      const texts: Partial<Record<Audience, Buffer>> = {}
       for (const userId of update.readers.filter((it) => hub.has(it))) {
         const audience = audienceOf(update, userId)
-        texts[audience] ??= JSON.stringify(shownUpdate(update, audience))
-        byReader.set(userId, [...(byReader.get(userId) ?? []), texts[audience]])
+        texts[audience] ??= Buffer.from(JSON.stringify(shownUpdate(update, audience)))
+        const earlier = byReader.get(userId)
+        if (earlier) earlier.push(COMMA, texts[audience])
+        else byReader.set(userId, [head, texts[audience]])
       }
     }
-    const head = `{"type":"changes","commandId":${JSON.stringify(commandId)},"updates":`
-    for (const [userId, parts] of byReader) hub.broadcast([userId], `${head}[${parts.join(',')}]}`)
+    for (const [userId, parts] of byReader) hub.broadcast([userId], ...parts, TAIL)
 
     const formerReaders = new Set(updates.flatMap((update) => update.formerReaders))
     await Promise.all(

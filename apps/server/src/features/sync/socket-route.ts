@@ -10,7 +10,7 @@ import { hashToken } from '../auth/tokens'
 import { Heartbeats } from './heartbeats'
 
 const HELLO_TIMEOUT_MS = 10_000
-const FIXES_GATHER_MS = 25
+const FIXES_GATHER_MS = 40
 const MAX_FRAMES_PER_HEARTBEAT = 2000
 
 function parseFrame(data: unknown): ClientFrame | undefined {
