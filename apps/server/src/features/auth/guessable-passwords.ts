@@ -10,8 +10,8 @@ const LOOK_ALIKES: Record<string, string> = {
   o: '[o0]',
   s: '[s$5]',
 }
-/** What is left once the words that a guesser would try first are taken out. */
-const MIN_REMAINDER_LENGTH = 8
+/** Each word that a guesser would try first counts as one character. */
+const MIN_EFFECTIVE_LENGTH = 8
 
 export const isCommon = (password: string): boolean => COMMON_PASSWORDS.has(password.toLowerCase())
 
@@ -21,9 +21,8 @@ export function leansOnContext(password: string, context: string[]): boolean {
   const patterns = [...PRODUCT_WORDS, ...contextWords]
     .sort((a, b) => b.length - a.length)
     .map((word) => word.replace(/./gu, (letter) => LOOK_ALIKES[letter] ?? letter))
-  const lowered = password.toLowerCase()
-  const remainder = lowered.replace(new RegExp(patterns.join('|'), 'gu'), '')
-  if (remainder === lowered) return false
-  const rest = remainder.replace(/\s/g, '')
-  return rest.length < MIN_REMAINDER_LENGTH || isCommon(rest)
+  const between = password.toLowerCase().split(new RegExp(patterns.join('|'), 'u'))
+  const words = between.length - 1
+  const rest = between.join('')
+  return words > 0 && (rest.length + words < MIN_EFFECTIVE_LENGTH || isCommon(rest.trim()))
 }
