@@ -1,6 +1,6 @@
-import { messagesOf, specOf, TABLE_NAMES } from '@carpool/domain'
+import { messagesOf, notify, specOf, TABLE_NAMES } from '@carpool/domain'
 import { expect, onTestFinished, test } from 'vitest'
-import { nodeHost } from '../testing'
+import { dumpDatabase, nodeHost } from '../testing'
 import { eventually, mondayRide, rideUnderWay, serverForTest } from '../testing/stories'
 import { JOB } from './engine'
 
@@ -60,6 +60,30 @@ test('a write that fails takes none of its batch with it, and leaves nothing beh
   ])
   await server.catchUp()
   expect(messagesOf(sam.group).map(({ text }) => text)).toEqual(['a', 'bb'])
+})
+
+test('each alert is stored once, though its inbox is new, not loaded, or written by another server', async () => {
+  const { server, parents } = await mondayRide()
+  const userIds = [...parents, await server.signUp('Tom Diaz')].map(({ id }) => id)
+  await server.restart()
+  const peer = process.env.TEST_DATABASE_URL ? await server.startPeer() : undefined
+  onTestFinished(() => peer?.stop())
+  const titles = ['One', 'Two', 'Three', 'Four', 'Five', 'Six']
+  await Promise.all(
+    titles.map((title, index) =>
+      ((index % 2 && peer) || server).services.engine.perform(JOB, (world) =>
+        notify(world, userIds, { topic: 'people', title, body: 'A drill' }),
+      ),
+    ),
+  )
+  const { notifications } = await dumpDatabase(server.services.db)
+  expect(notifications.filter((it) => it.includes('A drill'))).toHaveLength(6 * 3)
+  for (const userId of userIds) {
+    const inbox = await server.services.engine.read(JOB, (world) => world.inbox(userId))
+    expect(Object.values(inbox.notifications).map(({ title }) => title)).toEqual(
+      expect.arrayContaining(titles),
+    )
+  }
 })
 
 test.runIf(process.env.TEST_DATABASE_URL)(
