@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest'
 import { HOUSEHOLDS, schoolWeek } from '../testing'
+import { childName } from './members'
 
 function worksFor(town, carer, { userId, familyId }) {
   const code = town.do(userId, 'inviteAdult', { familyId, role: 'carer' })
@@ -18,8 +19,8 @@ test("someone who stays in a group only as another family's carer does not organ
   })
 })
 
-test('a child whose family is removed on the way home keeps their stop until they are there', () => {
-  const { town, groupId, parents, childIds, ids, assign, clock } = schoolWeek(2, {
+test('a child whose family is removed on the way home keeps their stop and name while they are needed', () => {
+  const { town, groupId, parents, childIds, group, ids, assign, clock } = schoolWeek(2, {
     direction: 'from',
   })
   const [sam, priya] = parents
@@ -31,6 +32,9 @@ test('a child whose family is removed on the way home keeps their stop until the
   town.do(sam.userId, 'markRiders', { ...ride, mark: 'picked_up' })
   town.do(sam.userId, 'removeFamily', { groupId, familyId: priya.familyId })
   expect(places()).toContainEqual(HOUSEHOLDS[1].home)
+  expect(childName(group(), priya.childIds[0])).toBe('Ben')
   town.do(sam.userId, 'markRiders', { ...ride, mark: 'dropped_off' })
   expect(places()).not.toContainEqual(HOUSEHOLDS[1].home)
+  town.do(sam.userId, 'endRide', ride)
+  expect(JSON.stringify(group())).not.toContain('Ben')
 })

@@ -56,7 +56,13 @@ function guestNamed(group: GroupState, guestId: string): string | undefined {
 }
 
 export function childName(group: GroupState, childId: string): string {
-  return childIn(group, childId)?.firstName ?? 'A former rider'
+  return childIn(group, childId)?.firstName ?? riderNamed(group, childId) ?? 'A former rider'
+}
+
+function riderNamed(group: GroupState, childId: string): string | undefined {
+  return Object.values(group.occurrences)
+    .flatMap(({ riders }) => riders)
+    .find((it) => it.childId === childId && it.firstName)?.firstName
 }
 
 export function travelModeOf(group: GroupState): TravelMode {

@@ -1,7 +1,19 @@
 import type { World } from '../engine'
 import { mergeHomes } from '../homes/merge-homes'
-import { type GroupAdult, type GroupChild, type GroupState, linkId } from '../model'
+import { type GroupAdult, type GroupChild, type GroupState, linkId, rowsOf } from '../model'
 import { childIn, currentFamilies, possibleOrganisers } from './members'
+
+/** The driver still has to call a child in the car by name. */
+function keepNameOnRide(world: World, group: GroupState, { childId, firstName }: GroupChild): void {
+  for (const occurrence of rowsOf(group.occurrences)) {
+    for (const { id } of occurrence.rides.filter(({ status }) => status === 'in_progress')) {
+      world.edit('occurrences', occurrence, ({ riders }) => {
+        const rider = riders.find((it) => it.childId === childId && it.rideId === id)
+        if (rider) rider.firstName = firstName
+      })
+    }
+  }
+}
 
 /** Copies into a group what every member may know of its families: names, roles and seats. */
 export function syncRoster(world: World, group: GroupState): void {
@@ -48,7 +60,10 @@ export function syncRoster(world: World, group: GroupState): void {
         otherHome: null,
       }),
     )
+  const listed = rowsOf(group.groupChildren)
   world.replace('groupChildren', group.groupChildren, mergeHomes(world, group, families, children))
+  for (const child of listed)
+    if (!childIn(group, child.childId)) keepNameOnRide(world, group, child)
 
   const coOrganiserIds = group.info.coOrganiserIds.filter(
     (id) =>

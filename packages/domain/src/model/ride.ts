@@ -19,6 +19,8 @@ export const rider = z.object({
   approachedAt: instant.nullable(),
   /** The time at their door that their family last knew. */
   toldDoorAt: instant.nullable(),
+  /** Only for a child who has left the group mid-ride, and until that ride ends. */
+  firstName: z.string().optional(),
 })
 export type Rider = z.infer<typeof rider>
 
@@ -47,7 +49,7 @@ const plannedStop = z.object({
 })
 export type PlannedStop = z.infer<typeof plannedStop>
 
-/** A ride's order and times. It holds no address, so every member may see it. */
+/** A ride's order and times. It holds no address, and every welcomed family may see it. */
 export const plan = z.object({
   /** A keyed digest of the places and choices that the order was worked out from. */
   digest: z.string(),

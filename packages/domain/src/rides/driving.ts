@@ -66,6 +66,7 @@ function complete(subject: RideSubject, endedAt: number | null): void {
     // On a walk, someone who could not come is not credited, although nobody took their place.
     draft.crew = ride.crew.filter(({ coverAskedAt }, place) => place === 0 || coverAskedAt === null)
     if (endedAt !== null) record(subject, draft, 'ended', endedAt)
+    for (const rider of whole.riders) if (rider.rideId === ride.id) delete rider.firstName
     whole.weights ??= weigherFor(group)(occurrence)
   })
 }
