@@ -24,6 +24,7 @@ test('three forms lead from an invite link to children on trips, and removal tak
   const {
     groupId,
     parents: [sam],
+    clock,
   } = await schoolWeek(server, 1)
   const [organiser, newcomer] = [await phone(sam), await phone()]
   await newcomer.goto(`/join/${await sam.inviteCode()}`)
@@ -42,8 +43,10 @@ test('three forms lead from an invite link to children on trips, and removal tak
   const rides = newcomer.getByRole('button', { name: /^7:30/ })
   await expect(rides.nth(1)).toContainText(/(Ben and Isha|Isha and Ben) ride/)
   await expect(rides.nth(0)).toContainText('Isha rides with Sam Lee')
+  await clock('11 07:00')
   await newcomer.goto('/')
   await sees(newcomer, 'Waiting for a welcome')
+  await sees(newcomer, 'to see when and where to be ready')
   await seesNo(newcomer, 'not on any trip')
   await newcomer.goto(`/groups/${groupId}?tab=members`)
   await choice(newcomer, 'switch', 'Kiran rides regularly').click()

@@ -8,6 +8,7 @@ import {
   scopeKey,
   type UserState,
 } from '../model'
+import { shownState } from './shown'
 
 export function familyIdsOf(user: UserState): string[] {
   return Object.values(user.familyMembers)
@@ -47,9 +48,12 @@ export function readersOf(key: ScopeKey, state: ScopeState): string[] {
   return [...new Set(Object.values(adults).map((adult) => adult.userId))]
 }
 
+/** An adult's groups, as their devices may see them. */
 export function groupsOfUser(world: World, userId: string): GroupState[] {
   const scopes = scopesReadBy(world, userId).map(parseScopeKey)
   const groupIds = scopes.filter(({ kind }) => kind === 'group').map(({ id }) => id)
   world.need('group', groupIds)
-  return groupIds.map((groupId) => world.group(groupId))
+  return groupIds
+    .map((groupId) => scopeKey('group', groupId))
+    .map((key) => shownState(key, world.state(key), userId) as GroupState)
 }

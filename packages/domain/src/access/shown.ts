@@ -23,7 +23,7 @@ export function newcomersIn(key: ScopeKey, state: ScopeState): string[] {
 
 function shownRow(table: Table, row: Row, toNewcomer: boolean): Row {
   const { untilWelcomed } = specOf(table)
-  return toNewcomer && untilWelcomed ? { ...row, ...untilWelcomed } : row
+  return toNewcomer && untilWelcomed ? { ...row, ...untilWelcomed(row) } : row
 }
 
 /** Changes as a device may see them. */

@@ -1,3 +1,4 @@
+import { isWelcomed } from '../access'
 import { userIdsOf } from '../groups/members'
 import { homesOf } from '../homes/homes-of'
 import { contactFor } from '../links/guests'
@@ -67,11 +68,13 @@ function departureNews(occurrence: Occurrence, ride: Ride): News[] {
 
 function doorNews(group: GroupState, occurrence: Occurrence, ride: Ride): News[] {
   const what = occurrence.direction === 'to' ? 'pickup' : 'drop-off'
+  const welcomedHomesOf = (rider: Rider): string[] =>
+    homesOf(group, rider).filter((familyId) => isWelcomed(group, familyId))
   return familyDoorsOf(group, occurrence, ride)
     .filter(({ rider }) => hasShifted(rider.toldDoorAt, firmDoorAt(occurrence, rider)))
     .map(({ stop, rider, forWhom }) => ({
       occurrence,
-      userIds: userIdsOf(group, homesOf(group, rider)).filter((userId) => !isCrew(ride, userId)),
+      userIds: userIdsOf(group, welcomedHomesOf(rider)).filter((userId) => !isCrew(ride, userId)),
       topic: 'schedule',
       title: `New ${what} time`,
       summary: `with a new ${what} time`,

@@ -42,7 +42,7 @@ export const joinGroup = onFamily.command({
     notify(world, organiserIdsOf(group), {
       topic: 'people',
       title: `${family.info.name} joined ${group.info.name}`,
-      body: 'Welcome them if you know them. Until then they see no addresses and do not drive.',
+      body: 'Welcome them if you know them. Until then they see no addresses or pickup times, and do not drive.',
       groupId: group.id,
     })
     return { id: group.id }

@@ -1,6 +1,7 @@
+import { isImminent } from '../alerts/about-ride'
 import { missing, type World } from '../engine'
 import { EMPTY_TALLY } from '../fairness/ledger'
-import { type GroupState, linkId } from '../model'
+import { type GroupState, linkId, rowsOf } from '../model'
 import { childIn, familyIn } from './members'
 import { syncRoster } from './roster'
 
@@ -34,9 +35,18 @@ export function admitFamily(
   }
 }
 
+/** Its children were seated heedless of their doors, so their seats become drafts again. */
 export function welcome(world: World, group: GroupState, familyId: string): void {
   const family = familyIn(group, familyId)
-  if (family?.welcomedAt === null) world.edit('groupFamilies', family, { welcomedAt: world.now })
+  if (family?.welcomedAt !== null) return
+  world.edit('groupFamilies', family, { welcomedAt: world.now })
+  for (const occurrence of rowsOf(group.occurrences)) {
+    if (occurrence.rides.length === 1 || isImminent(occurrence, world.now)) continue
+    world.edit('occurrences', occurrence, ({ riders }) => {
+      for (const it of riders)
+        if (it.familyId === familyId && it.seatedBy === 'plan') it.seatedBy = null
+    })
+  }
 }
 
 /** A child who is put on a repeating trip rides regularly. */

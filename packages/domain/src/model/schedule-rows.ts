@@ -63,3 +63,23 @@ export const occurrenceRow = tripDetails.extend({
   notice: z.object({ at: instant, seenByFamilyIds: z.array(id) }).nullable(),
 })
 export type Occurrence = z.infer<typeof occurrenceRow>
+
+/**
+ * Leaves out all that is worked out from where people live. The time from a door to three venues
+ * gives the door away, as does the time to a pin that the reader can move.
+ */
+export function withoutWhereabouts(occurrence: Occurrence): Occurrence {
+  return {
+    ...occurrence,
+    meetingPoint: null,
+    raised: [],
+    riders: occurrence.riders.map((it) => ({ ...it, approachedAt: null, toldDoorAt: null })),
+    rides: occurrence.rides.map((it) => ({
+      ...it,
+      plan: null,
+      handOrder: null,
+      toldDepartAt: null,
+      events: it.events.filter(({ type }) => type !== 'approaching'),
+    })),
+  }
+}

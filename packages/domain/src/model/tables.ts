@@ -11,7 +11,7 @@ import {
   skipRangeRow,
 } from './group-rows'
 import { rideLinkRow } from './ride-link-row'
-import { occurrenceRow, seriesRow } from './schedule-rows'
+import { occurrenceRow, seriesRow, withoutWhereabouts } from './schedule-rows'
 import { bookingRow, notificationRow, readMarkRow, unavailabilityRow, userRow } from './user-rows'
 
 /**
@@ -28,8 +28,8 @@ export interface TableSpec {
   root?: true
   /** Kept on the server. People see it only through a view. */
   secret?: true
-  /** Fields that hold addresses, and what a family gets in their place until it is welcomed. */
-  untilWelcomed?: Record<string, unknown>
+  /** What a family gets, until it is welcomed, in place of the fields that give an address away. */
+  untilWelcomed?(row: object): object
   /** Old rows leave their scope, and are read from the database a page at a time. */
   archives?: true
 }
@@ -54,15 +54,24 @@ export const TABLES = {
     secret: true,
   },
 
-  groups: { row: groupRow, in: { group: ['id'] }, root: true, untilWelcomed: { route: [] } },
+  groups: {
+    row: groupRow,
+    in: { group: ['id'] },
+    root: true,
+    untilWelcomed: () => ({ route: [] }),
+  },
   groupFamilies: { row: groupFamilyRow, in: { group: ['groupId'], family: ['familyId'] } },
   groupAdults: { row: groupAdultRow, in: { group: ['groupId'] } },
   groupChildren: { row: groupChildRow, in: { group: ['groupId'] } },
-  series: { row: seriesRow, in: { group: ['groupId'] }, untilWelcomed: { meetingPoint: null } },
+  series: {
+    row: seriesRow,
+    in: { group: ['groupId'] },
+    untilWelcomed: () => ({ meetingPoint: null }),
+  },
   occurrences: {
     row: occurrenceRow,
     in: { group: ['groupId'] },
-    untilWelcomed: { meetingPoint: null },
+    untilWelcomed: withoutWhereabouts,
     archives: true,
   },
   skipRanges: { row: skipRangeRow, in: { group: ['groupId'] } },

@@ -1,3 +1,4 @@
+import { isWelcomed } from '../access'
 import type { World } from '../engine'
 import type { Direction, GroupState, Occurrence, Ride, Rider } from '../model'
 import { type Point, pointKey } from '../places'
@@ -62,8 +63,11 @@ function seaterFor(world: World, group: GroupState, roundsPerTrip: number): Seat
   return ({ occurrence, cars, parties }) => {
     const { place, direction } = occurrence
     const starts = cars.map(({ ride }) => startOf(world, ride) ?? place)
-    const doors = parties.map(
-      ({ riders }) => siteFor(world, group, occurrence, riders[0])?.place ?? place,
+    // A newcomer who was seated by their pin could move it about, and see whose car passes where.
+    const doors = parties.map(({ riders: [rider] }) =>
+      isWelcomed(group, rider.familyId)
+        ? (siteFor(world, group, occurrence, rider)?.place ?? place)
+        : place,
     )
     const points = new Map([place, ...doors, ...starts].map((point) => [pointKey(point), point]))
     const keys = [...points.keys()]

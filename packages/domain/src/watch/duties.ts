@@ -157,12 +157,13 @@ export function doorDuties(group: GroupState, occurrence: Occurrence, ride: Ride
     ({ rider }) => rider.familyId !== lead.familyId,
   )
   return doors.map(({ stop, rider: { familyId, childId }, forWhom }) => {
-    const isHidden = stop.place === 'shared' && !isWelcomed(group, familyId)
-    const where = isHidden
-      ? ' It is not at your door. Ask an organiser to welcome you, to see where.'
-      : ''
+    const mayKnow = isWelcomed(group, familyId)
+    const beReady = (locale: string): string =>
+      mayKnow
+        ? `Be ready at ${clock(stop.at, occurrence.zone, locale)}`
+        : 'Ask an organiser to welcome you, to see when and where to be ready'
     return {
-      key: `door:${childId}`,
+      key: `${mayKnow ? 'door' : 'welcome'}:${childId}`,
       at: evening,
       until: evening + 3 * HOUR_MS,
       carryOut: (world) =>
@@ -175,7 +176,7 @@ export function doorDuties(group: GroupState, occurrence: Occurrence, ride: Ride
             'reminder',
             `Pickup tomorrow${forWhom}`,
             (name, locale) =>
-              `Be ready at ${clock(stop.at, occurrence.zone, locale)} for ${name}, with ${adultName(group, lead.userId)}.${where}`,
+              `${beReady(locale)} for ${name}, with ${adultName(group, lead.userId)}.`,
           ),
         ),
     }

@@ -17,7 +17,7 @@ export function AwaitingWelcome({ group, viewer }: InGroup): ReactElement | null
     <Notice
       icon="clock"
       title="Waiting for a welcome"
-      body={`Until an organiser of ${group.info.name} welcomes your family, you see no addresses or live rides, and do not drive.`}
+      body={`Until an organiser of ${group.info.name} welcomes your family, you see no addresses, pickup times or live rides, and do not drive.`}
     />
   )
 }
@@ -64,7 +64,7 @@ export function GroupNotices({ group, viewer, now }: InGroup & { now: number }):
           tone="action"
           icon="invite"
           title={`The ${newcomer.name} family joined ${group.info.name}`}
-          body="If you know them, welcome them, so that they can drive and follow rides."
+          body="If you know them, welcome them, so that they can see their pickup times, drive and follow rides."
         >
           <Button
             kind="quiet"

@@ -37,6 +37,7 @@ import {
   ownTimeLine,
   plannedClock,
   riderNames,
+  roleLine,
 } from '../rides/ride-words'
 import { usePosition } from '../rides/use-position'
 import { headlineOf, signalLine } from '../track/headline'
@@ -170,6 +171,14 @@ function useLead(item: AgendaItem, now: number): Lead {
       title: `${crewNames(item)} has not set off`,
       line: 'They may just have forgotten to tap Start.',
       buttons,
+    }
+  }
+  if (viewer.welcomedFamilyIds.length === 0) {
+    return {
+      tone: 'attention',
+      title: roleLine(item),
+      line: 'Ask an organiser to welcome you, to see when and where to be ready.',
+      buttons: open('Details'),
     }
   }
   const when = ownTimeLine(item) ?? `Pickup at ${plannedClock(item, at)}`

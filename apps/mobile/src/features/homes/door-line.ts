@@ -9,12 +9,11 @@ function doorName({ group, viewer }: AgendaItem, rider: Rider): string {
   return own.includes(rider.familyId) ? 'our home' : 'their other home'
 }
 
-/** A family that is not yet welcomed is not told where, but must not wait at home. */
 function sharedStopName({ group, occurrence, ride }: AgendaItem, rider: Rider): string | undefined {
   const stop = doorOf(ride, rider.childId)
   if (stop?.place !== 'shared') return undefined
   const place = occurrence.meetingPoint ?? group.info.route.find(({ id }) => id === stop.id)?.place
-  return place?.label ?? 'a meeting point, shown once you are welcomed'
+  return place?.label
 }
 
 /** "From the Lee home", for riders with two homes or a meeting point. Empty for those at their one door. */

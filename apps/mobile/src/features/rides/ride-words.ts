@@ -48,13 +48,14 @@ export function plannedClock({ occurrence, ride }: AgendaItem, at: number): stri
 
 /** When my part in a coming ride is: "Leave at 7:37", "Pickup at 7:46", "Home at 3:22". */
 export function ownTimeLine(item: AgendaItem): string | undefined {
-  const { occurrence, ride, role, at } = item
+  const { viewer, occurrence, ride, role, at } = item
   if (occurrence.cancelledBy !== null || ride.status !== 'scheduled') return undefined
   const [childId] = ownRiding(item)
   const unlessSame = (verb: string, time = occurrence.at): string | undefined =>
     time === occurrence.at ? undefined : `${verb} at ${plannedClock(item, time)}`
   if (role === 'driving') return unlessSame('Leave', at)
   if (!childId || ride.crew.length === 0) return undefined
+  if (viewer.welcomedFamilyIds.length === 0) return 'Your stop shows once you are welcomed'
   if (occurrence.direction === 'to') return unlessSame('Pickup', at)
   const stop = doorOf(ride, childId)
   return unlessSame(stop?.place === 'door' ? 'Home' : 'Back', stop?.at)

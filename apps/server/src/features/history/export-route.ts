@@ -6,6 +6,7 @@ import {
   type Row,
   scopeKey,
   shownState,
+  withoutWhereabouts,
 } from '@carpool/domain'
 import type { Router } from '../../http/router'
 import type { Services } from '../../services'
@@ -52,7 +53,7 @@ export function exportRoute(router: Router, { db, engine }: Services): void {
     const rides: object[] = []
     for (const groupId of held.groupIds) {
       for await (const trips of allCompletedTrips(db, { groupId }))
-        rides.push(...trips.flatMap(ourPartIn))
+        rides.push(...trips.map(withoutWhereabouts).flatMap(ourPartIn))
     }
     return {
       family: held.family,
