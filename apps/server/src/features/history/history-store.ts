@@ -1,8 +1,9 @@
+import { setImmediate } from 'node:timers/promises'
 import type { Message, Occurrence } from '@carpool/domain'
 import { decodeRow, rowText } from '../../db/row-codec'
 import { type Db, untyped } from '../../db/schema'
 
-const PAGE_SIZE = 200
+const PAGE_SIZE = 50
 
 export async function archivedMessages(
   db: Db,
@@ -57,9 +58,14 @@ export async function completedTrips(
 }
 
 export async function* allCompletedTrips(db: Db, query: TripQuery): AsyncGenerator<Occurrence[]> {
-  const { trips, more } = await completedTrips(db, query)
-  yield trips
-  if (more) yield* allCompletedTrips(db, { ...query, before: trips.at(-1) })
+  for (let { before } = query; ; ) {
+    const { trips, more } = await completedTrips(db, { ...query, before })
+    yield trips
+    if (!more) return
+    before = trips.at(-1)
+    // SQLite never yields by itself, and years of history would keep live rides waiting.
+    await setImmediate()
+  }
 }
 
 export async function allGroupIds(db: Db): Promise<string[]> {

@@ -20,12 +20,12 @@ export function statsJob(_router: Router, { db, engine, jobs }: Services): void 
       const group = world.findGroup(groupId)
       return group && talliesOf(group)
     }
+    await setImmediate()
     const stored = await engine.read(JOB, storedIn)
     if (!stored) return
     let tallies = Object.fromEntries(Object.keys(stored).map((familyId) => [familyId, EMPTY_TALLY]))
     for await (const trips of allCompletedTrips(db, { groupId, archivedOnly: true })) {
       tallies = addToTallies(tallies, trips.map(ledgerEntryOf))
-      await setImmediate()
     }
     if (isDeepStrictEqual(tallies, stored)) return
     await engine.perform(JOB, (world) => {
