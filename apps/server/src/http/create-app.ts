@@ -86,7 +86,12 @@ export async function createApp(config: Config, log: FastifyBaseLogger): Promise
   )
   // The web app is served from here, except by Expo's development server, on another local port.
   if (!config.PUBLIC_URL) await app.register(cors, { origin: LOCAL_ORIGIN })
-  await app.register(compress, { encodings: ['gzip'], threshold: 8192, globalDecompression: false })
+  await app.register(compress, {
+    encodings: ['gzip'],
+    threshold: 8192,
+    globalDecompression: false,
+    zlibOptions: { level: 3 },
+  })
   await app.register(websocket, {
     options: { maxPayload: MAX_FRAME_BYTES },
     // A broken or oversized frame is the sender's fault, and not worth a line in the log.

@@ -24,7 +24,7 @@ test.each([4, 7])(
     }
 
     for (let day = 0; day < 6; day++) {
-      for (let count = 0; count < 6; count++) {
+      for (let count = 0; count < 9; count++) {
         const [trip, { userId, familyId, childIds: own }] = [pick(coming().slice(1)), pick(parents)]
         const ids = rideIds(trip)
         const days = { firstDate: trip.date, lastDate: trip.date }
@@ -35,6 +35,8 @@ test.each([4, 7])(
           [organiser, 'cancelOccurrence', ids],
           [organiser, 'editOccurrence', { ...ids, time: '08:10' }],
           [userId, 'markNotRiding', { familyId, childId: own[0], ...days }],
+          [userId, 'addAway', days],
+          [userId, 'editProfile', { seats: pick([2, 4, 6]) }],
         ])
         town.try(by, name, input)
         expectSettled(name)

@@ -13,8 +13,18 @@ export interface Reach {
   rotation(): boolean
 }
 
-/** A change to any other table may bear on every occurrence. */
-const NARROW_TABLES: Table[] = ['occurrences', 'absences', 'notifications']
+/**
+ * A change to any other table may bear on every occurrence. What a group needs to know of its
+ * adults is copied to its roster, which is such a table.
+ */
+const NARROW_TABLES: Table[] = [
+  'occurrences',
+  'absences',
+  'unavailability',
+  'notifications',
+  'users',
+  'familyMembers',
+]
 
 const STATUS_BEFORE = { scheduled: null, in_progress: 'scheduled', completed: 'in_progress' }
 
@@ -86,6 +96,7 @@ export function reachOfChanges(world: World, group: GroupState): Reach {
     },
     rotation: () =>
       isWide() ||
+      world.tablesWritten.includes('unavailability') ||
       absences().some(reachesProjected) ||
       movesTurns(group, world.changed('occurrences')),
   }
