@@ -77,7 +77,7 @@ test('a parent with only a keyboard signs in, changes plans, adds a trip, chats 
   await test.step('Chat', async () => {
     await press(tab('Chat'))
     await type('Message', 'On my way')
-    await press(button(page, 'Send'))
+    await page.keyboard.press('Enter')
     await expect.poll(() => messagesOf(priya.group).at(-1)?.text).toBe('On my way')
     await press(button(page, 'Back'))
   })

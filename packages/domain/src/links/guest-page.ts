@@ -98,7 +98,7 @@ function followerSheet(subject: LinkSubject, riders: Rider[]): GuestPage['sheet'
   const { world, group, occurrence, ride, link } = subject
   const own = riders.filter(({ familyId }) => familyId === link.familyId)
   const places = placesByStop(world, group, { ...occurrence, riders: own }, ride)
-  return { start: null, children: [], places }
+  return { start: null, children: [], phones: {}, places }
 }
 
 export function guestPageOf(subject: LinkSubject): GuestPage | Refusal {

@@ -1,6 +1,8 @@
 import { z } from 'zod'
 import { anyMember, isWelcomed, onRide, type Viewer, viewerOf } from '../access'
+import { isRefusal, type World } from '../engine'
 import { childIn, organiserIdsOf, userIdsOf } from '../groups/members'
+import { groupPhones } from '../groups/roles'
 import { ownChild } from '../homes/custody'
 import { homesOf } from '../homes/homes-of'
 import { isPresent } from '../links/guests'
@@ -35,6 +37,21 @@ export function mayFollow(
   return followersOf(group, occurrence, ride).includes(viewer.userId)
 }
 
+function phonesFor(
+  world: World,
+  group: GroupState,
+  occurrence: Occurrence,
+  ride: Ride,
+): Record<string, string> {
+  const phones = groupPhones.read(world, { groupId: group.id })
+  const userIds = userIdsOf(
+    group,
+    ridersIn(occurrence, ride).map(({ familyId }) => familyId),
+  )
+  if (isRefusal(phones)) return {}
+  return Object.fromEntries(Object.entries(phones).filter(([userId]) => userIds.includes(userId)))
+}
+
 export const rideSheet = onRide.view({
   summary: "A ride's addresses and its children's notes, as far as the caller may see them",
   input: {},
@@ -45,6 +62,8 @@ export const rideSheet = onRide.view({
     children: z.array(
       z.object({ childId: field.id, notes: z.string(), needsBooster: z.boolean() }),
     ),
+    /** For a driver, the numbers of the riders' adults, by user id. A call may work where data does not. */
+    phones: z.record(z.string(), z.string()),
   }),
   guard: anyMember,
   read({ world, group, viewer, occurrence, ride }) {
@@ -68,6 +87,10 @@ export const rideSheet = onRide.view({
         ? placesByStop(world, group, occurrence, ride)
         : { [DESTINATION_STOP]: occurrence.place },
       children,
+      phones:
+        current && isCrew(ride, world.userId ?? '')
+          ? phonesFor(world, group, occurrence, ride)
+          : {},
     }
   },
 })

@@ -9,7 +9,7 @@ import { addDays, DAY_MS, dayAt } from '../time'
 import { dutiesOf, keepWatch } from '../watch/keep-watch'
 import { settleGroups } from './settle'
 
-const RECENT_DAYS = 7
+export const RECENT_DAYS = 7
 /** Time changes nothing about a ride that is further off than this. */
 const NEAR_MS = 8 * DAY_MS
 

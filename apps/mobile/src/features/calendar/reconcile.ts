@@ -1,7 +1,8 @@
-import { type CalendarEvent, DAY_MS, occurrenceIdIn } from '@carpool/domain'
+import { type CalendarEvent, DAY_MS, occurrenceIdIn, RECENT_DAYS } from '@carpool/domain'
 import type { StoredEvent, WritableCalendar } from '@/platform/calendar'
 
-const PAST_DAYS = 7
+/** An archived ride is no longer on the device, and its event must not go with it. */
+const PAST_DAYS = RECENT_DAYS - 1
 const FUTURE_DAYS = 440
 
 const isSame = (stored: StoredEvent, wanted: CalendarEvent): boolean =>

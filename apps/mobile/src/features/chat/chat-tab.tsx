@@ -6,6 +6,7 @@ import { client } from '@/data/client'
 import { act } from '@/data/commands'
 import { useClient, useUser } from '@/data/state'
 import { Button, IconButton } from '@/ui/button'
+import { onEnter } from '@/ui/enter-key'
 import { Row, Stack } from '@/ui/layout'
 import { COLUMN, Footer } from '@/ui/screen'
 import { Empty } from '@/ui/states'
@@ -26,6 +27,7 @@ function Composer({ groupId, userId }: { groupId: string; userId: string }): Rea
   }
 
   async function send(): Promise<void> {
+    if (text.trim() === '') return
     type('')
     if (!(await act('sendMessage', { groupId, text }))) type(text + (drafts.get(key) ?? ''))
   }
@@ -44,6 +46,7 @@ function Composer({ groupId, userId }: { groupId: string; userId: string }): Rea
           numberOfLines={text.length > 30 ? 3 : 1}
           value={text}
           onChange={type}
+          onKeyPress={onEnter(send)}
           style={{ flex: 1, maxHeight: 120, borderRadius: 24 }}
         />
         <IconButton label="Send" icon="send" disabled={text.trim() === ''} onPress={send} />

@@ -61,6 +61,7 @@ export function NextStop({
         <CallFamilies
           group={group}
           viewer={item.viewer}
+          phones={sheet?.phones}
           familyIds={ridersAt(occurrence, stop).map(({ familyId }) => familyId)}
         />
       </Row>

@@ -15,7 +15,10 @@ interface Props {
   quiet?: boolean
 }
 
-function usePhones(group: GroupState, viewer: Viewer): ViewOutput<'groupPhones'> | undefined {
+export function usePhones(
+  group: GroupState,
+  viewer: Viewer,
+): ViewOutput<'groupPhones'> | undefined {
   const enabled = viewer.welcomedFamilyIds.length > 0
   return useView('groupPhones', { groupId: group.id }, { enabled }).data
 }
@@ -57,9 +60,13 @@ export function CallFamilies({
   group,
   viewer,
   familyIds,
+  phones,
   label,
-}: Pick<Props, 'group' | 'viewer'> & { familyIds: string[]; label?: string }): ReactElement | null {
-  const phones = usePhones(group, viewer)
+}: Pick<Props, 'group' | 'viewer'> & {
+  familyIds: string[]
+  phones: ViewOutput<'groupPhones'> | undefined
+  label?: string
+}): ReactElement | null {
   const userIds = new Set(adultsOf(group, familyIds).map(({ userId }) => userId))
   const calls = [...userIds].flatMap((userId) => {
     const phone = userId !== viewer.userId && phones?.[userId]

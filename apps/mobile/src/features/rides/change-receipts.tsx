@@ -12,12 +12,18 @@ import { type ReactElement, useEffect } from 'react'
 import { client } from '@/data/client'
 import { clockAt } from '@/ui/format'
 import { Notice } from '@/ui/notice'
-import { CallButton, CallFamilies } from '../groups/call-button'
+import { CallButton, CallFamilies, usePhones } from '../groups/call-button'
 
 const MOST_CALL_BUTTONS = 3
 
 export function isUnseen({ occurrence: { notice }, viewer }: AgendaItem): boolean {
   return notice !== null && !viewer.familyIds.every((id) => notice.seenByFamilyIds.includes(id))
+}
+
+function CallOneOf({ item, familyIds }: { item: AgendaItem; familyIds: string[] }): ReactElement {
+  const { group, viewer } = item
+  const phones = usePhones(group, viewer)
+  return <CallFamilies label="Call one of them" {...{ group, viewer, familyIds, phones }} />
 }
 
 /** After a late change: who has seen it, and a way to ring those who have not. Opening it counts as seeing it. */
@@ -56,7 +62,7 @@ export function ChangeReceipts({
       body={body}
     >
       {toCall.length > MOST_CALL_BUTTONS ? (
-        <CallFamilies label="Call one of them" group={group} viewer={viewer} familyIds={unseen} />
+        <CallOneOf item={item} familyIds={unseen} />
       ) : (
         toCall.length > 0 &&
         toCall.map(({ id, userId }) => (

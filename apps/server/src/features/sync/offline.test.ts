@@ -176,11 +176,12 @@ test('a sign-in that ends pauses the queue, which goes on when the same person i
 test('offline, a ride cannot start, but its stops keep their times and its sheet stays readable', async () => {
   const {
     server,
-    parents: [sam],
+    parents: [sam, priya],
     ride,
     childIds,
   } = await mondayRide()
   await server.advanceTo(at('2027-01-11 07:30'))
+  await priya.do('editProfile', { phone: '555 0101' })
   await sam.client.rideSheet(ride)
   let goOnline = goOffline(sam)
   expect((await sam.client.send('startRide', ride)).failure.kind).toBe('unreachable')
@@ -189,6 +190,7 @@ test('offline, a ride cannot start, but its stops keep their times and its sheet
 
   goOnline = goOffline(sam)
   expect(JSON.stringify(succeeded(await sam.client.rideSheet(ride)))).toContain('2 Birch Road')
+  expect(succeeded(await sam.client.rideSheet(ride)).phones).toEqual({ [priya.id]: '555 0101' })
   const times = ['07:35', '07:50', '07:51'].map((time) => at(`2027-01-11 ${time}`))
   await sam.do('markRiders', { ...ride, childIds, mark: 'picked_up', at: times[0] })
   await sam.do('markRiders', { ...ride, childIds, mark: 'dropped_off', at: times[1] })
