@@ -1,7 +1,6 @@
 import { type AlertTopic, alertUrl } from '@carpool/domain'
 import { router, useIsFocused } from 'expo-router'
 import { type ReactElement, useEffect } from 'react'
-import { FlatList } from 'react-native'
 import { client } from '@/data/client'
 import { useAlerts, useNow } from '@/data/state'
 import { IconDisc } from '@/ui/avatar'
@@ -9,7 +8,8 @@ import { IconButton } from '@/ui/button'
 import { age } from '@/ui/format'
 import type { IconName } from '@/ui/icon'
 import { List, ListRow } from '@/ui/list'
-import { COLUMN, Screen } from '@/ui/screen'
+import { LongList } from '@/ui/long-list'
+import { Screen } from '@/ui/screen'
 import { Empty } from '@/ui/states'
 import { Text } from '@/ui/text'
 
@@ -49,11 +49,10 @@ export function InboxScreen(): ReactElement {
         />
       }
     >
-      <FlatList
-        tabIndex={0}
+      <LongList
         data={alerts}
         keyExtractor={({ id }) => id}
-        contentContainerStyle={[COLUMN, { padding: 16, gap: 8 }]}
+        gap={8}
         ListEmptyComponent={
           <Empty
             icon="bell"

@@ -1,14 +1,14 @@
 import { type Message, messagesOf, unreadMessages } from '@carpool/domain'
 import { useIsFocused } from 'expo-router'
 import { type ReactElement, useEffect, useState } from 'react'
-import { FlatList } from 'react-native'
 import { client } from '@/data/client'
 import { act } from '@/data/commands'
 import { useClient, useUser } from '@/data/state'
 import { Button, IconButton } from '@/ui/button'
 import { onEnter } from '@/ui/enter-key'
 import { Row, Stack } from '@/ui/layout'
-import { COLUMN, Footer } from '@/ui/screen'
+import { LongList } from '@/ui/long-list'
+import { Footer } from '@/ui/screen'
 import { Empty } from '@/ui/states'
 import { TextBox } from '@/ui/text-field'
 import { OutboxNotes } from '../shell/outbox-notes'
@@ -84,13 +84,10 @@ export function ChatTab({ group, viewer }: InGroup): ReactElement {
           />
         </Stack>
       ) : (
-        <FlatList
+        <LongList
           inverted
-          tabIndex={0}
           data={newestFirst}
           keyExtractor={({ id }) => id}
-          windowSize={7}
-          contentContainerStyle={[COLUMN, { padding: 16 }]}
           onEndReached={older.load}
           ListFooterComponent={
             older.mayHaveMore ? (

@@ -3,7 +3,6 @@ import { counted, familyIn, type GroupState, type HistoryEntry, listed } from '@
 import { useInfiniteQuery } from '@tanstack/react-query'
 import { useLocalSearchParams } from 'expo-router'
 import { memo, type ReactElement } from 'react'
-import { FlatList } from 'react-native'
 import { client } from '@/data/client'
 import { shown } from '@/data/commands'
 import { unwrap } from '@/data/queries'
@@ -11,7 +10,8 @@ import { saveFile } from '@/platform/sharing'
 import { Button, IconButton } from '@/ui/button'
 import { dayWithYear, wallClock } from '@/ui/format'
 import { List, ListRow } from '@/ui/list'
-import { COLUMN, Screen } from '@/ui/screen'
+import { LongList } from '@/ui/long-list'
+import { Screen } from '@/ui/screen'
 import { Empty, Failed, Loading } from '@/ui/states'
 import { Detail } from '@/ui/text'
 import { inGroup } from '../shell/subjects'
@@ -78,15 +78,12 @@ export const HistoryScreen = inGroup(function History({ group }): ReactElement {
       back={`/groups/${groupId}?tab=fairness`}
       actions={<IconButton label="Export as CSV" icon="download" onPress={download} />}
     >
-      <FlatList
-        tabIndex={0}
+      <LongList
         data={entries}
         keyExtractor={({ id }) => id}
-        contentContainerStyle={[COLUMN, { padding: 16, gap: 8 }]}
+        gap={8}
         onEndReached={() => history.hasNextPage && !history.isFetching && history.fetchNextPage()}
         ListFooterComponent={footer}
-        maxToRenderPerBatch={6}
-        windowSize={7}
         renderItem={({ item }) => (
           <Entry group={group} entry={item} sharerId={ofShares ? family.familyId : undefined} />
         )}

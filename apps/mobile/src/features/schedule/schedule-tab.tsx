@@ -8,7 +8,6 @@ import {
 } from '@carpool/domain'
 import { router } from 'expo-router'
 import { memo, type ReactElement, useState } from 'react'
-import { FlatList } from 'react-native'
 import { act, can } from '@/data/commands'
 import { useNow } from '@/data/state'
 import { Button, IconButton } from '@/ui/button'
@@ -16,7 +15,8 @@ import { confirm, offer } from '@/ui/dialogs'
 import { relativeDay } from '@/ui/format'
 import { Row, Stack } from '@/ui/layout'
 import { List, Section } from '@/ui/list'
-import { COLUMN, Footer } from '@/ui/screen'
+import { LongList } from '@/ui/long-list'
+import { Footer } from '@/ui/screen'
 import { Empty } from '@/ui/states'
 import { Detail } from '@/ui/text'
 import { FeedNotices } from '../imports/feed-notices'
@@ -103,14 +103,11 @@ export function ScheduleTab({ group, viewer }: InGroup): ReactElement {
 
   return (
     <>
-      <FlatList
-        tabIndex={0}
+      <LongList
         data={byDay(items)}
         keyExtractor={([day]) => day}
         initialNumToRender={8}
-        maxToRenderPerBatch={4}
-        windowSize={7}
-        contentContainerStyle={[COLUMN, { padding: 16, gap: 16 }]}
+        gap={16}
         ListHeaderComponent={
           <Stack>
             <OutboxNotes
