@@ -42,7 +42,7 @@ export async function startServer(
     await services.engine.idle()
     await services.bus.close()
     services.routing.close()
-    await database.db.destroy()
+    for (const db of new Set([services.reader, database.db])) await db.destroy()
   }
   return { url, services, stop }
 }

@@ -60,6 +60,11 @@ export async function openDatabase(
   return openSqlite(file)
 }
 
+/** For reads that must not wait. On SQLite they would queue behind each transaction of `database`. */
+export function openReader(database: Database, config: Pick<Config, 'DATA_DIR'>): Db {
+  return database.pool ? database.db : openSqlite(sqliteFileIn(config)).db
+}
+
 /** For commands, which would otherwise make an empty database out of a wrong setting. */
 export function mustExist(config: Pick<Config, 'DATABASE_URL' | 'DATA_DIR'>): void {
   if (config.DATABASE_URL || statSync(sqliteFileIn(config), { throwIfNoEntry: false })) return

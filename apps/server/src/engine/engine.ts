@@ -13,6 +13,7 @@ import {
 } from '@carpool/domain'
 import type { Clock } from '../clock'
 import type { Database } from '../db/database'
+import type { Db } from '../db/schema'
 import { pauses } from '../jobs/pauses'
 import type { Bus } from '../realtime/bus'
 import { type Committed, type Outcome, runBatch, type Write, type WriteHook } from './batch'
@@ -52,6 +53,7 @@ export class Engine {
 
   constructor(
     private readonly database: Database,
+    private readonly reader: Db,
     private readonly cache: ScopeCache,
     private readonly bus: Bus,
     private readonly clock: Clock,
@@ -75,7 +77,7 @@ export class Engine {
     actor: Actor,
     rule: (world: World, versionOf: (key: ScopeKey) => number) => Result,
   ): Promise<Reading<Result>> {
-    const scopes = new WorkingSet(this.database.db, this.cache)
+    const scopes = new WorkingSet(this.reader, this.cache)
     const context = this.contextOf({ actor, commandId: '' })
     const versionOf = (key: ScopeKey): number => scopes.scope(key)?.version ?? 0
     for (;;) {
@@ -91,7 +93,7 @@ export class Engine {
   /** The stored version of each scope that these came from. */
   versionsFor(readings: Reading<unknown>[]): Promise<Map<string, number>> {
     const keys = readings.flatMap(({ versions }) => versions.map(([key]) => key))
-    return readVersions(this.database.db, [...new Set(keys)])
+    return readVersions(this.reader, [...new Set(keys)])
   }
 
   async write(write: Write): Promise<Committed | Refusal> {

@@ -32,6 +32,7 @@ export class Sessions {
     private readonly db: Db,
     private readonly bus: Bus,
     private readonly clock: Clock,
+    private readonly reader: Db,
   ) {}
 
   async start(userId: string, name = ''): Promise<string> {
@@ -63,7 +64,7 @@ export class Sessions {
   /** The sign-ins that still hold, by their token's hash. */
   async identifyAll(tokenHashes: string[]): Promise<Map<string, Identity>> {
     const identities = new Map<string, Identity>()
-    for (const device of await findDevices(this.db, tokenHashes)) {
+    for (const device of await findDevices(this.reader, tokenHashes)) {
       const now = this.clock.now()
       if (!isLive(device, now)) continue
       // Reads must go on even when nothing can be written.

@@ -5,7 +5,7 @@ import { groupsToTend, setTendAt, tendBy } from '../../engine/scope-store'
 import type { Router } from '../../http/router'
 import type { Services } from '../../services'
 
-const GROUPS_AT_ONCE = 4
+const GROUPS_AT_ONCE = 8
 const RETRY_MS = 10 * MINUTE_MS
 /** A phone that stays offline for longer than this could have a command carried out twice. */
 const RECEIPT_LIFETIME_MS = 180 * DAY_MS
