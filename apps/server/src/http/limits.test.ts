@@ -100,7 +100,7 @@ test('a socket that stops reading is let go', async () => {
   const { socket, closed } = await socketOf(server, token)
   socket.pause()
   const megabyte = JSON.stringify('x'.repeat(1024 * 1024))
-  for (let sent = 0; sent < 64; sent++) hub.broadcast([user.id], megabyte)
+  for (let sent = 0; sent < 64; sent++) hub.broadcast([user.id], Buffer.from(megabyte))
   expect(hub.has(user.id)).toBe(false)
   socket.resume()
   expect(await closed).toBe(CLOSE.tooSlow)
