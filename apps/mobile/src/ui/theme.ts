@@ -1,5 +1,5 @@
-import { useSyncExternalStore } from 'react'
 import { Appearance, Platform, type TextStyle } from 'react-native'
+import { create } from 'zustand'
 
 const LIGHT = {
   ground: '#F6F5F1',
@@ -50,14 +50,15 @@ const DARK: Theme = {
 export type Tone = keyof Theme['wash']
 export type Ink = Tone | 'text' | 'onSolid'
 
-function onSchemeChange(listener: () => void): () => void {
-  const subscription = Appearance.addChangeListener(listener)
-  return () => subscription.remove()
-}
+// Chromium sends no event for a change of scheme that was read before the next frame, as a render
+// with `useColorScheme` would do. So it is read once, and then follows the events.
+const useScheme = create(() => ({ isDark: Appearance.getColorScheme() === 'dark' }))
+Appearance.addChangeListener(({ colorScheme }) =>
+  useScheme.setState({ isDark: colorScheme === 'dark' }),
+)
 
-/** On the web, `useColorScheme` misses a change that comes during a render, leaving mixed colours. */
 export function useIsDark(): boolean {
-  return useSyncExternalStore(onSchemeChange, Appearance.getColorScheme) === 'dark'
+  return useScheme().isDark
 }
 
 export function useTheme(): Theme {
