@@ -107,6 +107,7 @@ export function ScheduleTab({ group, viewer }: InGroup): ReactElement {
         data={byDay(items)}
         keyExtractor={([day]) => day}
         initialNumToRender={8}
+        maxToRenderPerBatch={3}
         gap={16}
         ListHeaderComponent={
           <Stack>
