@@ -90,7 +90,7 @@ export function reachOfChanges(world: World, group: GroupState): Reach {
       return all.filter(
         (it) =>
           changed.has(it) ||
-          running.includes(it) ||
+          running.some(({ id }) => id === it.id) ||
           away.some((absence) => absenceCovers(absence, it)),
       )
     },
