@@ -1,4 +1,5 @@
 export * from './order-stops'
 export * from './route-cost'
 export * from './seat-riders'
+export type { SeatingProblem } from './seating'
 export * from './seeded-random'

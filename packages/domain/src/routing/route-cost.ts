@@ -1,7 +1,7 @@
 export type Leg = (from: number, to: number) => number
 
 /** Stands for a pair with no road between them, and is still a number that can be added up. */
-const NO_ROAD_SECONDS = 1e8
+export const NO_ROAD_SECONDS = 1e8
 
 export function legsOf(seconds: number[][]): Leg {
   return (from, to) => {

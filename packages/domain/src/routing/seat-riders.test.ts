@@ -37,6 +37,26 @@ test('each stop is in one car or unseated, no car is over its seats, and the ans
   )
 })
 
+const alongALine = (count) =>
+  [...Array(count).keys()].map((from, _, all) => all.map((to) => 60 * Math.abs(from - to)))
+
+test('a child changes car to make room for siblings, but never for a shorter drive', () => {
+  const cars = [0, 3].map((start) => ({ start, seats: 2 }))
+  const seated = [
+    { point: 4, riders: 1, previousCar: 0 },
+    { point: 1, riders: 1, previousCar: 1 },
+  ]
+  const seat = (stops) => seatRiders({ seconds: alongALine(7), cars, stops, end: 6 }).routes
+  expect(seat(seated).map(String)).toEqual(['0,4,6', '3,1,6'])
+  expect(seat([...seated, { point: 5, riders: 2 }]).map(String)).toEqual(['0,1,4,6', '3,5,6'])
+})
+
+test('a walk has room for everyone', () => {
+  const cars = [{ start: 0, seats: Number.POSITIVE_INFINITY }]
+  const stops = [2, 1].map((point) => ({ point, riders: 20 }))
+  expect(seatRiders({ seconds: alongALine(4), cars, stops, end: 3 }).routes).toEqual([[0, 1, 2, 3]])
+})
+
 test.skipIf(multiCases.length === 0)('on real roads it is within 0.5% of the optimum', () => {
   expect(multiCases.flatMap((it) => seatRiders(problemOf(it)).unseated)).toEqual([])
   expect(percentOver(seatedSeconds)).toBeLessThan(0.5)

@@ -11,9 +11,9 @@ import { isDriven } from './seats'
 import { carsOf, occurrencesToSeat } from './staff-cars'
 
 /** The search that one command may do, shared among its trips, so that a new season stalls nobody. */
-const ROUNDS_PER_COMMAND = 40_000
+const ROUNDS_PER_COMMAND = 28_000
 /** Enough for a fair seating, however many trips there are. */
-const LEAST_ROUNDS_PER_PARTY = 10
+const LEAST_ROUNDS_PER_PARTY = 6
 
 interface Trip {
   occurrence: Occurrence
