@@ -1,8 +1,8 @@
 /** Answers each key once, for as long as the function that it returns is kept. */
-export function remembering<Value>(
+export function remembering<Value, Key = string>(
   limit = Number.POSITIVE_INFINITY,
-): (key: string, work: () => Value) => Value {
-  const known = new Map<string, Value>()
+): (key: Key, work: () => Value) => Value {
+  const known = new Map<Key, Value>()
   return (key, work) => {
     let value = known.get(key)
     if (value === undefined) {

@@ -1,4 +1,5 @@
-import { belongsTo } from '../homes/homes-of'
+import { gather } from '../gather'
+import { homesOf } from '../homes/homes-of'
 import { type GroupFamily, type GroupState, type Occurrence, type Ride, rowsOf } from '../model'
 import { ridersIn } from '../schedule/occurrences'
 import { addToTallies, byTurn, deficitOf, type LedgerEntry, type Tally } from './ledger'
@@ -15,7 +16,7 @@ export interface Standing extends Pick<GroupFamily, 'familyId' | 'name' | 'excus
 
 /** One drive for each family in the crew of each ride that counts. A walk's adults share its children. */
 function drivesOn(occurrence: Occurrence, counts: (ride: Ride) => boolean): LedgerEntry['drives'] {
-  return occurrence.rides.filter(counts).flatMap((ride) => {
+  return gather(occurrence.rides.filter(counts), (ride) => {
     const ridersCarried = ridersIn(occurrence, ride).filter(
       ({ state }) => state !== 'absent',
     ).length
@@ -42,12 +43,13 @@ export function standingsOf(group: GroupState, extra: LedgerEntry[] = []): Stand
     .map(ledgerEntryOf)
   const tallies = addToTallies(talliesOf(group), [...recent, ...extra])
   const regulars = Object.values(group.groupChildren).filter(({ regular }) => regular)
+  const homeIds = gather(regulars, (child) => homesOf(group, child))
   return Object.values(group.groupFamilies)
     .sort((a, b) => a.joinedAt - b.joinedAt || a.id.localeCompare(b.id))
     .map(({ familyId, name, excused, leftAt, welcomedAt }) => {
       const tally = tallies[familyId] as Tally
       const deficit = deficitOf(tally).valueOf()
-      const childrenInGroup = regulars.filter((child) => belongsTo(group, child, [familyId])).length
+      const childrenInGroup = homeIds.filter((id) => id === familyId).length
       const canBeAsked = leftAt === null && welcomedAt !== null && !excused && childrenInGroup > 0
       return {
         familyId,

@@ -19,6 +19,7 @@ export function weigherFor(group: GroupState): (occurrence: Occurrence) => Weigh
     ({ regular }) => regular && group.info.shareBy === 'children',
   )
   const byDayHomes = remembering<Weights | null>()
+  const byRiders = remembering<Weights | null>()
 
   function countByFamily(familyIds: string[]): Weights | null {
     const counted = familyIds.filter((familyId) => owing.has(familyId))
@@ -27,12 +28,17 @@ export function weigherFor(group: GroupState): (occurrence: Occurrence) => Weigh
     return counted.length > 0 ? weights : null
   }
 
+  function countRiders(occurrence: Occurrence): Weights | null {
+    const familyIds = ridingOn(occurrence).map(({ familyId }) => familyId)
+    return byRiders(familyIds.join(), () => countByFamily(familyIds))
+  }
+
   return (occurrence) =>
     occurrence.weights ??
     byDayHomes(JSON.stringify(occurrence.dayHomes), () =>
       countByFamily(regulars.map((child) => dayHomeOf(occurrence, child))),
     ) ??
-    countByFamily(ridingOn(occurrence).map(({ familyId }) => familyId)) ??
+    countRiders(occurrence) ??
     // If nobody else owes it, a drive is its own driver's share, which keeps the books balanced.
     Object.fromEntries(
       occurrence.rides.flatMap(({ crew }) => crew).map(({ familyId }) => [familyId, 1]),

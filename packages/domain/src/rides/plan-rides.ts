@@ -1,14 +1,15 @@
+import { dequal } from 'dequal/lite'
 import type { World } from '../engine'
 import { travelModeOf } from '../groups/members'
-import type { GroupState, Occurrence, Plan, PlannedStop, Ride } from '../model'
+import type { GroupState, Occurrence, Plan, PlannedStop, Ride, Rider } from '../model'
+import type { Point } from '../places'
 import { remembering } from '../remembering'
-import { ridersIn } from '../schedule/occurrences'
 import type { Reach } from '../schedule/reach'
 import { MINUTE_MS, SECOND_MS } from '../time'
 import { SECONDS_AT_STOP } from '../tracking/eta'
 import { type Legs, orderSites, type RouteQuestion } from './order-sites'
 import { isAhead } from './ride-state'
-import { DESTINATION_STOP, sitesOf, startOf } from './sites'
+import { DESTINATION_STOP, type Site, sitesOf, spotFinderFor, startOf } from './sites'
 
 /** The digest of a plan whose order the driver has just changed or reset. */
 export const RESET = ''
@@ -23,6 +24,7 @@ function questionFor(
   group: GroupState,
   occurrence: Occurrence,
   ride: Ride,
+  sites: Site[],
 ): RouteQuestion {
   // Once the car is on its way, nothing but the driver changes the order.
   const isSettled = ride.status === 'in_progress' && ride.plan?.digest !== RESET
@@ -31,7 +33,7 @@ function questionFor(
     direction: occurrence.direction,
     mode: travelModeOf(group),
     start: startOf(world, ride),
-    sites: sitesOf(world, group, occurrence, ride),
+    sites,
     destination: occurrence.place,
     keptOrder: ride.handOrder ?? underWay ?? null,
   }
@@ -42,7 +44,7 @@ function legsIn(plan: Plan, { sites }: RouteQuestion): Legs {
     site: sites.find((it) => it.id === id) ?? null,
     travelSeconds,
   }))
-  return { ...plan, stops }
+  return { stops, times: plan.times, order: plan.order }
 }
 
 /** Hangs a route's legs on the trip's time, which may be a departure, an arrival or a collection. */
@@ -50,6 +52,7 @@ function timetable(
   group: GroupState,
   occurrence: Occurrence,
   ride: Ride,
+  riders: Rider[],
   legs: Legs,
 ): Pick<Plan, 'departAt' | 'stops'> {
   const there = occurrence.direction === 'to'
@@ -64,7 +67,7 @@ function timetable(
       id: site?.id ?? DESTINATION_STOP,
       kind: there === (site !== null) ? 'pickup' : 'dropoff',
       place: site?.kind ?? 'destination',
-      childIds: site?.childIds ?? ridersIn(occurrence, ride).map(({ childId }) => childId),
+      childIds: site?.childIds ?? riders.map(({ childId }) => childId),
       travelSeconds,
       at,
     }
@@ -80,18 +83,39 @@ function timetable(
 
   const departAt =
     ride.status === 'in_progress' && ride.plan ? ride.plan.departAt : start - (start % MINUTE_MS)
-  return { departAt, stops: stops.map((stop) => ({ ...stop, at: start + stop.at })) }
+  for (const stop of stops) stop.at += start
+  return { departAt, stops }
+}
+
+/** Digests all that is in a question. Writing out coordinates is slow, so each place is written once. */
+function digesterFor(world: World): (question: RouteQuestion) => string {
+  const digests = remembering<string>()
+  const places = remembering<string, Point>()
+  const textOf = (place: Point): string => places(place, () => JSON.stringify(place))
+  return ({ direction, mode, start, sites, destination, keptOrder }) => {
+    let text = `${direction} ${mode} ${keptOrder} ${start && textOf(start)} ${textOf(destination)}`
+    for (const { id, kind, place, minute, childIds } of sites)
+      text += ` ${id} ${kind} ${textOf(place)} ${minute} ${childIds.join()}`
+    return digests(text, () => world.server.digest(text).slice(0, 16))
+  }
+}
+
+function ridersByRide({ rides, riders }: Occurrence): Map<string | null, Rider[]> {
+  const byRide = new Map<string | null, Rider[]>(rides.map(({ id }) => [id, []]))
+  for (const rider of riders) byRide.get(rider.rideId)?.push(rider)
+  return byRide
 }
 
 /** Gives each ride to come its stop order and times. A route is worked out once, however many share it. */
 export function planRides(world: World, group: GroupState, reach: Reach): void {
-  const digests = remembering<string>()
+  const spotOf = spotFinderFor(world, group)
+  const digestOf = digesterFor(world)
   const routes = remembering<Legs>()
 
-  function planFor(occurrence: Occurrence, ride: Ride): Plan {
-    const question = questionFor(world, group, occurrence, ride)
-    const text = JSON.stringify(question)
-    const digest = digests(text, () => world.server.digest(text).slice(0, 16))
+  function planFor(occurrence: Occurrence, ride: Ride, riders: Rider[]): Plan {
+    const sites = sitesOf(occurrence, riders, spotOf)
+    const question = questionFor(world, group, occurrence, ride, sites)
+    const digest = digestOf(question)
     const { plan } = ride
     const holds = plan?.digest === digest && isFinal(world, plan)
     const legs = holds
@@ -100,16 +124,19 @@ export function planRides(world: World, group: GroupState, reach: Reach): void {
           orderSites(question, (points) => world.server.travel(points, question.mode, group.id)),
         )
     const order = ride.handOrder ? 'by_hand' : legs.order
-    return { digest, times: legs.times, order, ...timetable(group, occurrence, ride, legs) }
+    const { departAt, stops } = timetable(group, occurrence, ride, riders, legs)
+    return { digest, times: legs.times, order, departAt, stops }
   }
 
   for (const occurrence of reach.occurrences()) {
     if (occurrence.cancelledBy !== null) continue
-    const isLive = (ride: Ride): boolean =>
-      ride.status === 'in_progress' || isAhead(occurrence, ride, world.now)
-    const rides = occurrence.rides.map((ride) =>
-      isLive(ride) ? { ...ride, plan: planFor(occurrence, ride) } : ride,
-    )
+    const riders = ridersByRide(occurrence)
+    const rides = occurrence.rides.map((ride) => {
+      const isLive = ride.status === 'in_progress' || isAhead(occurrence, ride, world.now)
+      const plan = isLive ? planFor(occurrence, ride, riders.get(ride.id) ?? []) : ride.plan
+      // A ride that stays the same object spares all that follows from comparing it again.
+      return dequal(plan, ride.plan) ? ride : { ...ride, plan }
+    })
     world.edit('occurrences', occurrence, { rides })
   }
 }

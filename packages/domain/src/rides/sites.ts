@@ -7,14 +7,18 @@ import { ridersIn } from '../schedule/occurrences'
 
 export const DESTINATION_STOP = 'destination'
 
-/** A place where a ride meets some of its children, other than the trip's own place. */
-export interface Site {
+/** A place where a child is met, other than the trip's own place. */
+interface Spot {
   id: string
   kind: 'door' | 'shared'
   place: Place
-  childIds: string[]
   /** On a fixed route, its minutes from the route's first stop. */
   minute?: number
+}
+
+/** A spot, with the children whom one ride meets there. */
+export interface Site extends Spot {
+  childIds: string[]
 }
 
 function routeStopFor(group: GroupState, childId: string, door: Place): RouteStop | undefined {
@@ -28,18 +32,8 @@ function routeStopFor(group: GroupState, childId: string, door: Place): RouteSto
   )
 }
 
-export function siteFor(
-  world: World,
-  group: GroupState,
-  occurrence: Occurrence,
-  rider: Rider,
-): Omit<Site, 'childIds'> | undefined {
-  if (occurrence.meetingPoint)
-    return { id: 'meeting', kind: 'shared', place: occurrence.meetingPoint }
-  // A family that has left takes its address with it, once its child has been brought home.
-  const isIn = childIn(group, rider.childId) && familyIn(group, rider.familyId)?.leftAt === null
-  const isHomeward = rider.state === 'picked_up' && occurrence.direction === 'from'
-  const family = isIn || isHomeward ? world.findFamily(rider.familyId) : undefined
+function ownSpotOf(world: World, group: GroupState, rider: Rider): Spot | undefined {
+  const family = world.findFamily(rider.familyId)
   if (!family) return undefined
   const pickup = ownChild(family, rider.childId)?.pickup
   const stop = routeStopFor(group, rider.childId, pickup ?? family.info.home)
@@ -47,24 +41,39 @@ export function siteFor(
   return { id: pickup ? rider.childId : family.id, kind: 'door', place: pickup ?? family.info.home }
 }
 
-/** Where a ride's children are met. Those at the same place, such as siblings, share a site. */
-export function sitesOf(
-  world: World,
-  group: GroupState,
-  occurrence: Occurrence,
-  ride: Ride,
-): Site[] {
-  const sites = new Map<string, Site>()
-  const riders = [...ridersIn(occurrence, ride)].sort((a, b) => a.childId.localeCompare(b.childId))
-  for (const rider of riders) {
-    const found = siteFor(world, group, occurrence, rider)
-    if (!found) continue
-    const key = `${found.place.lat},${found.place.lng}`
-    const site = sites.get(key) ?? { ...found, childIds: [] }
-    site.childIds.push(rider.childId)
-    sites.set(key, site)
+export type SpotFinder = (occurrence: Occurrence, rider: Rider) => Spot | undefined
+
+/** Finds where a rider is met. It remembers each child's door, so keep it only while no door can change. */
+export function spotFinderFor(world: World, group: GroupState): SpotFinder {
+  const known = new Map<string, { familyId: string; spot: Spot | undefined }>()
+  return (occurrence, rider) => {
+    if (occurrence.meetingPoint)
+      return { id: 'meeting', kind: 'shared', place: occurrence.meetingPoint }
+    // A family that has left takes its address with it, once its child has been brought home.
+    if (rider.state === 'picked_up' && occurrence.direction === 'from')
+      return ownSpotOf(world, group, rider)
+    const { childId, familyId } = rider
+    const last = known.get(childId)
+    if (last?.familyId === familyId) return last.spot
+    const isIn = childIn(group, childId) && familyIn(group, familyId)?.leftAt === null
+    const spot = isIn ? ownSpotOf(world, group, rider) : undefined
+    known.set(childId, { familyId, spot })
+    return spot
   }
-  return [...sites.values()]
+}
+
+/** Where a ride's children are met. Those at the same place, such as siblings, share a site. */
+export function sitesOf(occurrence: Occurrence, riders: Rider[], spotOf: SpotFinder): Site[] {
+  const sites: Site[] = []
+  for (const rider of [...riders].sort((a, b) => (a.childId < b.childId ? -1 : 1))) {
+    const spot = spotOf(occurrence, rider)
+    if (!spot) continue
+    const { id, kind, place, minute } = spot
+    const shared = sites.find((it) => it.place.lat === place.lat && it.place.lng === place.lng)
+    if (shared) shared.childIds.push(rider.childId)
+    else sites.push({ id, kind, place, minute, childIds: [rider.childId] })
+  }
+  return sites
 }
 
 /** Where the driver sets off from, once there is one. */
@@ -79,6 +88,7 @@ export function placesByStop(
   occurrence: Occurrence,
   ride: Ride,
 ): Record<string, Place> {
-  const sites = sitesOf(world, group, occurrence, ride).map(({ id, place }) => [id, place])
-  return { ...Object.fromEntries(sites), [DESTINATION_STOP]: occurrence.place }
+  const sites = sitesOf(occurrence, ridersIn(occurrence, ride), spotFinderFor(world, group))
+  const places = sites.map(({ id, place }) => [id, place])
+  return { ...Object.fromEntries(places), [DESTINATION_STOP]: occurrence.place }
 }

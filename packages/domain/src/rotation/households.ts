@@ -2,6 +2,7 @@ import type { World } from '../engine'
 import { addToTallies, deficitOf, EMPTY_TALLY } from '../fairness/ledger'
 import { ledgerEntryOf, type Standing, standingsOf } from '../fairness/standings'
 import { unrecordedDeficits } from '../fairness/unrecorded'
+import { gather } from '../gather'
 import { adultsOf, familyIn, welcomedFamilyIds } from '../groups/members'
 import {
   type Booking,
@@ -23,6 +24,7 @@ export interface Household extends Standing {
 
 export function householdsOf(world: World, group: GroupState): Household[] {
   const present = welcomedFamilyIds(group)
+  const adults = adultsOf(group, present)
   const elsewhere = bookingsOutside(world, group.id)
   // A trip with no riders is left out of the plan, but keeps its driver in case they return.
   const onStandby = rowsOf(group.occurrences)
@@ -34,8 +36,8 @@ export function householdsOf(world: World, group: GroupState): Household[] {
       const { usualDriverId } = world.family(standing.familyId).info
       const rank = ({ userId, role }: { userId: string; role: string }): number =>
         userId === usualDriverId ? 0 : ['admin', 'guardian'].indexOf(role) + 1 || -1
-      const drivers = adultsOf(group, [standing.familyId])
-        .filter((adult) => rank(adult) >= 0)
+      const drivers = adults
+        .filter((adult) => adult.familyId === standing.familyId && rank(adult) >= 0)
         .sort((a, b) => rank(a) - rank(b) || a.userId.localeCompare(b.userId))
         .map(({ userId }) => world.user(userId))
         .map((user) => ({
@@ -53,7 +55,7 @@ export function freeDriversFor(
   busyIds: Set<string>,
 ): (household: Household) => string | undefined {
   const span = spanOf(occurrence)
-  const declined = occurrence.rides.flatMap(({ declinedIds }) => declinedIds)
+  const declined = gather(occurrence.rides, ({ declinedIds }) => declinedIds)
   return ({ drivers }) =>
     drivers.find(
       ({ userId, rules, elsewhere }) =>

@@ -24,50 +24,70 @@ interface Stretch {
   moveCost: number
 }
 
-/** One round of Bellman-Ford, forward in time and back. False if it found no shorter path. */
-function shortenPaths(board: Board, { distance, parent }: Search, stretch: Stretch): boolean {
-  const { width, trips, deficits, published, assigned, fixed } = board
-  const { first, after, moveCost } = stretch
-  const end = deficits.length
-  // A timeline leaves a stretch only at the end of the plan, so later deficits stay as they are.
-  const goesOn = (trip: number): boolean => trip + 1 < after || after === trips.length
+/** Tries each way of giving a trip up and of taking it on. False if none is a shorter path. */
+function shortenAcross(
+  board: Board,
+  { distance, parent }: Search,
+  trip: number,
+  moveCost: number,
+): boolean {
+  const { width, published, assigned, fixed } = board
+  const node = assigned.length + 1 + trip
+  const row = trip * width
+  const before = distance[node] as number
+  let here = before
+  for (let cell = row; cell < row + width; cell++) {
+    if (!assigned[cell] || fixed[cell]) continue
+    const through = (distance[cell] as number) + (published[cell] ? moveCost : 0)
+    if (through >= here - EPSILON) continue
+    distance[node] = here = through
+    parent[node] = cell
+  }
+  let shortened = here < before
+  for (let cell = row; cell < row + width; cell++) {
+    const through = here - (published[cell] ? moveCost : 0)
+    if (assigned[cell] || through >= (distance[cell] as number) - EPSILON) continue
+    if (!board.canTake(trip, cell - row)) continue
+    distance[cell] = through
+    parent[cell] = node
+    shortened = true
+  }
+  return shortened
+}
+
+/** The same for each timeline's step on from a trip, or back to it. */
+function shortenAlong(
+  { width, deficits }: Board,
+  { distance, parent }: Search,
+  trip: number,
+  way: 1 | -1,
+): boolean {
   let shortened = false
-
-  const isShorter = (from: number, to: number, cost: number): boolean =>
-    (distance[from] as number) + cost < (distance[to] as number) - EPSILON
-
-  function relax(from: number, to: number, cost: number): void {
-    if (!isShorter(from, to, cost)) return
-    distance[to] = (distance[from] as number) + cost
+  for (let cell = trip * width; cell < (trip + 1) * width; cell++) {
+    const later = Math.min(cell + width, deficits.length)
+    const from = way > 0 ? cell : later
+    const to = way > 0 ? later : cell
+    const through = (distance[from] as number) + (1 - 2 * way * (deficits[cell] as number))
+    if (through >= (distance[to] as number) - EPSILON) continue
+    distance[to] = through
     parent[to] = from
     shortened = true
   }
+  return shortened
+}
 
-  function relaxTrip(trip: number): void {
-    const node = end + 1 + trip
-    const row = trip * width
-    for (let cell = row; cell < row + width; cell++) {
-      if (assigned[cell] && !fixed[cell]) relax(cell, node, published[cell] ? moveCost : 0)
-    }
-    for (let cell = row; cell < row + width; cell++) {
-      const cost = published[cell] ? -moveCost : 0
-      if (isShorter(node, cell, cost) && board.canTake(trip, cell - row)) relax(node, cell, cost)
-    }
-  }
-
+/** One round of Bellman-Ford, forward in time and back. False if it found no shorter path. */
+function shortenPaths(board: Board, search: Search, { first, after, moveCost }: Stretch): boolean {
+  // A timeline leaves a stretch only at the end of the plan, so later deficits stay as they are.
+  const lastStep = after === board.trips.length ? after - 1 : after - 2
+  let shortened = false
   for (let trip = first; trip < after; trip++) {
-    relaxTrip(trip)
-    if (!goesOn(trip)) continue
-    for (let cell = trip * width; cell < (trip + 1) * width; cell++) {
-      relax(cell, Math.min(cell + width, end), 1 - 2 * (deficits[cell] as number))
-    }
+    if (shortenAcross(board, search, trip, moveCost)) shortened = true
+    if (trip <= lastStep && shortenAlong(board, search, trip, 1)) shortened = true
   }
-  for (let trip = after - 1; trip >= first; trip--) {
-    if (!goesOn(trip)) continue
-    for (let cell = trip * width; cell < (trip + 1) * width; cell++) {
-      relax(Math.min(cell + width, end), cell, 1 + 2 * (deficits[cell] as number))
-    }
-    relaxTrip(trip)
+  for (let trip = lastStep; trip >= first; trip--) {
+    if (shortenAlong(board, search, trip, -1)) shortened = true
+    if (shortenAcross(board, search, trip, moveCost)) shortened = true
   }
   return shortened
 }

@@ -4,6 +4,7 @@ import { improve } from './improve'
 
 /** Moving a published ride has to buy this much fairness, in deficit squared. */
 export const MOVE_COST = 15
+const SIGNS = { to: 1, from: -1, none: 0 }
 const MAX_PASSES = 5
 /** Bounds the work in very large groups, where the first fill is already close. */
 const WORK_BUDGET_CELLS = 2_000_000
@@ -62,8 +63,7 @@ function fillBlanks(board: Board): void {
 /** Swaps neighbouring new turns where that is just as fair, and evens out mornings and afternoons. */
 function evenOutDirections(board: Board): void {
   const { trips, deficits, assigned, published } = board
-  const sign = (trip: number): number =>
-    ({ to: 1, from: -1, none: 0 })[trips[trip]?.direction ?? 'none']
+  const sign = (trip: number): number => SIGNS[trips[trip]?.direction ?? 'none']
   const isNew = (trip: number, family: number): boolean => !published[board.cell(trip, family)]
   const lean = board.families.map(() => 0)
 
@@ -95,12 +95,11 @@ function evenOutDirections(board: Board): void {
 }
 
 function planOf(board: Board): number[][] {
-  return board.trips.map(({ drivers }, trip) => [
-    ...new Set([
-      ...drivers.filter((family) => board.drives(trip, family)),
-      ...board.driversOf(trip),
-    ]),
-  ])
+  return board.trips.map(({ drivers }, trip) =>
+    drivers
+      .concat(board.driversOf(trip))
+      .filter((family, place, all) => board.drives(trip, family) && all.indexOf(family) === place),
+  )
 }
 
 /** Each trip's drivers. Trips are in time order, and a place that nobody can take stays empty. */

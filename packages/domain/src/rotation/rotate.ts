@@ -1,6 +1,7 @@
 import { dequal } from 'dequal/lite'
 import type { World } from '../engine'
-import { type GroupState, type Occurrence, rowsOf } from '../model'
+import { gather } from '../gather'
+import { type CrewMember, type GroupState, type Occurrence, type Ride, rowsOf } from '../model'
 import { assignCrew } from '../rides/crew'
 import { isPublished } from './horizon'
 import { freeDriversFor, type Household, householdsOf, openingOf } from './households'
@@ -15,6 +16,13 @@ const hasTurns = (group: GroupState, occurrence: Occurrence): boolean =>
   occurrence.rotation ||
   turnOn(group, occurrence) !== undefined ||
   occurrence.rides.some(({ crew }) => crew.some(({ assignedBy }) => assignedBy === 'turn'))
+
+function withCrew(ride: Ride, crew: CrewMember[]): Ride {
+  if (dequal(ride.crew, crew)) return ride
+  const changed = { ...ride }
+  assignCrew(changed, crew)
+  return changed
+}
 
 /** Fills the open places on rides with rotation or a standing turn, counting drives already assigned. */
 export function rotate(world: World, group: GroupState): void {
@@ -35,33 +43,30 @@ export function rotate(world: World, group: GroupState): void {
   )
 
   // An adult whom one family cannot do without is kept from a family that has a choice.
-  const newcomers = slots.map(({ staffing, bookedIds }, index) => {
-    const settled = new Set(staffing.flatMap((it) => it.settled.map(({ familyId }) => familyId)))
-    return (plan[index] ?? []).flatMap((family) => {
+  const newcomers = slots.map(({ settled, bookedIds }, index) =>
+    gather(plan[index] ?? [], (family) => {
       const household = households[family] as Household
-      if (settled.has(household.familyId)) return []
+      if (settled.some(({ familyId }) => familyId === household.familyId)) return []
       const soleDriver = trips[index]?.sharedDrivers?.get(family)
       if (soleDriver) bookedIds.push(soleDriver)
-      return { household, soleDriver }
-    })
-  })
+      return [{ household, soleDriver }]
+    }),
+  )
 
   slots.forEach((slot, index) => {
     const { occurrence, staffing, bookedIds } = slot
     if (!isPublished(group, occurrence, world.now)) return
     const busyIds = busyIdsAt(slot, slots)
     const freeDriverOf = freeDriversFor(occurrence, busyIds)
-    const chosen = (newcomers[index] ?? []).flatMap(({ household, soleDriver }) => {
+    const chosen = gather(newcomers[index] ?? [], ({ household, soleDriver }) => {
       const userId = soleDriver ?? freeDriverOf(household)
       if (!userId) return []
       bookedIds.push(userId)
       busyIds.add(userId)
-      return { userId, familyId: household.familyId }
+      return [{ userId, familyId: household.familyId }]
     })
     const crews = crewsFor(group, occurrence, staffing, chosen)
-    if (occurrence.rides.every((ride, car) => dequal(ride.crew, crews[car]))) return
-    world.edit('occurrences', occurrence, (draft) => {
-      for (const [car, ride] of draft.rides.entries()) assignCrew(ride, crews[car] ?? [])
-    })
+    const rides = occurrence.rides.map((ride, car) => withCrew(ride, crews[car] ?? []))
+    if (!dequal(rides, occurrence.rides)) world.edit('occurrences', occurrence, { rides })
   })
 }

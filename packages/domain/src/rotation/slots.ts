@@ -1,7 +1,8 @@
 import type { World } from '../engine'
 import { sharesOf } from '../fairness/shares'
 import { type Weights, weigherFor } from '../fairness/weights'
-import type { GroupState, Occurrence } from '../model'
+import { gather } from '../gather'
+import type { CrewMember, GroupState, Occurrence } from '../model'
 import { remembering } from '../remembering'
 import { overlap, spanOf } from '../rides/bookings'
 import { HOUR_MS } from '../time'
@@ -14,6 +15,8 @@ import { type Staffing, staffingOf, turnOn } from './staffing'
 export interface Slot {
   occurrence: Occurrence
   staffing: Staffing[]
+  /** Those who stay, in all of its rides. */
+  settled: CrewMember[]
   /** The places in the list of the other trips at its time. */
   clashes: number[]
   /** The adults who are known to be on it so far. */
@@ -43,8 +46,9 @@ export function slotsOf(world: World, group: GroupState): Slot[] {
   const clashes = clashesAmong(occurrences)
   return occurrences.map((occurrence, index) => {
     const staffing = staffingOf(group, occurrence, world.now)
-    const bookedIds = staffing.flatMap(({ settled }) => settled.map(({ userId }) => userId))
-    return { occurrence, staffing, bookedIds, clashes: clashes[index] ?? [] }
+    const settled = gather(staffing, (it) => it.settled)
+    const bookedIds = settled.map(({ userId }) => userId)
+    return { occurrence, staffing, settled, bookedIds, clashes: clashes[index] ?? [] }
   })
 }
 
@@ -58,49 +62,58 @@ export function busyIdsAt(slot: Slot, slots: Slot[]): Set<string> {
 /** Puts trips in the planner's terms, where a family is its place among the households. */
 export function tripsOf(group: GroupState, households: Household[], slots: Slot[]): RotationTrip[] {
   const indexes = new Map<unknown, number>(households.map((it, index) => [it.familyId, index]))
-  const indexesOf = (members: { familyId: string | undefined }[]): number[] =>
-    [...new Set(members.flatMap(({ familyId }) => indexes.get(familyId) ?? []))].sort(
-      (a, b) => a - b,
-    )
   const sharing = sharingDrivers(households)
   const weigh = weigherFor(group)
-  const known = new Map<Weights, ReturnType<typeof remembering<number[]>>>()
+  const known = remembering<number[][], Weights>()
+
+  function indexesOf(members: CrewMember[]): number[] {
+    const found: number[] = []
+    for (const { familyId } of members) {
+      const index = indexes.get(familyId)
+      if (index !== undefined && !found.includes(index)) found.push(index)
+    }
+    return found.sort((a, b) => a - b)
+  }
 
   function sharesFor(weights: Weights, cars: number): number[] {
-    const byCars = known.get(weights) ?? remembering<number[]>()
-    known.set(weights, byCars)
-    return byCars(`${cars}`, () => {
+    const byCars = known(weights, () => [])
+    if (!byCars[cars]) {
       const shares = sharesOf(weights, cars)
-      return households.map(({ familyId }) => shares.get(familyId)?.valueOf() ?? 0)
-    })
+      byCars[cars] = households.map(({ familyId }) => shares.get(familyId)?.valueOf() ?? 0)
+    }
+    return byCars[cars]
   }
 
   return slots.map((slot) => {
     const { occurrence, staffing, clashes } = slot
-    const settled = indexesOf(staffing.flatMap((it) => it.settled))
+    const settled = indexesOf(slot.settled)
     const places = staffing.reduce((sum, it) => sum + it.places, 0)
     const busyIds = busyIdsAt(slot, slots)
     const freeDriverOf = freeDriversFor(occurrence, busyIds)
-    const sharedDrivers = sharing.flatMap((index) => {
+    const sharedDrivers = new Map<number, string>()
+    for (const index of sharing) {
       const household = households[index] as Household
       const userId = freeDriverOf(household)
       const isSole = userId && !freeDriversFor(occurrence, new Set([...busyIds, userId]))(household)
-      return isSole ? [[index, userId] as const] : []
-    })
-    const turn = indexesOf([{ familyId: turnOn(group, occurrence) }]).filter(
-      (index) => places > 0 && freeDriverOf(households[index] as Household),
-    )
-    const pinned = [...new Set([...settled, ...turn])]
+      if (isSole) sharedDrivers.set(index, userId)
+    }
+    const turn = indexes.get(turnOn(group, occurrence))
+    const takesTurn =
+      turn !== undefined &&
+      places > 0 &&
+      !settled.includes(turn) &&
+      freeDriverOf(households[turn] as Household)
+    const pinned = takesTurn ? [...settled, turn] : settled
     const cars = occurrence.rotation ? settled.length + places : pinned.length
     const weights = weigh(occurrence)
     return {
       cars,
       pinned,
       clashes,
-      sharedDrivers: new Map(sharedDrivers),
+      sharedDrivers,
       locked: false,
       direction: occurrence.direction,
-      drivers: indexesOf(occurrence.rides.flatMap(({ crew }) => crew)),
+      drivers: indexesOf(gather(occurrence.rides, ({ crew }) => crew)),
       shares: sharesFor(weights, cars),
       canDrive: households.map(
         (it) =>

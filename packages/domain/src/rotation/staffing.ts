@@ -1,3 +1,4 @@
+import { gather } from '../gather'
 import { adultsNeeded } from '../groups/walking-route'
 import type { CrewMember, GroupState, Occurrence, Ride } from '../model'
 import { spanOf } from '../rides/bookings'
@@ -53,11 +54,12 @@ export function crewsFor(
   chosen: Pick<CrewMember, 'userId' | 'familyId'>[],
 ): CrewMember[][] {
   const cars = staffing.map(({ ride, settled, places }) => ({ ride, crew: [...settled], places }))
-  const present = new Set(cars.flatMap(({ ride }) => ride.crew.map(({ familyId }) => familyId)))
-  const isNew = ({ familyId }: { familyId: string }): number => Number(!present.has(familyId))
+  const present = gather(cars, ({ ride }) => ride.crew).map(({ familyId }) => familyId)
+  const staying = chosen.filter(({ familyId }) => present.includes(familyId))
+  const joining = chosen.filter((it) => !staying.includes(it))
   const turn = turnOn(group, occurrence)
 
-  for (const { userId, familyId } of [...chosen].sort((a, b) => isNew(a) - isNew(b))) {
+  for (const { userId, familyId } of staying.concat(joining)) {
     const car =
       cars.find((it) => it.places > 0 && it.ride.crew.some((was) => was.familyId === familyId)) ??
       cars.find(({ places }) => places > 0)
@@ -67,6 +69,7 @@ export function crewsFor(
     car.places--
   }
   return cars.map(({ ride, crew }) => {
+    if (crew.length < 2) return crew
     const order = [...ride.crew, ...crew].map(({ familyId }) => familyId)
     return crew.sort((a, b) => order.indexOf(a.familyId) - order.indexOf(b.familyId))
   })

@@ -1,9 +1,9 @@
-import { isWelcomed } from '../access'
 import type { World } from '../engine'
+import { welcomedFamilyIds } from '../groups/members'
 import type { Direction, GroupState, Occurrence, Ride, Rider } from '../model'
 import { type Point, pointKey } from '../places'
 import { remembering } from '../remembering'
-import { siteFor, startOf } from '../rides/sites'
+import { spotFinderFor, startOf } from '../rides/sites'
 import { bestSeating } from '../routing/seat-riders'
 import type { Reach } from '../schedule/reach'
 import { type Car, headCount, type Party, pack, partiesOf } from './parties'
@@ -50,7 +50,11 @@ function stillHolds({ parties, cars }: Trip): boolean {
 
 /** Seats for the least driving. The dates of a series have the same doors, and share their times. */
 function seaterFor(world: World, group: GroupState, roundsPerTrip: number): Seater {
+  const welcomed = new Set(welcomedFamilyIds(group))
+  const spotOf = spotFinderFor(world, group)
   const matrices = remembering<number[][]>()
+  const pointKeys = remembering<string, Point>()
+  const keyOf = (point: Point): string => pointKeys(point, () => pointKey(point))
 
   function secondsAmong(points: Point[], direction: Direction): number[][] {
     const { seconds } = world.server.travel(points, 'car', group.id)
@@ -65,14 +69,12 @@ function seaterFor(world: World, group: GroupState, roundsPerTrip: number): Seat
     const starts = cars.map(({ ride }) => startOf(world, ride) ?? place)
     // A newcomer who was seated by their pin could move it about, and see whose car passes where.
     const doors = parties.map(({ riders: [rider] }) =>
-      isWelcomed(group, rider.familyId)
-        ? (siteFor(world, group, occurrence, rider)?.place ?? place)
-        : place,
+      welcomed.has(rider.familyId) ? (spotOf(occurrence, rider)?.place ?? place) : place,
     )
-    const points = new Map([place, ...doors, ...starts].map((point) => [pointKey(point), point]))
+    const points = new Map([place, ...doors, ...starts].map((point) => [keyOf(point), point]))
     const keys = [...points.keys()]
     const numbers = new Map(keys.map((key, number) => [key, number]))
-    const numberOf = (point = place): number => numbers.get(pointKey(point)) ?? 0
+    const numberOf = (point = place): number => numbers.get(keyOf(point)) ?? 0
     const carNumbers = new Map<unknown, number>(cars.map(({ ride }, car) => [ride.id, car]))
 
     const { carOf } = bestSeating({
@@ -138,6 +140,7 @@ export function seatChildren(world: World, group: GroupState, reach: Reach): voi
     else if (stillHolds(trip)) saveSeating(world, occurrence, new Map())
     else unsettled.push(trip)
   }
+  if (unsettled.length === 0) return
   const seat = seaterFor(world, group, ROUNDS_PER_COMMAND / unsettled.length)
   for (const trip of unsettled) saveSeating(world, trip.occurrence, reseated(trip, seat))
 }

@@ -18,11 +18,15 @@ export function statedSeats(group: GroupState, ride: Ride): number | null {
   )
 }
 
-/** How many children a ride is planned for. */
-export function seatsIn(group: GroupState, occurrence: Occurrence, ride: Ride): number {
-  if (group.info.type === 'walk') return Number.POSITIVE_INFINITY
+/** How many children each ride of a trip is planned for. */
+export function seatsOn(group: GroupState, occurrence: Occurrence): (ride: Ride) => number {
+  if (group.info.type === 'walk') return () => Number.POSITIVE_INFINITY
   const isLarge = ridingOn(occurrence).length > MOST_IN_ONE_CAR
-  return statedSeats(group, ride) ?? (isLarge ? ORDINARY_SEATS : MOST_IN_ONE_CAR)
+  return (ride) => statedSeats(group, ride) ?? (isLarge ? ORDINARY_SEATS : MOST_IN_ONE_CAR)
+}
+
+export function seatsIn(group: GroupState, occurrence: Occurrence, ride: Ride): number {
+  return seatsOn(group, occurrence)(ride)
 }
 
 export function rideOf(occurrence: Occurrence, rider: Rider): Ride | undefined {

@@ -6,25 +6,29 @@ import { isSettled } from '../rotation/staffing'
 import { newRide } from '../schedule/new-occurrence'
 import { ridersIn } from '../schedule/occurrences'
 import type { Reach } from '../schedule/reach'
-import { type Car, headCount, pack, partiesOf, pinnedLoads } from './parties'
-import { isDriven, ORDINARY_SEATS, seatsIn } from './seats'
+import { type Car, headCount, type Party, pack, partiesOf, pinnedLoads } from './parties'
+import { isDriven, ORDINARY_SEATS, seatsIn, seatsOn } from './seats'
 
 /** Each round fits the number of cars to the seats of the last round's drivers. */
 const MAX_ROUNDS = 24
 
 /** The rides that have not left. */
 export function carsOf(group: GroupState, occurrence: Occurrence, rides = occurrence.rides): Car[] {
+  const seatsOf = seatsOn(group, occurrence)
   return rides
     .filter(({ status }) => status === 'scheduled')
-    .map((ride) => ({ ride, seats: seatsIn(group, occurrence, ride) }))
+    .map((ride) => ({ ride, seats: seatsOf(ride) }))
 }
 
 export function occurrencesToSeat(reach: Reach, now: number): Occurrence[] {
   return reach.occurrences().filter((it) => it.cancelledBy === null && isOpen(it, now))
 }
 
-function leftOverFrom(occurrence: Occurrence, cars: Car[]): number {
-  const parties = partiesOf(occurrence, cars)
+function leftOverFrom(
+  occurrence: Occurrence,
+  cars: Car[],
+  parties = partiesOf(occurrence, cars),
+): number {
   return headCount(parties) - headCount([...pack(parties, cars).keys()])
 }
 
@@ -38,10 +42,13 @@ function mayDrop(occurrence: Occurrence, car: Car, now: number): boolean {
 }
 
 /** The last car that the others can do without, and one with no driver before any other. */
-function spareCarOf(group: GroupState, occurrence: Occurrence, now: number): Ride | undefined {
+function spareCarOf(
+  occurrence: Occurrence,
+  cars: Car[],
+  parties: Party[],
+  now: number,
+): Ride | undefined {
   if (occurrence.rides.length === 1) return undefined
-  const cars = carsOf(group, occurrence)
-  const parties = partiesOf(occurrence, cars)
   const loads = pinnedLoads(parties)
 
   function lastSpare(candidates: Car[], mostSeats: number): Car | undefined {
@@ -63,16 +70,19 @@ function spareCarOf(group: GroupState, occurrence: Occurrence, now: number): Rid
 }
 
 function fittedRides(world: World, group: GroupState, occurrence: Occurrence): Ride[] {
-  const spare = spareCarOf(group, occurrence, world.now)
+  const cars = carsOf(group, occurrence)
+  const parties = partiesOf(occurrence, cars)
+  const spare = spareCarOf(occurrence, cars, parties, world.now)
   const rides = occurrence.rides.filter((it) => it !== spare)
   if (spare) return fittedRides(world, group, { ...occurrence, rides })
-  for (;;) {
-    const leftOver = leftOverFrom(occurrence, carsOf(group, occurrence, rides))
-    if (leftOver === 0) return rides
+  let leftOver = leftOverFrom(occurrence, cars, parties)
+  while (leftOver > 0) {
     const ride = newRide(world)
     const more = Math.floor(leftOver / seatsIn(group, occurrence, ride)) - 1
     rides.push(ride, ...Array.from({ length: more }, () => newRide(world)))
+    leftOver = leftOverFrom(occurrence, carsOf(group, occurrence, rides))
   }
+  return rides
 }
 
 /** Gives each trip as many cars as its riders need, and has rotation find their drivers. */
