@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test'
 import { button, expect, ridePath, schoolWeek, sees, seesNo, tab, tap, test } from './fixtures'
 
 test('Journey: sick driver', async ({ server, phone }) => {
@@ -71,8 +72,19 @@ test('Journey: nobody is coming', async ({ server, phone }) => {
     await clock('11 07:41')
     await sees(waiting, 'Sam Lee has not set off')
     await expect(button(waiting, 'Call Sam Lee')).toBeVisible()
-    await sam.do('startRide', on('11'))
+  })
+
+  await test.step('Their start hangs: they see the first stop, and it gets through by itself', async () => {
+    const hung = new Promise<Route>((resolve) =>
+      driver.route(/start-?ride/i, resolve, { times: 1 }),
+    )
+    await driver.goto(ridePath(on('11'), '/drive'))
+    await tap(driver, 'Start ride')
+    await sees(driver, 'No answer yet')
+    await expect(button(driver, 'Directions')).toBeVisible()
+    await (await hung).abort()
     await sees(waiting, 'Sam Lee is on the way')
+    await sees(driver, 'Share your location on this ride?')
   })
 
   await test.step("Tomorrow's ride has no driver: it leads Today, and each warning comes once across a restart", async () => {

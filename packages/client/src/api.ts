@@ -24,8 +24,9 @@ export function caller(host: Host, token: string | null): Call {
         },
         body: method === 'POST' ? JSON.stringify(input ?? {}) : undefined,
       })
-      const body = await response.json()
-      return response.ok
+      const isJson = response.headers.get('content-type')?.includes('json')
+      const body = isJson ? await response.json() : undefined
+      return response.ok && isJson
         ? success(body as never)
         : failed(failureOf(response.status, errorBody.safeParse(body).data))
     } catch {

@@ -24,7 +24,7 @@ import { ACCOUNT_KEY, Credentials } from './credentials'
 import { type Host, removeAll } from './host'
 import { OUTBOX_PREFIX, type Sent } from './outbox'
 import { deviceWorld, ifAtHand } from './predict'
-import { failed, type Result, refusedWith, success, UNREACHABLE } from './result'
+import { failed, type Result, refusedWith, success, troubleIn, UNREACHABLE } from './result'
 import type { RideSheet } from './ride-sheets'
 import { SignedIn } from './signed-in'
 import { type ClientState, NO_DATA } from './state'
@@ -39,6 +39,7 @@ export class CarpoolClient {
     ...NO_DATA,
     phase: 'starting',
     account: null,
+    asking: 0,
     clockOffset: 0,
   }))
   private readonly credentials: Credentials
@@ -100,7 +101,7 @@ export class CarpoolClient {
     const { session } = this
     const token = await this.credentials.token()
     if (token === undefined) return failed(UNREACHABLE)
-    const result = await caller(this.host, token)(endpoint, input)
+    const result = this.noteTrouble(await caller(this.host, token)(endpoint, input))
     if (!result.ok && result.failure.kind === 'signed_out' && session === this.session)
       this.expire()
     return result
@@ -221,6 +222,13 @@ export class CarpoolClient {
     const isKept = (key: string): boolean =>
       key === CLOCK_OFFSET || (keepOutbox && (key === ACCOUNT_KEY || key.startsWith(OUTBOX_PREFIX)))
     await removeAll(this.host.storage, (key) => !isKept(key))
+  }
+
+  protected noteTrouble<Value>(result: Result<Value>): Result<Value> {
+    const trouble = troubleIn(result)
+    if (trouble?.message !== this.store.getState().trouble?.message)
+      this.store.setState({ trouble })
+    return result
   }
 
   protected setClock(serverNow: number): void {

@@ -16,9 +16,10 @@ import { type Call, caller } from './api'
 import { CarpoolClient } from './client'
 import { type Host, removeAll, type Storage } from './host'
 import { Outbox, type Sent } from './outbox'
-import { type Intent, predict, replay } from './predict'
+import { type Intent, replay } from './predict'
 import { type Failure, failed, type Result, refusedWith, success, UNREACHABLE } from './result'
 import type { RideSheet } from './ride-sheets'
+import { Sender } from './sender'
 
 const POLL_MS = 3000
 
@@ -49,6 +50,7 @@ function partOf(storage: Storage, prefix: string): Storage {
 export class GuestClient extends CarpoolClient {
   readonly visit = createStore<Visit>(() => ({}))
   private readonly outbox: Outbox
+  private readonly sender: Sender
   private readonly anonymous: Call
   private position: LivePosition | null = null
   private timer: ReturnType<typeof setInterval> | undefined
@@ -59,11 +61,14 @@ export class GuestClient extends CarpoolClient {
     private readonly token: string,
   ) {
     super({ ...host, storage: partOf(host.storage, `link:${hashLinkToken(token)}:`) })
-    this.anonymous = caller(host, null)
-    this.outbox = new Outbox(this.host.storage, (intent) => this.deliver(intent), {
+    this.anonymous = async (endpoint, input) =>
+      this.noteTrouble(await caller(host, null)(endpoint, input))
+    const deliver = (intent: Intent): Promise<Result<Sent>> => this.deliver(intent)
+    this.outbox = new Outbox(this.host.storage, host.patienceMs, deliver, {
       changed: () => this.publish(),
       beforeForgetting: async () => {},
     })
+    this.sender = new Sender(this.store, this.outbox, deliver)
   }
 
   override readonly call: Call = async (endpoint, input) =>
@@ -95,15 +100,8 @@ export class GuestClient extends CarpoolClient {
     name: Name,
     sent: CommandInput<Name>,
   ): Promise<Result<Sent>> {
-    const command = commandNamed(name)
-    const input = command.input.parse(sent)
-    const intent = { id: this.host.randomId(), name, input, createdAt: this.now() }
-    const { scopes, account } = this.store.getState()
-    const { refusal } = predict(scopes, account?.id ?? '', intent)
-    if (refusal) return refusedWith(refusal)
-    if (command.offline === 'queue') return this.outbox.add(intent)
-    await this.outbox.flush()
-    return this.outbox.pending.length > 0 ? failed(UNREACHABLE) : this.deliver(intent)
+    const input = commandNamed(name).input.parse(sent)
+    return this.sender.send({ id: this.host.randomId(), name, input, createdAt: this.now() })
   }
 
   override discard(commandId: string): Promise<void> {

@@ -20,6 +20,8 @@ export interface Socket {
 /** What the client needs from wherever it runs: a phone, a browser or Node. */
 export interface Host {
   serverUrl: string
+  /** How long `send` waits for the server before it answers that a command is queued. */
+  patienceMs: number
   storage: Storage
   secrets: KeyValueStore
   randomId(): string

@@ -5,8 +5,6 @@ import type { Intent } from './predict'
 import { type Failure, type Result, success } from './result'
 
 export const OUTBOX_PREFIX = 'outbox:'
-/** How long a screen waits for the server before it treats a command as queued. */
-const PATIENCE_MS = 4000
 
 export interface Entry extends Intent {
   order: number
@@ -31,6 +29,7 @@ export class Outbox {
 
   constructor(
     private readonly storage: Storage,
+    private readonly patienceMs: number,
     /** Succeeds only once the confirmed state includes the command. */
     private readonly deliver: (intent: Intent) => Promise<Result<Done>>,
     private readonly events: { changed(): void; beforeForgetting(): Promise<void> },
@@ -61,7 +60,7 @@ export class Outbox {
       throw error
     }
     void this.flush()
-    const patience = setTimeout(() => this.stopWaiting(), entry.waiting ? 0 : PATIENCE_MS)
+    const patience = setTimeout(() => this.stopWaiting(), entry.waiting ? 0 : this.patienceMs)
     return answer.finally(() => clearTimeout(patience))
   }
 

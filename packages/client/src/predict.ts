@@ -3,6 +3,7 @@ import {
   type CommandName,
   changesByScope,
   commandNamed,
+  type Done,
   isRefusal,
   NotAtHand,
   type Refusal,
@@ -36,7 +37,7 @@ export function predict(
   scopes: Scopes,
   userId: string,
   intent: Intent,
-): { scopes: Scopes; refusal?: Refusal } {
+): Done & { scopes: Scopes; refusal?: Refusal } {
   const world = deviceWorld(scopes, userId, intent.createdAt, intent.id)
   const outcome = ifAtHand(() => commandNamed(intent.name).run(world, intent.input))
   if (!outcome) return { scopes }
@@ -44,7 +45,7 @@ export function predict(
   const next = { ...scopes }
   for (const [key, changes] of changesByScope(world.changes()))
     next[key] = applyChanges(world.stateBefore(key), changes)
-  return { scopes: next }
+  return { scopes: next, id: outcome.id }
 }
 
 /** The confirmed state with the pending commands replayed over it. */

@@ -20,9 +20,21 @@ export const UNREACHABLE: Failure = {
   message: "Can't reach the server. Check your connection and try again.",
 }
 
+const notOurs = (kind: Failure['kind'], message: string): Failure => ({ kind, code: kind, message })
+
 /** Sorts an answer that is not a success. One that is not in our words came from something between. */
 export function failureOf(status: number, body: ErrorBody | undefined): Failure {
-  if (!body) return UNREACHABLE
-  if (body.code === 'signed_out') return { ...body, kind: 'signed_out' }
-  return { ...body, kind: status === 408 || status === 429 || status >= 500 ? 'busy' : 'refused' }
+  const kind = status === 408 || status === 429 || status >= 500 ? 'busy' : 'refused'
+  if (body) return { ...body, kind: body.code === 'signed_out' ? 'signed_out' : kind }
+  if (status === 408) return UNREACHABLE
+  if (status === 413) return notOurs(kind, 'That is too large to send.')
+  if (status === 500)
+    return notOurs(kind, 'Something went wrong on our side. Try again in a moment.')
+  return kind === 'busy' && status !== 511
+    ? notOurs(kind, 'The server is down or busy. Try again in a moment.')
+    : notOurs('unreachable', 'This network may be blocking the app. Sign in to it, or try another.')
 }
+
+/** Why a call has no answer yet, if it has none. */
+export const troubleIn = (result: Result<unknown>): Failure | undefined =>
+  result.ok || result.failure.kind === 'refused' ? undefined : result.failure

@@ -1,14 +1,15 @@
 import { commandEndpoint, type ServerFrame } from '@carpool/contract'
-import { type CommandName, commandNamed, type Done } from '@carpool/domain'
+import type { CommandName, Done } from '@carpool/domain'
 import type { StoreApi } from 'zustand/vanilla'
 import type { Call } from './api'
 import type { Host } from './host'
 import { LiveSocket } from './live-socket'
 import { Outbox, type Sent } from './outbox'
-import { type Intent, predict, replay } from './predict'
+import { type Intent, replay } from './predict'
 import { Replica } from './replica'
-import { failed, type Result, refusedWith, success, UNREACHABLE } from './result'
+import { failed, type Result, success, UNREACHABLE } from './result'
 import { RideSheets } from './ride-sheets'
+import { Sender } from './sender'
 import { type ClientState, currentPositions } from './state'
 
 export interface Surroundings {
@@ -27,8 +28,7 @@ export class SignedIn {
   readonly outbox: Outbox
   readonly socket: LiveSocket
   private readonly replica: Replica
-  /** Sent without an answer. The same tap again reuses the id, and so cannot do it twice. */
-  private readonly unanswered = new Map<string, string>()
+  private readonly sender: Sender
   private stopped = false
 
   constructor(
@@ -42,13 +42,15 @@ export class SignedIn {
       serverTime,
       changed: () => {
         changed()
+        store.setState({ caughtUp: true })
         this.sheets.prune(this.replica.scopes, around.now()).catch(() => {})
       },
     })
-    this.outbox = new Outbox(host.storage, (intent) => this.deliver(intent), {
+    this.outbox = new Outbox(host.storage, host.patienceMs, (intent) => this.deliver(intent), {
       changed,
       beforeForgetting: () => this.replica.save(),
     })
+    this.sender = new Sender(store, this.outbox, (intent) => this.deliver(intent).finally(changed))
     this.socket = new LiveSocket(host, token, {
       signedOut,
       frame: (frame) => this.receive(frame),
@@ -63,28 +65,14 @@ export class SignedIn {
 
   /** Catches up: at the start, on coming to the foreground, and when the network returns. */
   async resume(): Promise<void> {
+    this.around.store.setState({ caughtUp: false })
     this.socket.connect()
     await Promise.all([this.replica.sync(), this.outbox.flush()])
   }
 
-  async send(name: CommandName, input: Record<string, unknown>): Promise<Result<Sent>> {
-    const { host, store, now } = this.around
-    const intent = { id: host.randomId(), name, input, createdAt: now() }
-    if (commandNamed(name).offline === 'queue') {
-      const { refusal } = predict(store.getState().scopes, this.userId, intent)
-      return refusal ? refusedWith(refusal) : this.outbox.add(intent)
-    }
-
-    // It must not overtake what was asked before it.
-    await this.outbox.flush()
-    if (this.outbox.pending.length > 0) return failed(UNREACHABLE)
-    const tap = JSON.stringify([name, input])
-    const id = this.unanswered.get(tap) ?? intent.id
-    const result = await this.deliver({ ...intent, id })
-    if (result.ok || result.failure.kind === 'refused') this.unanswered.delete(tap)
-    else this.unanswered.set(tap, id)
-    this.publish()
-    return result
+  send(name: CommandName, input: Record<string, unknown>): Promise<Result<Sent>> {
+    const { host, now } = this.around
+    return this.sender.send({ id: host.randomId(), name, input, createdAt: now() })
   }
 
   async stop(): Promise<void> {
@@ -106,7 +94,9 @@ export class SignedIn {
     const { updates } = result.value
     const confirmed =
       (updates !== null && this.replica.apply(updates)) || (await this.replica.sync())
-    return confirmed ? success({ id: result.value.id }) : failed(UNREACHABLE)
+    return confirmed
+      ? success({ id: result.value.id })
+      : failed(this.around.store.getState().trouble ?? UNREACHABLE)
   }
 
   private receive(frame: ServerFrame): void {

@@ -2,12 +2,19 @@ import type { Account } from '@carpool/contract'
 import { type GroupState, isSharing, type LivePosition } from '@carpool/domain'
 import type { Entry } from './outbox'
 import type { Scopes } from './replica'
+import type { Failure } from './result'
 
 export interface ClientState {
   phase: 'starting' | 'signed_out' | 'signed_in'
   /** While signed out, this is whose sign-in ended by itself, if their queued commands still wait. */
   account: Account | null
   connection: 'connecting' | 'live' | 'offline'
+  /** Whether a snapshot has come since the app was last opened. Until then, something may be missing. */
+  caughtUp: boolean
+  /** Why the latest call got no answer, until one does. */
+  trouble: Failure | undefined
+  /** How many commands that cannot queue are waiting for the server. */
+  asking: number
   /** What the server has confirmed, with the pending commands replayed over it. */
   scopes: Scopes
   outbox: Entry[]
@@ -19,6 +26,8 @@ export interface ClientState {
 
 export const NO_DATA = {
   connection: 'connecting',
+  caughtUp: false,
+  trouble: undefined,
   scopes: {},
   outbox: [],
   positions: {},

@@ -1,1 +1,1 @@
-export { PrivacyScreen as default } from '@/features/shell/privacy-screen'
+export { PrivacyScreen as default } from '@/features/shell/lazy-screens'

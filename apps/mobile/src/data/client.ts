@@ -6,6 +6,7 @@ import { secrets, storage } from '@/platform/storage'
 
 const host: Host = {
   serverUrl,
+  patienceMs: 1000,
   storage,
   secrets,
   randomId,

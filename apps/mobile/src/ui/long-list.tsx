@@ -18,6 +18,7 @@ export function LongList<Item>({
       updateCellsBatchingPeriod={8}
       scrollEventThrottle={16}
       ItemSeparatorComponent={gap > 0 ? Gap : undefined}
+      ListHeaderComponentStyle={{ marginBottom: gap / 2 }}
       contentContainerStyle={[COLUMN, { padding: MARGIN }]}
       {...list}
     />

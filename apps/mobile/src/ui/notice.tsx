@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react'
+import { useIsCramped } from './cramped'
 import { Icon, type IconName } from './icon'
 import { Row, Stack } from './layout'
 import { Text } from './text'
@@ -15,6 +16,7 @@ interface Props {
 
 export function Notice({ title, body, tone = 'attention', icon, children }: Props): ReactElement {
   const isWarning = tone === 'attention' || tone === 'danger'
+  const cramped = useIsCramped()
   return (
     <Stack
       gap={4}
@@ -22,7 +24,7 @@ export function Notice({ title, body, tone = 'attention', icon, children }: Prop
       style={{ backgroundColor: useTheme().wash[tone], borderRadius: RADIUS, padding: 12 }}
     >
       <Row gap={10} style={{ alignItems: 'flex-start' }}>
-        <Icon name={icon ?? (isWarning ? 'warning' : 'info')} ink={tone} />
+        {!cramped && <Icon name={icon ?? (isWarning ? 'warning' : 'info')} ink={tone} />}
         <Stack gap={2} grow>
           <Text variant="label" ink={tone}>
             {title}
@@ -31,7 +33,7 @@ export function Notice({ title, body, tone = 'attention', icon, children }: Prop
         </Stack>
       </Row>
       {children ? (
-        <Row wrap style={{ paddingLeft: 22 }}>
+        <Row wrap style={{ marginLeft: cramped ? -8 : 22 }}>
           {children}
         </Row>
       ) : null}

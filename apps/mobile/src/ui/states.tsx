@@ -2,17 +2,20 @@ import { type ReactElement, type ReactNode, useContext } from 'react'
 import { ActivityIndicator, View } from 'react-native'
 import Svg, { Circle, Path } from 'react-native-svg'
 import { Button } from './button'
+import { useIsCramped } from './cramped'
 import { Icon, type IconName } from './icon'
 import { Stack } from './layout'
 import { Notice } from './notice'
-import { OnSolid, Text, useInk } from './text'
+import { Detail, OnSolid, Text, useInk } from './text'
 import { useTheme } from './theme'
+import { useLasts } from './use-lasts'
 
-/** A route that winds past two stops to whatever the screen is about. */
-export function RouteDrawing({ icon }: { icon: IconName }): ReactElement {
+/** A route that winds past two stops to whatever the screen is about. It gives way to large text. */
+export function RouteDrawing({ icon }: { icon: IconName }): ReactElement | null {
   const { action, ground } = useTheme()
   const onSolid = useContext(OnSolid)
   const line = useInk('action')
+  if (useIsCramped()) return null
   const stop = { r: 9, fill: onSolid ? action : ground, stroke: line, strokeWidth: 5 }
   return (
     <View aria-hidden style={{ width: 220, height: 112, alignSelf: 'center' }}>
@@ -65,19 +68,26 @@ export function Empty({
 
 export function Loading(): ReactElement {
   return (
-    <ActivityIndicator
-      aria-label="Loading"
-      size="large"
-      color={useTheme().action}
-      style={{ padding: 32 }}
-    />
+    <Stack style={{ padding: 32 }}>
+      <ActivityIndicator aria-label="Loading" size="large" color={useTheme().action} />
+      {useLasts(true) && <Detail centred>Still loading. Your signal may be weak.</Detail>}
+    </Stack>
   )
 }
 
-export function Failed({ message, retry }: { message: string; retry(): unknown }): ReactElement {
+interface Query {
+  data?: unknown
+  error?: { message: string } | null
+  refetch(): unknown
+}
+
+/** Stands in for what is being fetched, or says why it did not come. `children` are other ways on. */
+export function Awaited({ query, children }: { query: Query; children?: ReactNode }): ReactNode {
+  if (!query.error) return query.data === undefined && <Loading />
   return (
-    <Notice tone="danger" title={message}>
-      <Button kind="quiet" icon="repeat" label="Try again" onPress={retry} />
+    <Notice tone="danger" title={query.error.message}>
+      <Button kind="quiet" icon="repeat" label="Try again" onPress={query.refetch} />
+      {children}
     </Notice>
   )
 }

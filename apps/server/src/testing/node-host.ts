@@ -16,6 +16,7 @@ function memoryStorage(): Storage {
 export function nodeHost(serverUrl: string): Host {
   return {
     serverUrl,
+    patienceMs: 4000,
     storage: memoryStorage(),
     secrets: memoryStorage(),
     randomId: randomUUID,

@@ -34,6 +34,8 @@ const WHY_OFF = {
 export function AlertSettingsScreen(): ReactElement {
   const { info } = useUser()
   const { access = 'unasked', registered } = usePush()
+  // With no connection, a device that may show alerts cannot tell whether it is registered.
+  const isOff = access !== 'granted' || registered === false
   const canMail = useServerInfo()?.canMail
 
   return (
@@ -41,11 +43,13 @@ export function AlertSettingsScreen(): ReactElement {
       {registered ? (
         <Notice tone="done" icon="bell" title="This device gets alerts" />
       ) : (
-        <Notice icon="bellOff" title="Alerts are off on this device" body={WHY_OFF[access]}>
-          {(access === 'unasked' || access === 'granted') && (
-            <Button kind="quiet" label="Turn on alerts" onPress={turnOnAlerts} />
-          )}
-        </Notice>
+        isOff && (
+          <Notice icon="bellOff" title="Alerts are off on this device" body={WHY_OFF[access]}>
+            {(access === 'unasked' || access === 'granted') && (
+              <Button kind="quiet" label="Turn on alerts" onPress={turnOnAlerts} />
+            )}
+          </Notice>
+        )
       )}
       <Section
         title="Tell me about"

@@ -6,7 +6,6 @@ import { client } from '@/data/client'
 import { orFault } from '@/data/commands'
 import { useClient } from '@/data/state'
 import { Button } from '@/ui/button'
-import { UnlessCramped } from '@/ui/cramped'
 import type { Form } from '@/ui/form'
 import { Stack } from '@/ui/layout'
 import { Hero } from '@/ui/list'
@@ -63,9 +62,7 @@ export function EntryScreen({
   return (
     <Screen title={title} subtitle="Carpool Organizer">
       <Hero tone="action">
-        <UnlessCramped>
-          <RouteDrawing icon="car" />
-        </UnlessCramped>
+        <RouteDrawing icon="car" />
         <Text variant="strong" centred>
           {lead}
         </Text>

@@ -10,7 +10,7 @@ import { Submit, useZodForm } from '@/ui/form'
 import { Section } from '@/ui/list'
 import { Notice } from '@/ui/notice'
 import { goBack, Screen } from '@/ui/screen'
-import { Empty, Failed, Loading } from '@/ui/states'
+import { Awaited, Empty } from '@/ui/states'
 import { PasswordField } from '@/ui/text-field'
 import { toast } from '@/ui/toast'
 import { CodeField } from './code-field'
@@ -44,7 +44,7 @@ function TurnOff({ recoveryCodesLeft }: { recoveryCodesLeft: number }): ReactEle
 export function SecondFactorScreen(): ReactElement {
   const [pending, setPending] = useState<PendingKey>()
   const [recoveryCodes, setRecoveryCodes] = useState<string[]>()
-  const { data, error, refetch } = useQuery({
+  const factor = useQuery({
     queryKey: ['second-factor'],
     queryFn: () => unwrap(client.call(SECOND_FACTOR.show, undefined)),
     gcTime: 0,
@@ -52,10 +52,10 @@ export function SecondFactorScreen(): ReactElement {
 
   if (recoveryCodes) return <SaveRecoveryCodes codes={recoveryCodes} />
   if (pending) return <AddKey pending={pending} onDone={setRecoveryCodes} />
-  if (data?.isOn) return <TurnOff recoveryCodesLeft={data.recoveryCodesLeft} />
+  if (factor.data?.isOn) return <TurnOff recoveryCodesLeft={factor.data.recoveryCodesLeft} />
   return (
     <Screen title={TITLE} back="/settings">
-      {data ? (
+      {factor.data ? (
         <Empty
           icon="shield"
           title="Add a second lock"
@@ -66,10 +66,8 @@ export function SecondFactorScreen(): ReactElement {
             onPress={async () => setPending(shown(await client.call(SECOND_FACTOR.begin, {})))}
           />
         </Empty>
-      ) : error ? (
-        <Failed message={error.message} retry={refetch} />
       ) : (
-        <Loading />
+        <Awaited query={factor} />
       )}
     </Screen>
   )

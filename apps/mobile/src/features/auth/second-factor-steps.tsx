@@ -3,7 +3,7 @@ import type { ReactElement } from 'react'
 import { client } from '@/data/client'
 import { orFault } from '@/data/commands'
 import { openAuthenticator } from '@/platform/other-apps'
-import { copyText, saveFile } from '@/platform/sharing'
+import { saveFile } from '@/platform/sharing'
 import { Button } from '@/ui/button'
 import { QrCode } from '@/ui/code-card'
 import { Submit, useZodForm } from '@/ui/form'
@@ -14,22 +14,11 @@ import { goBack, Screen } from '@/ui/screen'
 import { Text } from '@/ui/text'
 import { PasswordField, TextField } from '@/ui/text-field'
 import { toast } from '@/ui/toast'
+import { CopyButton } from '../shell/share-buttons'
 
 export interface PendingKey {
   key: string
   link: string
-}
-
-function CopyButton({ label, text }: { label: string; text: string }): ReactElement {
-  return (
-    <Button
-      grow
-      kind="secondary"
-      icon="copy"
-      label={label}
-      onPress={() => copyText(text).then(() => toast('Copied.'))}
-    />
-  )
 }
 
 export function AddKey({

@@ -12,7 +12,7 @@ import { List, ListRow, Section } from '@/ui/list'
 import { Notice } from '@/ui/notice'
 import { Screen } from '@/ui/screen'
 import { Sheet } from '@/ui/sheet'
-import { Failed, Loading } from '@/ui/states'
+import { Awaited } from '@/ui/states'
 import { Text } from '@/ui/text'
 import { PasswordField } from '@/ui/text-field'
 import { toast } from '@/ui/toast'
@@ -52,21 +52,21 @@ function EndSheet({ ending, onClose }: { ending: Ending; onClose(): unknown }): 
 
 export function SignInsScreen(): ReactElement {
   const [ending, setEnding] = useState<Ending>()
-  const { data, error, refetch } = useQuery({
+  const signIns = useQuery({
     queryKey: ['sign-ins'],
     queryFn: () => unwrap(client.call(SIGN_INS.list, undefined)),
   })
-  const thisOne = data?.find(({ isThisOne }) => isThisOne)
-  const others = data?.filter(({ isThisOne }) => !isThisOne) ?? []
+  const thisOne = signIns.data?.find(({ isThisOne }) => isThisOne)
+  const others = signIns.data?.filter(({ isThisOne }) => !isThisOne) ?? []
 
   function close(): void {
     setEnding(undefined)
-    void refetch()
+    void signIns.refetch()
   }
 
   return (
     <Screen title="Signed-in devices" back="/settings">
-      {error ? <Failed message={error.message} retry={refetch} /> : !data && <Loading />}
+      <Awaited query={signIns} />
       {thisOne && (
         <Section
           title="This device"

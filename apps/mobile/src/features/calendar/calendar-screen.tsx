@@ -6,16 +6,15 @@ import { shown } from '@/data/commands'
 import { unwrap } from '@/data/queries'
 import { calendars, type DeviceCalendars } from '@/platform/calendar'
 import { subscribeInCalendarApp } from '@/platform/other-apps'
-import { copyText } from '@/platform/sharing'
 import { Button } from '@/ui/button'
 import { choose } from '@/ui/dialogs'
 import { Row } from '@/ui/layout'
 import { Card, List, ListRow, Section } from '@/ui/list'
 import { Screen } from '@/ui/screen'
-import { Failed } from '@/ui/states'
+import { Awaited } from '@/ui/states'
 import { Detail } from '@/ui/text'
-import { toast } from '@/ui/toast'
 import { ToggleRow } from '@/ui/toggle-row'
+import { CopyButton } from '../shell/share-buttons'
 import { chooseCalendar, NO_ACCESS, useCalendarChoice } from './calendar-sync'
 import { CalendarTrouble } from './calendar-trouble'
 
@@ -79,17 +78,15 @@ export function CalendarScreen(): ReactElement {
       {calendars && <DeviceCalendar device={calendars} />}
       <Section
         title="Google, Apple or Outlook"
-        note="Anyone with the link can see your rides. Turning it off kills the link. Calendars can take hours to notice a change, so rely on alerts for the day itself."
+        note="Anyone with the link can see your rides, until you turn it off. Calendars can take hours to notice a change, so rely on alerts for the day itself."
       >
-        {feed.error && <Failed message={feed.error.message} retry={feed.refetch} />}
-        <List>
-          <ToggleRow
-            label="Private calendar link"
-            value={Boolean(url)}
-            disabled={!feed.data}
-            onChange={setFeed}
-          />
-        </List>
+        {feed.data ? (
+          <List>
+            <ToggleRow label="Private calendar link" value={Boolean(url)} onChange={setFeed} />
+          </List>
+        ) : (
+          <Awaited query={feed} />
+        )}
         {url ? (
           <Card>
             <Detail selectable>{url}</Detail>
@@ -100,13 +97,7 @@ export function CalendarScreen(): ReactElement {
                 label="Subscribe"
                 onPress={() => subscribeInCalendarApp(url)}
               />
-              <Button
-                grow
-                kind="secondary"
-                icon="copy"
-                label="Copy link"
-                onPress={() => copyText(url).then(() => toast('Link copied.'))}
-              />
+              <CopyButton label="Copy link" text={url} />
             </Row>
           </Card>
         ) : null}

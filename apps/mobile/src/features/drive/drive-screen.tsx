@@ -8,10 +8,10 @@ import {
   wordsFor,
 } from '@carpool/domain'
 import { Redirect, router } from 'expo-router'
-import { type ReactElement, useEffect, useState } from 'react'
+import { type ReactElement, useEffect } from 'react'
 import { client } from '@/data/client'
 import { act, can } from '@/data/commands'
-import { useIsOffline, useNow } from '@/data/state'
+import { useNow } from '@/data/state'
 import { keepAwake } from '@/platform/driving-aids'
 import { location } from '@/platform/location'
 import { Button } from '@/ui/button'
@@ -28,49 +28,12 @@ import { usePosition } from '../rides/use-position'
 import { useRideSheet } from '../rides/use-ride-sheet'
 import { OutboxNotes } from '../shell/outbox-notes'
 import { onOccurrence, type RidePage } from '../shell/subjects'
-import { audienceLine, SharingNotice, shareLocation } from './location-consent'
+import { audienceLine, SharingNotice } from './location-consent'
 import { lastMark, undo, unlessDoubleTap } from './marks'
 import { NextStop, StopButton } from './next-stop'
 import { Register } from './register'
+import { StartButton, useStart } from './start-ride'
 import { StopOrder } from './stop-order'
-
-function StartButton({ item }: { item: AgendaItem }): ReactElement {
-  const ids = idsOf(item.occurrence, item.ride)
-  const offline = useIsOffline()
-  const [trouble, setTrouble] = useState<string>()
-  const { ride } = wordsFor(item.group)
-  const cannotOffline = `Can't start ${ride} offline`
-  const blocked = client.whyNot('startRide', ids)?.message ?? (offline ? cannotOffline : undefined)
-
-  async function start(): Promise<void> {
-    const result = await client.send('startRide', ids)
-    if (!result.ok)
-      return setTrouble(
-        result.failure.kind === 'unreachable' ? cannotOffline : result.failure.message,
-      )
-    // The stop button is about to appear under the same thumb.
-    unlessDoubleTap(() => {})
-    await shareLocation(item)
-  }
-
-  return (
-    <>
-      {(blocked ?? trouble) ? (
-        <Notice
-          tone={offline ? 'attention' : blocked ? 'secondary' : 'danger'}
-          title={blocked ?? trouble ?? ''}
-        />
-      ) : null}
-      <Button
-        huge
-        icon="play"
-        label={`Start ${ride}`}
-        disabled={blocked !== undefined}
-        onPress={start}
-      />
-    </>
-  )
-}
 
 function UndoButton({ item }: { item: AgendaItem }): ReactElement | null {
   const cramped = useIsCramped()
@@ -98,13 +61,16 @@ export function Drive({ item, greeting }: RidePage): ReactElement {
   const words = wordsFor(group)
   const running = ride.status === 'in_progress'
   const sharing = isSharing(occurrence, ride, now)
-  const stop = running ? stopAtHand(occurrence, ride, position?.atStopId) : undefined
+  const start = useStart(item)
+  const held = start.phase === 'held'
+  const stop = running || held ? stopAtHand(occurrence, ride, position?.atStopId) : undefined
   const frame = {
     title: tripName(occurrence),
     subtitle: running ? undefined : group.info.name,
     back: greeting ? undefined : pathOf(item),
   }
-  useEffect(() => (sharing ? keepAwake() : undefined), [sharing])
+  const onTheRoad = sharing || held
+  useEffect(() => (onTheRoad ? keepAwake() : undefined), [onTheRoad])
 
   if (role !== 'driving') return <Redirect href={pathOf(item)} />
   if (ride.status === 'completed') {
@@ -134,14 +100,14 @@ export function Drive({ item, greeting }: RidePage): ReactElement {
       </>
     )
   ) : (
-    <StartButton item={item} />
+    <StartButton item={item} {...start} />
   )
 
   return (
     <Screen {...frame} footer={footer}>
       {greeting}
       <OutboxNotes refusedOnly about={({ input }) => input.rideId === ride.id} />
-      {!running && (
+      {!running && !held && (
         <Card>
           <Text
             variant="display"

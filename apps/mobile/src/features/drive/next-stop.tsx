@@ -65,7 +65,11 @@ export function NextStop({
           familyIds={ridersAt(occurrence, stop).map(({ familyId }) => familyId)}
         />
       </Row>
-      {place && <Text variant="address">{place.label}</Text>}
+      {place ? (
+        <Text variant="address">{place.label}</Text>
+      ) : (
+        <Detail>The address has not loaded yet.</Detail>
+      )}
       {childIds.map((childId) =>
         notesFor(sheet, childId) && stop.kind === 'pickup' ? (
           <Notice
@@ -89,7 +93,7 @@ export function NextStop({
             onPress={() => openDirections(place, travelModeOf(group))}
           />
         )}
-        {stop.kind === 'pickup' && (
+        {stop.kind === 'pickup' && ride.status === 'in_progress' && (
           <Button
             grow
             kind="quiet"

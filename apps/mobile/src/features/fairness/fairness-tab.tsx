@@ -19,6 +19,7 @@ import { Hero, List, ListRow, Section } from '@/ui/list'
 import { MarkedBar } from '@/ui/marked-bar'
 import { Notice } from '@/ui/notice'
 import { Detail, Text } from '@/ui/text'
+import { useTextScale } from '@/ui/text-scale'
 import { Touchable } from '@/ui/touchable'
 import type { InGroup } from '../shell/subjects'
 
@@ -28,6 +29,7 @@ function FamilyShare({
   max,
 }: Pick<InGroup, 'group'> & { standing: Standing; max: number }): ReactElement {
   const { familyId, name, tally, fairShare, excused, former } = standing
+  const figureWidth = 64 * useTextScale()
   const numbers = [
     ['drives', tally.drives, group.info.type === 'walk' ? 'Walks' : 'Drives'],
     ['shares', roundedShare(fairShare), 'Fair share'],
@@ -49,7 +51,7 @@ function FamilyShare({
             onPress={() =>
               router.push(`/groups/${group.id}/history?familyId=${familyId}&show=${show}`)
             }
-            style={{ flexGrow: 1, flexBasis: 80 }}
+            style={{ flexGrow: 1, flexBasis: figureWidth }}
           >
             <Text variant="title" ink="action">
               {number}

@@ -12,7 +12,7 @@ import { dayWithYear, wallClock } from '@/ui/format'
 import { List, ListRow } from '@/ui/list'
 import { LongList } from '@/ui/long-list'
 import { Screen } from '@/ui/screen'
-import { Empty, Failed, Loading } from '@/ui/states'
+import { Awaited, Empty, Loading } from '@/ui/states'
 import { Detail } from '@/ui/text'
 import { inGroup } from '../shell/subjects'
 
@@ -61,7 +61,7 @@ export const HistoryScreen = inGroup(function History({ group }): ReactElement {
   }
 
   const footer = history.error ? (
-    <Failed message={history.error.message} retry={history.refetch} />
+    <Awaited query={history} />
   ) : history.isFetching ? (
     <Loading />
   ) : history.hasNextPage ? (
@@ -76,7 +76,11 @@ export const HistoryScreen = inGroup(function History({ group }): ReactElement {
       title={family ? `${family.name}: ${ofShares ? 'fair share' : 'turns'}` : 'History'}
       subtitle={group.info.name}
       back={`/groups/${groupId}?tab=fairness`}
-      actions={<IconButton label="Export as CSV" icon="download" onPress={download} />}
+      actions={
+        entries.length > 0 && (
+          <IconButton label="Export as CSV" icon="download" onPress={download} />
+        )
+      }
     >
       <LongList
         data={entries}

@@ -8,14 +8,15 @@ import { confirm } from '@/ui/dialogs'
 import { shortDay } from '@/ui/format'
 import { Notice } from '@/ui/notice'
 import { Screen } from '@/ui/screen'
-import { Failed, Loading } from '@/ui/states'
+import { Awaited } from '@/ui/states'
 import { inGroup } from '../shell/subjects'
 import { InviteCard } from './invite-card'
 
 export const InviteScreen = inGroup(function Invite({ group }): ReactElement {
   const ids = { groupId: group.id }
   const path = `/groups/${group.id}`
-  const { data: invite, error, refetch } = useView('groupInvite', ids)
+  const query = useView('groupInvite', ids)
+  const invite = query.data
   const isNew = Object.keys(group.occurrences).length === 0
 
   async function renew(): Promise<void> {
@@ -25,7 +26,7 @@ export const InviteScreen = inGroup(function Invite({ group }): ReactElement {
       !(await confirm({ title: 'Replace this code?', body, yes: 'Replace it' }))
     )
       return
-    if (await act('renewInvite', ids)) await refetch()
+    if (await act('renewInvite', ids)) await query.refetch()
   }
 
   return (
@@ -44,11 +45,7 @@ export const InviteScreen = inGroup(function Invite({ group }): ReactElement {
         )
       }
     >
-      {error ? (
-        <Failed message={error.message} retry={refetch} />
-      ) : (
-        invite === undefined && <Loading />
-      )}
+      <Awaited query={query} />
       {invite === null && (
         <Notice title="The last code has expired" body="Make a new one to invite more families." />
       )}
@@ -59,7 +56,14 @@ export const InviteScreen = inGroup(function Invite({ group }): ReactElement {
           note={`It works until ${shortDay(dayAt(invite.expiresAt, group.info.zone))}. New families see no addresses until you welcome them.`}
         />
       )}
-      <Button kind="quiet" icon="repeat" label="Make a new code" onPress={renew} />
+      {invite !== undefined && (
+        <Button
+          kind={invite ? 'quiet' : 'primary'}
+          icon="repeat"
+          label="Make a new code"
+          onPress={renew}
+        />
+      )}
     </Screen>
   )
 })

@@ -8,9 +8,8 @@ import { useView } from '@/data/queries'
 import { useFamilies } from '@/data/state'
 import { Button } from '@/ui/button'
 import { Submit, useZodForm } from '@/ui/form'
-import { Notice } from '@/ui/notice'
 import { Screen } from '@/ui/screen'
-import { Empty, Loading } from '@/ui/states'
+import { Awaited, Empty } from '@/ui/states'
 import { TextField } from '@/ui/text-field'
 import { AcceptChild } from '../homes/accept-child'
 import { useFamilyChoice } from './family-choice'
@@ -21,7 +20,7 @@ export function EnterCodeScreen(): ReactElement {
     const failure = await orFault(client.view('previewCode', { code }), () =>
       router.replace(`/join/${code}`),
     )
-    return failure && { ...failure, field: 'code' }
+    return failure?.kind === 'refused' ? { ...failure, field: 'code' } : failure
   })
   return (
     <Screen title="Join with code" back="/" footer={<Submit form={form} label="Continue" />}>
@@ -84,20 +83,18 @@ function Invitation({
 
 export function InvitationScreen(): ReactElement {
   const code = inviteCode.safeParse(useLocalSearchParams().code).data ?? ''
-  const { data, error, refetch } = useView('previewCode', { code })
+  const preview = useView('previewCode', { code })
+  const { data } = preview
   return (
     <Screen title="You're invited" back="/">
       {data?.childName ? (
         <AcceptChild code={code} familyName={data.familyName} childName={data.childName} />
       ) : data ? (
         <Invitation code={code} preview={data} />
-      ) : error ? (
-        <Notice tone="danger" title={error.message}>
-          <Button kind="quiet" label="Try again" onPress={refetch} />
-          <Button kind="quiet" label="Enter a code" onPress={() => router.replace('/join')} />
-        </Notice>
       ) : (
-        <Loading />
+        <Awaited query={preview}>
+          <Button kind="quiet" label="Enter a code" onPress={() => router.replace('/join')} />
+        </Awaited>
       )}
     </Screen>
   )

@@ -28,11 +28,13 @@ export function ClosuresStep({ group, reading, onBack }: StepProps): ReactElemen
       subtitle="Repeating trips skip these days"
       back={onBack}
       footer={
-        <Button
-          label={`Add ${counted(closures.length, 'closure')}`}
-          disabled={closures.length === 0}
-          onPress={save}
-        />
+        events.length > 0 && (
+          <Button
+            label={`Add ${counted(closures.length, 'closure')}`}
+            disabled={closures.length === 0}
+            onPress={save}
+          />
+        )
       }
     >
       <ReadingNotes reading={reading} />

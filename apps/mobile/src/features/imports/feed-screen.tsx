@@ -20,7 +20,8 @@ import { shortDay } from '@/ui/format'
 import { List, ListRow, Section } from '@/ui/list'
 import { Notice } from '@/ui/notice'
 import { Screen } from '@/ui/screen'
-import { Failed, Loading } from '@/ui/states'
+import { Awaited } from '@/ui/states'
+import { toast } from '@/ui/toast'
 import { Gone } from '../shell/gone'
 import { inGroup } from '../shell/subjects'
 import { type Answer, StartTimeField, VenueFields } from './event-answers'
@@ -61,16 +62,18 @@ function FeedOverview({ group, feed }: Props): ReactElement {
   const schedule = `/groups/${group.id}`
   const now = useNow(30_000)
   const [isEditing, setEditing] = useState(false)
-  const { data, error, refetch } = useView('feedDetails', ids, {
+  const details = useView('feedDetails', ids, {
     version: feed.readAt,
     enabled: !isEditing,
   })
+  const { data } = details
 
   async function save({ entryId }: EventSummary, answer: Answer): Promise<void> {
-    if (await act('completeEvent', { ...ids, entryId, ...answer })) await refetch()
+    if (await act('completeEvent', { ...ids, entryId, ...answer })) await details.refetch()
   }
 
   async function check(): Promise<void> {
+    toast('Checking. Any changes go straight to the schedule.')
     if (shown(await client.call(IMPORTS.check, ids))) await client.resume()
   }
 
@@ -96,7 +99,7 @@ function FeedOverview({ group, feed }: Props): ReactElement {
       footer={<Button label="See the schedule" onPress={() => router.dismissTo(schedule)} />}
     >
       <StaleNotice feed={feed} now={now} />
-      {error ? <Failed message={error.message} retry={refetch} /> : !data && <Loading />}
+      <Awaited query={details} />
       {waiting.length > 0 && (
         <Section title={waitingText(waiting.length)}>
           <VenueFields group={group} events={waiting.filter(({ place }) => !place)} save={save} />

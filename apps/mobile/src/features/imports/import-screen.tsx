@@ -1,3 +1,4 @@
+import type { Failure } from '@carpool/client'
 import { type CalendarSource, calendarLink, IMPORTS } from '@carpool/contract'
 import { LIMITS, type SheetChoices } from '@carpool/domain'
 import { router } from 'expo-router'
@@ -28,7 +29,7 @@ export const ImportScreen = inGroup(function Import({ group }): ReactElement {
   const now = useNow(60_000)
   const [kind, setKind] = useState<keyof typeof HINTS>('trips')
   const [link, setLink] = useState('')
-  const [fault, setFault] = useState<{ link?: string; file?: string }>({})
+  const [fault, setFault] = useState<{ link?: string; other?: string }>({})
   const [reading, setReading] = useState<Reading>()
   const feeds = Object.values(group.feeds)
 
@@ -36,12 +37,12 @@ export const ImportScreen = inGroup(function Import({ group }): ReactElement {
   async function read(
     source: CalendarSource,
     sheet: SheetChoices = {},
-  ): Promise<string | undefined> {
+  ): Promise<Failure | undefined> {
     const result = await client.call(IMPORTS.preview, { groupId: group.id, source, sheet })
-    if (!result.ok) return result.failure.message
+    if (!result.ok) return result.failure
     async function correct(choices: SheetChoices): Promise<void> {
       const failure = await read(source, { ...sheet, ...choices })
-      if (failure) toast(failure, { failed: true })
+      if (failure) toast(failure.message, { failed: true })
     }
     setReading({ source, choices: sheet, preview: result.value, correct })
     return undefined
@@ -49,7 +50,9 @@ export const ImportScreen = inGroup(function Import({ group }): ReactElement {
 
   async function readLink(): Promise<void> {
     const { data: url, error } = calendarLink.safeParse(link)
-    setFault({ link: url ? await read({ url }) : error?.issues[0]?.message })
+    if (!url) return setFault({ link: error?.issues[0]?.message })
+    const failure = await read({ url })
+    setFault({ [failure?.kind === 'refused' ? 'link' : 'other']: failure?.message })
   }
 
   async function readFile(): Promise<string | undefined> {
@@ -57,7 +60,7 @@ export const ImportScreen = inGroup(function Import({ group }): ReactElement {
     if (!file) return undefined
     if (file.size > LIMITS.calendarMegabytes * 1024 * 1024)
       return `That file is larger than ${LIMITS.calendarMegabytes} MB.`
-    return read({ name: file.name, text: await file.text() })
+    return (await read({ name: file.name, text: await file.text() }))?.message
   }
 
   if (reading) {
@@ -69,7 +72,12 @@ export const ImportScreen = inGroup(function Import({ group }): ReactElement {
       title="Import a calendar"
       subtitle={group.info.name}
       back={`/groups/${group.id}`}
-      footer={<Button label="Preview" onPress={readLink} />}
+      footer={
+        <>
+          {fault.other ? <Notice tone="danger" title={fault.other} /> : null}
+          <Button label="Preview" onPress={readLink} />
+        </>
+      }
     >
       <OneOf
         label="What is in it?"
@@ -100,10 +108,9 @@ export const ImportScreen = inGroup(function Import({ group }): ReactElement {
         icon="note"
         label="Choose an ICS or CSV file"
         onPress={async () =>
-          setFault({ file: await readFile().catch(() => "That file couldn't be opened.") })
+          setFault({ other: await readFile().catch(() => "That file couldn't be opened.") })
         }
       />
-      {fault.file ? <Notice tone="danger" title={fault.file} /> : null}
       {feeds.length > 0 && (
         <Section title="Already imported">
           <List>

@@ -18,9 +18,10 @@ import { Button } from '@/ui/button'
 import { longDay } from '@/ui/format'
 import { Notice } from '@/ui/notice'
 import { Screen, ScreenBanner } from '@/ui/screen'
-import { Empty, Failed } from '@/ui/states'
+import { Empty } from '@/ui/states'
 import { Drive } from '../drive/drive-screen'
 import { crewNames, namesOf, ownRiding, plannedClock } from '../rides/ride-words'
+import { CatchingUp } from '../shell/catching-up'
 import { Gone } from '../shell/gone'
 import { OfflineBanner } from '../shell/outbox-notes'
 import { headlineOf } from '../track/headline'
@@ -107,10 +108,7 @@ function Visit({ guest }: { guest: GuestClient }): ReactElement {
           ) : isDone ? (
             <Over page={page} />
           ) : (
-            <Failed
-              message="Can't reach the server to open this link."
-              retry={() => guest.resume()}
-            />
+            <CatchingUp />
           )}
         </Screen>
       )}

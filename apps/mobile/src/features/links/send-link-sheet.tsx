@@ -14,16 +14,15 @@ import { client } from '@/data/client'
 import { orFault } from '@/data/commands'
 import { useServerInfo } from '@/data/queries'
 import { randomId } from '@/platform/random-id'
-import { copyText, shareText } from '@/platform/sharing'
 import { Button } from '@/ui/button'
 import { useZodForm } from '@/ui/form'
 import { shortDay } from '@/ui/format'
-import { Row } from '@/ui/layout'
 import { Card } from '@/ui/list'
 import { Notice } from '@/ui/notice'
 import { Sheet } from '@/ui/sheet'
 import { Detail, Text } from '@/ui/text'
 import { TextField } from '@/ui/text-field'
+import { ShareButtons } from '../shell/share-buttons'
 
 export const LINK_COMMANDS = { driver: 'sendDriverLink', follow: 'sendFollowLink' } as const
 
@@ -43,7 +42,6 @@ export function SendLinkSheet({ item, kind, familyId, onClose }: Props): ReactEl
   // The token never leaves this device but in the link. The server gets its hash.
   const [token] = useState(randomId)
   const [madeFor, setMadeFor] = useState<string>()
-  const [copied, setCopied] = useState(false)
   const url = linkUrl(useServerInfo()?.publicUrl ?? client.host.serverUrl, token)
   const form = useZodForm(z.object({ guestName }), { guestName: '' }, (values) => {
     const input = {
@@ -55,15 +53,9 @@ export function SendLinkSheet({ item, kind, familyId, onClose }: Props): ReactEl
     return orFault(client.send(LINK_COMMANDS[kind], input), () => setMadeFor(values.guestName))
   })
 
-  async function share(): Promise<void> {
-    const trip = `${tripName(occurrence)} on ${shortDay(occurrence.date)}`
-    const how = await shareText(
-      `Your link to ${kind === 'driver' ? words.drive : 'follow'} ${trip}: ${url}`,
-    )
-    setCopied(how === 'copied')
-  }
-
   if (madeFor) {
+    const trip = `${tripName(occurrence)} on ${shortDay(occurrence.date)}`
+    const message = `Your link to ${kind === 'driver' ? words.drive : 'follow'} ${trip}: ${url}`
     return (
       <Sheet title={`Send it to ${madeFor}`} onClose={onClose}>
         <Card>
@@ -72,17 +64,7 @@ export function SendLinkSheet({ item, kind, familyId, onClose }: Props): ReactEl
           </Text>
           <Detail>{`It is shown only now. Anyone who has it can use it, until the ${words.ride} is over or you revoke it.`}</Detail>
         </Card>
-        {copied && <Notice tone="done" icon="check" title="Copied. Paste it into a message." />}
-        <Row wrap>
-          <Button grow icon="share" label="Share link" onPress={share} />
-          <Button
-            grow
-            kind="secondary"
-            icon="copy"
-            label="Copy link"
-            onPress={() => copyText(url).then(() => setCopied(true))}
-          />
-        </Row>
+        <ShareButtons label="Share link" message={message} link={url} />
       </Sheet>
     )
   }

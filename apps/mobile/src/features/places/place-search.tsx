@@ -8,12 +8,14 @@ import { location } from '@/platform/location'
 import type { IconName } from '@/ui/icon'
 import { List, ListRow } from '@/ui/list'
 import { Notice } from '@/ui/notice'
-import { Failed } from '@/ui/states'
+import { Awaited } from '@/ui/states'
 import { Detail } from '@/ui/text'
 import { TextBox } from '@/ui/text-field'
+import { useLasts } from '@/ui/use-lasts'
 import type { Draft } from './pin-step'
 
 const TYPING_PAUSE_MS = 150
+const SLOW_SEARCH_MS = 700
 const DOOR_VIEW_METRES = 400
 const ROUGH_VIEW_METRES = { street: 800, town: 4000 }
 const KINDS: Record<PlaceMatch['kind'], { icon: IconName; detail: string }> = {
@@ -42,6 +44,7 @@ function useSettled(text: string): string {
 
 export function PlaceSearch({ text, onText, near, onFound, onDraft }: Props): ReactElement {
   const [trouble, setTrouble] = useState<string>()
+  const [locating, setLocating] = useState(false)
   const pasted = pointFromText(text)
   const query = useSettled(text.trim().slice(0, 200))
   const searching = query.length > 1 && !pasted
@@ -52,6 +55,7 @@ export function PlaceSearch({ text, onText, near, onFound, onDraft }: Props): Re
     enabled: searching,
     placeholderData: keepPreviousData,
   })
+  const isSlow = useLasts(results.isFetching, SLOW_SEARCH_MS)
   const label = pasted ? '' : text.trim()
 
   function choose(match: PlaceMatch): void {
@@ -66,7 +70,9 @@ export function PlaceSearch({ text, onText, near, onFound, onDraft }: Props): Re
   }
 
   async function tryToFind(finding: Promise<Point | undefined>, otherwise: string): Promise<void> {
+    setLocating(true)
     const centre = await finding.catch(() => undefined)
+    setLocating(false)
     if (centre) onDraft({ label, centre, metres: DOOR_VIEW_METRES, placed: true })
     else setTrouble(otherwise)
   }
@@ -81,9 +87,16 @@ export function PlaceSearch({ text, onText, near, onFound, onDraft }: Props): Re
         value={text}
         onChange={onText}
       />
-      {trouble ? <Notice title={trouble} /> : null}
-      {searching && results.error && (
-        <Failed message={results.error.message} retry={results.refetch} />
+      {locating ? (
+        <Notice tone="secondary" icon="locate" title="Finding the spot…" />
+      ) : (
+        trouble && <Notice title={trouble} />
+      )}
+      {searching && (results.error || isSlow) && (
+        <Awaited query={{ error: results.error, refetch: results.refetch }} />
+      )}
+      {searching && results.data?.length === 0 && !isSlow && (
+        <Notice tone="secondary" icon="search" title="Not found. Try your town's name." />
       )}
       <List>
         {pasted && (

@@ -1,12 +1,15 @@
 import type { Entry } from '@carpool/client'
-import { type CommandName, counted } from '@carpool/domain'
+import { type CommandInput, type CommandName, counted } from '@carpool/domain'
 import type { ReactElement } from 'react'
 import { client } from '@/data/client'
+import { act } from '@/data/commands'
 import { useClient, useIsOffline } from '@/data/state'
 import { Button } from '@/ui/button'
 import { useIsCramped } from '@/ui/cramped'
 import { Stack } from '@/ui/layout'
 import { Notice } from '@/ui/notice'
+import { toast } from '@/ui/toast'
+import { useLasts } from '@/ui/use-lasts'
 
 /** Commands that only tidy up. Nobody waits for them, and their failure costs nothing. */
 const UNREMARKED: CommandName[] = ['readChat', 'readAlerts', 'seeChange']
@@ -25,22 +28,46 @@ const NAMES: Partial<Record<CommandName, string>> = {
   sendMessage: 'Your message',
 }
 
+const isRemarked = ({ name }: Entry): boolean => !UNREMARKED.includes(name)
+const nameOf = ({ name }: Entry): string => NAMES[name] ?? 'Your change'
+
 function useEntries(): Entry[] {
-  return useClient(({ outbox }) => outbox.filter(({ name }) => !UNREMARKED.includes(name)))
+  return useClient(({ outbox }) => outbox.filter((entry) => isRemarked(entry) && !entry.landed))
+}
+
+/** A refusal can come after its screen has been left, so it is also announced wherever they are. */
+export function announceRefusals(): () => void {
+  return client.store.subscribe(({ outbox }, before) => {
+    const entry = outbox.find(
+      (it) =>
+        it.failure &&
+        isRemarked(it) &&
+        !before.outbox.some(({ id, failure }) => failure && id === it.id),
+    )
+    if (entry)
+      toast(`${nameOf(entry)} did not go through`, { failed: true, detail: entry.failure?.message })
+  })
 }
 
 export function OfflineBanner(): ReactElement | null {
   const offline = useIsOffline()
+  const [asking, isOurFault] = useClient((it) => [it.asking > 0, it.trouble?.kind === 'busy'])
   const waiting = useEntries().filter((entry) => entry.waiting && !entry.failure).length
+  const slow = useLasts(asking || waiting > 0)
   const cramped = useIsCramped()
-  if (!offline && waiting === 0) return null
+  if (!offline && !slow) return null
+  const why = isOurFault
+    ? 'The server is having trouble'
+    : offline
+      ? "You're offline"
+      : 'Still sending'
   // It is pinned above every screen, so in large text it must leave room for the screen itself.
   const brief = cramped && waiting > 0
   return (
     <Stack role="status" style={{ marginTop: 4 }}>
       <Notice
         icon="offline"
-        title={brief ? `${waiting} not sent` : offline ? "You're offline" : 'Still sending'}
+        title={brief ? `${waiting} not sent` : why}
         body={
           waiting > 0 && !brief
             ? `${counted(waiting, 'change')} not sent. The others have not been told yet.`
@@ -49,6 +76,11 @@ export function OfflineBanner(): ReactElement | null {
       />
     </Stack>
   )
+}
+
+async function bookAnyway({ id, input }: Entry): Promise<void> {
+  await client.discard(id)
+  await act('setDriver', { ...(input as CommandInput<'setDriver'>), despiteClash: true })
 }
 
 /** The changes to one thing that were refused, each with its reason, and those that still wait. */
@@ -64,8 +96,9 @@ export function OutboxNotes({
   )
   return (
     <>
-      {entries.map(({ id, name, input, failure }) => {
-        const what = NAMES[name] ?? 'Your change'
+      {entries.map((entry) => {
+        const { id, input, failure } = entry
+        const what = nameOf(entry)
         const typed = input.text ?? input.title
         const quote = typeof typed === 'string' ? `"${typed}". ` : ''
         return failure ? (
@@ -75,6 +108,9 @@ export function OutboxNotes({
             title={`${what} did not go through`}
             body={quote + failure.message}
           >
+            {failure.code === 'driver_busy' && (
+              <Button kind="quiet" label="Go ahead anyway" onPress={() => bookAnyway(entry)} />
+            )}
             <Button kind="quiet" label="Dismiss" onPress={() => client.discard(id)} />
           </Notice>
         ) : (

@@ -16,9 +16,10 @@ import { useClient } from '@/data/state'
 import { keepAppCurrent } from '@/platform/app-updates'
 import { onForeground, onNetworkChange } from '@/platform/connectivity'
 import { reportError, startMonitoring } from '@/platform/monitoring'
+import { openedLinkToken } from '@/platform/opened-link'
 import { Button } from '@/ui/button'
 import { Dialogs } from '@/ui/dialogs'
-import { Empty } from '@/ui/states'
+import { Empty, Loading } from '@/ui/states'
 import { useIsDark, useTheme } from '@/ui/theme'
 import { Toasts } from '@/ui/toast'
 
@@ -41,7 +42,9 @@ function Routes(): ReactElement | null {
     }
   }, [])
 
-  return phase === 'starting' ? null : <Stack screenOptions={{ headerShown: false }} />
+  // Only a ride link's page waits for the network to start.
+  if (phase === 'starting') return openedLinkToken === undefined ? null : <Loading />
+  return <Stack screenOptions={{ headerShown: false }} />
 }
 
 export function RootLayout(): ReactElement {

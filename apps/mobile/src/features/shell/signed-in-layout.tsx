@@ -1,21 +1,29 @@
 import { selectUser } from '@carpool/client'
 import { Redirect, Stack, usePathname } from 'expo-router'
 import { type ReactElement, useEffect, useState } from 'react'
-import { client } from '@/data/client'
 import { queries } from '@/data/queries'
-import { useClient, useIsOffline } from '@/data/state'
+import { useClient } from '@/data/state'
 import { Screen, ScreenBanner } from '@/ui/screen'
-import { Failed, Loading } from '@/ui/states'
 import { useDeviceAlerts } from '../alerts/use-device-alerts'
 import { useCalendarSync } from '../calendar/calendar-sync'
 import { useSheetsForOffline } from '../rides/use-ride-sheet'
-import { OfflineBanner } from './outbox-notes'
+import { CatchingUp } from './catching-up'
+import { announceRefusals, OfflineBanner } from './outbox-notes'
 
 /** What runs for as long as someone is signed in, whichever screen they are on. */
 function Upkeep(): null {
+  const live = useClient(({ connection }) => connection === 'live')
   useDeviceAlerts()
   useCalendarSync()
   useSheetsForOffline()
+  useEffect(announceRefusals, [])
+  useEffect(() => {
+    if (live)
+      void queries.refetchQueries({
+        type: 'active',
+        predicate: ({ state }) => state.error !== null,
+      })
+  }, [live])
   useEffect(() => () => queries.clear(), [])
   return null
 }
@@ -23,7 +31,6 @@ function Upkeep(): null {
 export function SignedInLayout(): ReactElement {
   const signedIn = useClient(({ phase }) => phase === 'signed_in')
   const loaded = useClient((state) => selectUser(state) !== undefined)
-  const offline = useIsOffline()
   const path = usePathname()
   // A link that was opened while signed out, such as an invite, carries on after signing in.
   const [next] = useState(signedIn || path === '/' ? undefined : path)
@@ -40,14 +47,7 @@ export function SignedInLayout(): ReactElement {
   if (!loaded) {
     return (
       <Screen title="Carpool">
-        {offline ? (
-          <Failed
-            message="Can't reach the server to load your rides."
-            retry={() => client.resume()}
-          />
-        ) : (
-          <Loading />
-        )}
+        <CatchingUp />
       </Screen>
     )
   }

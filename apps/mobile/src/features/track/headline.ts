@@ -27,7 +27,7 @@ export function signalLine(position: LivePosition | undefined, now: number): str
     live: `Live, updated ${age(now - (position?.car?.at ?? now))}.`,
     weak: `Weak signal. ${seen}`,
     lost: `No signal. ${seen}`,
-    waiting: 'No location from the driver yet. Pickups still show here.',
+    waiting: 'No location has reached you yet.',
   }
   return lines[signalOf(position, now)].trim()
 }

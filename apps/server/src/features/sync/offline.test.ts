@@ -155,6 +155,73 @@ test.each([408, 429, 500, 503])(
   },
 )
 
+test("a page that is not the server's own is put in true words, also behind a queued change", async () => {
+  const {
+    groupId,
+    parents: [sam],
+  } = await mondayRide(1)
+  const answers = [
+    [413, 'refused', 'too large'],
+    [500, 'busy', 'on our side'],
+    ...[429, 502, 503, 504].map((status) => [status, 'busy', 'down or busy']),
+    ...[200, 403, 511].map((status) => [status, 'unreachable', 'This network may be blocking']),
+    [408, 'unreachable', 'Check your connection'],
+  ]
+  for (const [status, kind, words] of answers) {
+    sam.host.fetch = async () => new Response('<h1>Sorry</h1>', { status })
+    const failure = { kind, message: expect.stringContaining(words) }
+    expect(await sam.client.view('groupInvite', { groupId })).toMatchObject({ failure })
+    await sam.client.send('sendMessage', { groupId, text: 'Hi' })
+    expect(await sam.client.send('renewInvite', { groupId })).toMatchObject({ failure })
+  }
+})
+
+test('on a connection that hangs, a change is queued, can be undone, and keeps a late refusal', async () => {
+  const {
+    parents: [sam, priya],
+    ride,
+  } = await mondayRide()
+  priya.host.patienceMs = 1
+  await priya.reopen()
+  let letThrough
+  const hang = new Promise((resolve) => {
+    letThrough = resolve
+  })
+  interceptCommand(priya, (send) => hang.then(send))
+  const familyId = priya.family.id
+  const absenceId = await priya.do('markNotRiding', {
+    familyId,
+    childId: priya.childIds[0],
+    firstDate: '2027-01-12',
+    lastDate: '2027-01-12',
+  })
+  await priya.do('undoNotRiding', { familyId, absenceId })
+  await priya.do('setDriver', { ...ride, driver: { userId: priya.id, familyId } })
+  await sam.do('cancelOccurrence', ride)
+  letThrough()
+  await drained(priya)
+  expect(priya.family.absences).toEqual({})
+  expect(state(priya).outbox).toMatchObject([
+    { name: 'setDriver', failure: { message: 'This ride has been cancelled.' } },
+  ])
+})
+
+test('a tap whose reply was lost does not swallow the same tap made after a change of mind', async () => {
+  const {
+    parents: [sam, priya],
+    ride,
+  } = await mondayRide()
+  await sam.do('askForCover', ride)
+  interceptCommand(priya, loseReply)
+  await priya.client.send('takeRide', ride)
+  await priya.client.resume()
+  await priya.do('setDriver', { ...ride, driver: null })
+  await priya.do('takeRide', ride)
+  expect(priya.group.occurrences[ride.occurrenceId].rides[0].crew).toMatchObject([
+    { userId: priya.id },
+  ])
+})
+
 test('a sign-in that ends pauses the queue, which goes on when the same person is back', async () => {
   const {
     server,

@@ -1,1 +1,1 @@
-export { SignInsScreen as default } from '@/features/auth/lazy-screens'
+export { SignInsScreen as default } from '@/features/shell/lazy-screens'

@@ -1,1 +1,1 @@
-export { SecondFactorScreen as default } from '@/features/auth/lazy-screens'
+export { SecondFactorScreen as default } from '@/features/shell/lazy-screens'

@@ -12,7 +12,11 @@ function onDemand(load: () => Promise<ComponentType>): () => ReactElement {
 }
 
 export const SecondFactorScreen = onDemand(
-  async () => (await import('./second-factor-screen')).SecondFactorScreen,
+  async () => (await import('../auth/second-factor-screen')).SecondFactorScreen,
 )
 
-export const SignInsScreen = onDemand(async () => (await import('./sign-ins-screen')).SignInsScreen)
+export const SignInsScreen = onDemand(
+  async () => (await import('../auth/sign-ins-screen')).SignInsScreen,
+)
+
+export const PrivacyScreen = onDemand(async () => (await import('./privacy-screen')).PrivacyScreen)

@@ -1,0 +1,46 @@
+import { commandNamed, type Done } from '@carpool/domain'
+import type { StoreApi } from 'zustand/vanilla'
+import type { Outbox, Sent } from './outbox'
+import { type Intent, predict } from './predict'
+import { failed, type Result, refusedWith, success, troubleIn, UNREACHABLE } from './result'
+import type { ClientState } from './state'
+
+/** Gives a command to the outbox or, if it may not queue, straight to the server. */
+export class Sender {
+  /** The last tap, if it had no answer. Tapping again reuses its id, and so cannot do it twice. */
+  private unanswered: { tap: string; id: string } | undefined
+
+  constructor(
+    private readonly store: StoreApi<ClientState>,
+    private readonly outbox: Outbox,
+    private readonly deliver: (intent: Intent) => Promise<Result<Done>>,
+  ) {}
+
+  async send(intent: Intent): Promise<Result<Sent>> {
+    if (commandNamed(intent.name).offline === 'queue') return this.queue(intent)
+    const count = (by: number): void =>
+      this.store.setState(({ asking }) => ({ asking: asking + by }))
+    count(1)
+    return this.ask(intent).finally(() => count(-1))
+  }
+
+  private async queue(intent: Intent): Promise<Result<Sent>> {
+    const { scopes, account } = this.store.getState()
+    const { refusal, id } = predict(scopes, account?.id ?? '', intent)
+    if (refusal) return refusedWith(refusal)
+    this.unanswered = undefined
+    const result = await this.outbox.add(intent)
+    return result.ok ? success({ id, ...result.value }) : result
+  }
+
+  private async ask(intent: Intent): Promise<Result<Done>> {
+    // It must not overtake what was asked before it.
+    await this.outbox.flush()
+    if (this.outbox.pending.length > 0) return failed(this.store.getState().trouble ?? UNREACHABLE)
+    const tap = JSON.stringify([intent.name, intent.input])
+    const { id } = this.unanswered?.tap === tap ? this.unanswered : intent
+    const result = await this.deliver({ ...intent, id })
+    this.unanswered = troubleIn(result) && { tap, id }
+    return result
+  }
+}
