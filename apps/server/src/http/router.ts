@@ -1,9 +1,15 @@
 import { type Endpoint, errorBody } from '@carpool/contract'
 import { type Actor, isRefusal, type Refusal } from '@carpool/domain'
-import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify'
+import type {
+  FastifyInstance,
+  FastifyReply,
+  FastifyRequest,
+  onRequestAsyncHookHandler,
+} from 'fastify'
 import type { z } from 'zod'
 import { SIGNED_OUT, sendRefusal } from './errors'
 import { networkOf } from './network-of'
+import { kindOf, RateLimits, TOO_FAST } from './rate-limits'
 
 export interface Identity {
   userId: string
@@ -34,6 +40,7 @@ type Handler<Input extends z.ZodType, Output extends z.ZodType, Who> = (
 /** Mounts the contract's endpoints. A route is for signed-in people unless it says otherwise. */
 export class Router {
   private readonly identities = new WeakMap<FastifyRequest, Identity>()
+  private readonly rates = new RateLimits()
 
   constructor(
     readonly app: FastifyInstance,
@@ -71,6 +78,19 @@ export class Router {
     return undefined
   }
 
+  /** It runs before the body is read. Someone with no account is known by their address. */
+  private limitFor(endpoint: Endpoint, signedIn: boolean): onRequestAsyncHookHandler[] {
+    const kind = kindOf(endpoint, signedIn)
+    if (!kind) return []
+    return [
+      async (request, reply): Promise<unknown> => {
+        const caller = this.identities.get(request)?.userId ?? networkOf(request.ip)
+        const wait = await this.rates.count(kind, caller)
+        return wait && sendRefusal(reply.header('retry-after', wait), TOO_FAST)
+      },
+    ]
+  }
+
   private mount(
     endpoint: Endpoint,
     signedIn: boolean,
@@ -86,7 +106,7 @@ export class Router {
         ...(endpoint.method === 'POST' && { body: endpoint.input }),
         response: { 200: endpoint.output, default: errorBody },
       },
-      onRequest: signedIn ? this.authenticate : [],
+      onRequest: [...(signedIn ? [this.authenticate] : []), ...this.limitFor(endpoint, signedIn)],
       async handler(request, reply) {
         const result = await handle(request)
         reply.header('cache-control', 'no-store')
