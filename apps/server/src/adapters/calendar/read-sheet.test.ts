@@ -56,6 +56,10 @@ test.each([
   ...['14:30', '14:30:00', '2.30pm', '2:30 p.m.', '14h30', '1430', '2:30-4:00 PM'].map((time) =>
     league('10-Apr', time),
   ),
+  ...['2:30 PM EST', '2:30pm EDT', '14:30 (ET)', '2:30 p.m. Eastern Time', '1:30 PM CST'].map(
+    (time) => league('10-Apr', time),
+  ),
+  league('10-Apr 18:30 UTC', ''),
   league('46487', '0.6041666667'),
   league('46487.6041666667', ''),
   league('2027-04-10T14:30:00', ''),
@@ -130,6 +134,30 @@ test.each([
   ['05:30-13:00', '09:30'],
 ])('a time of %s starts at %s in UTC', async (time, utc) => {
   expect(await events(league('10-Apr', time))).toMatchObject([{ start: `2027-04-10T${utc}:00Z` }])
+})
+
+test.each([
+  '1:30 PM CT,3:00 PM CT,12:45 PM CT',
+  '1:30-3:00 PM CT,,12:45',
+  '1:30 PM CDT-3:00 PM CDT,,45',
+])("%s are one game's times in the next zone", async (times) => {
+  expect(await events(`Date,Start time,End time,Arrive\n10-Apr,${times}`)).toMatchObject([
+    { start: GAME.start, end: '2027-04-10T20:00:00Z', arriveAt: '2027-04-10T17:45:00Z' },
+  ])
+})
+
+test.each([
+  ['MST', 'America/Phoenix', /T21:30/],
+  ['MST', 'America/Denver', /T20:30/],
+  ['MDT', 'America/Phoenix', /T20:30/],
+  ['GMT', 'Europe/London', /T13:30/],
+  ['MST', 'America/Los_Angeles', /zone is unclear. .* in America\/Los_Angeles/],
+  ['CST', 'Asia/Shanghai', /zone is unclear/],
+  ['GMT-5', 'Europe/London', /is not a time/],
+])('2:30 PM %s in April, for a group in %s, gives %s', async (label, zone, expected) => {
+  const text = league('10-Apr', `2:30 PM ${label}`)
+  const { events, problems } = await readCalendar(text, { ...YEAR, zone })
+  expect(events[0]?.start ?? problems[0]).toMatch(expected)
 })
 
 test.each(['60', '60 min', '1 hour', '900', '9:00', '9h00', '9 AM'])(

@@ -12,6 +12,7 @@ import { readLocation, readTitle, saysOff } from './event-text'
 import { dateOrderIn, dayNear, daysOf, runIn, splitDateCell } from './sheet-dates'
 import { plainName, readTable } from './sheet-table'
 import { firstMorningHour, timesOf } from './sheet-times'
+import { withoutZoneLabels, zoneOf } from './zone-labels'
 
 type Cell = (column: SheetColumn) => string
 
@@ -61,7 +62,9 @@ export function readSheet(
 
   const dates = rows.map(({ date }) => date)
   const days = daysOf(dates, order, window.from)
-  const morningHour = firstMorningHour(rows.flatMap(({ start, end }) => [start, end]))
+  const morningHour = firstMorningHour(
+    rows.flatMap(({ start, end }) => [start, end].map(withoutZoneLabels)),
+  )
   const isInWindow = overlaps(window)
   const events: FeedEvent[] = []
   const problems: string[] = []
@@ -76,9 +79,20 @@ export function readSheet(
     const { summary, isMarkedOff } = readTitle(titleOf(cell))
     const words = `${summary} ${cell('description')}`
     const isOff = saysOff(start)
-    const written = { start: isOff ? '' : start, end, arrival: cell('arrival'), words }
+    const written = {
+      start: isOff ? '' : withoutZoneLabels(start),
+      end: withoutZoneLabels(end),
+      arrival: withoutZoneLabels(cell('arrival')),
+      words,
+    }
+    const zone = zoneOf([start, end], window.zone, day)
+    if (!zone) {
+      const fault = `its time zone is unclear. Write its times as they are in ${window.zone}`
+      problems.push(`Row ${number} was left out: ${fault}.`)
+      return
+    }
     const endDay = runsFrom ? dated : dayNear(endDate, order, day)
-    const times = timesOf({ ...written, day, endDay }, morningHour, window.zone)
+    const times = timesOf({ ...written, day, endDay }, morningHour, zone)
     if (!times) problems.push(`Row ${number} was left out: ${quoted(start)} is not a time.`)
     if (!times || !isInWindow(times)) return
     if (runsFrom && !times.allDay) {
