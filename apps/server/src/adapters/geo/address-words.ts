@@ -47,6 +47,8 @@ const JOINED_ENDING = new RegExp(`(\\p{L}{2})(${ENDINGS.join('|')})(?!\\p{L})`, 
 /** A flat's own number is not on the map, and "No." only announces the house's. */
 const NOT_ON_THE_MAP = /\b(?:apt|apartment|unit|flat|suite)\W*\d+[a-z]?\b|\bn[or](?=\W*\d)/g
 
+const ALPHABET = 'abcdefghijklmnopqrstuvwxyz'
+
 export interface Word {
   typed: string
   standard: string
@@ -98,6 +100,16 @@ export function withEndingFinished(words: Word[]): Word[] | undefined {
     if (ending) return [...words.slice(0, -1), wordOf(last.slice(0, cut)), wordOf(ending)]
   }
   return undefined
+}
+
+/** The words one slip away: a letter wrong, missing, extra or swapped. A short word has too many. */
+export function slipsFrom(word: string): string[] {
+  if (!/^[a-z]{4,30}$/.test(word)) return []
+  return [...word, ''].flatMap((letter, at) => {
+    const [before, after] = [word.slice(0, at), word.slice(at + 1)]
+    const others = [...ALPHABET].flatMap((other) => [other + after, other + letter + after])
+    return [after, after.slice(0, 1) + letter + after.slice(1), ...others].map((it) => before + it)
+  })
 }
 
 export function keyOf(text: string): string {

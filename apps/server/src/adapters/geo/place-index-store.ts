@@ -8,6 +8,7 @@ const CANDIDATES_PER_ADDRESS = 1000
 const WRITER_CACHE_KB = 2000
 /** One street's many pieces become one entry in each square of this size. */
 const CELL_DEGREES = 0.03
+const LAST_CHARACTER = '\u{10ffff}'
 
 export interface NamedEntry extends PlaceMatch {
   key: string
@@ -128,6 +129,8 @@ export class PlaceIndex {
   private readonly byWord: Sqlite.Statement<[object], NamedEntry>
   private readonly byKey: Sqlite.Statement<[object], NamedEntry>
   private readonly byNumber: Sqlite.Statement<[object], AddressEntry>
+  private readonly wordBetween: Sqlite.Statement<[string, string]>
+  private readonly listedWords: Sqlite.Statement<[string], { value: string }>
 
   constructor(file: string) {
     this.db = new Sqlite(file, { readonly: true })
@@ -142,11 +145,24 @@ export class PlaceIndex {
     this.byNumber = this.db.prepare(`
       select label, area, lat, lng from addresses where street = :street and number = :number
       order by ${REMOTENESS} limit ${CANDIDATES_PER_ADDRESS}`)
+    this.wordBetween = this.db.prepare('select 1 from words where word between ? and ?')
+    this.listedWords = this.db.prepare(
+      'select value from json_each(?) where exists (select 1 from words where word = value)',
+    )
+  }
+
+  hasPrefix(prefix: string): boolean {
+    return this.wordBetween.get(prefix, prefix + LAST_CHARACTER) !== undefined
+  }
+
+  /** Those of these words that are in some name. */
+  wordsAmong(words: string[]): string[] {
+    return this.listedWords.all(JSON.stringify(words)).map(({ value }) => value)
   }
 
   /** The nearest and largest entries with this word in their name. */
   withWord(word: string, asPrefix: boolean, near: Point | undefined): NamedEntry[] {
-    const to = asPrefix ? `${word}\u{10ffff}` : word
+    const to = asPrefix ? word + LAST_CHARACTER : word
     return this.byWord.all({ from: word, to, ...biasOf(near) })
   }
 

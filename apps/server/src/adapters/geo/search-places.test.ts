@@ -20,6 +20,7 @@ writer.addAddress('93-07', '217th Street', '', '', HERE)
 writer.addAddress('222-10', '93rd Road', '', '', HERE)
 writer.addAddress('93-22', '210th Place', '', '', HERE)
 writer.addName('place', 'Public School 118', '', HERE)
+writer.addName('town', 'Marseille 12', 'France', HERE, 60_000)
 writer.finish()
 const index = new PlaceIndex(join(folder, 'places.db'))
 afterAll(() => {
@@ -36,9 +37,21 @@ test.each([
   ['Landstr12 Eschen', 'Landstrasse 12, Eschen'],
   ['Landstraße Nr. 12, Mauren', 'Landstrasse 12, Mauren'],
   ['5 oak hill ter', '5 Oak Hill Terrace'],
+  ['Marsielle', 'Marseille 12, France'],
+  ['Marseile', 'Marseille 12, France'],
+  ['Lamdstrasse 12 Mauren', 'Landstrasse 12, Mauren'],
+  ['Lanndstr. 12 Eschen', 'Landstrasse 12, Eschen'],
 ])('"%s" finds %s', (text, label) => {
   expect(first(text).label).toBe(label)
 })
+
+test.each(['12', '12 Landstr', '118 Landstr', '217 Landstr'])(
+  'the house number in "%s" finds no name that happens to hold that number',
+  (text) => {
+    const labels = searchPlaces([index], text).map(({ label }) => label)
+    expect(labels.filter((label) => !label.includes('Landstrasse'))).toEqual([])
+  },
+)
 
 test('a street that is written as one word stays first as each letter is typed', () => {
   for (let typed = '12 Lan'.length; typed <= '12 Landstrasse'.length; typed++)

@@ -4,6 +4,7 @@ import {
   isCommon,
   isNumber,
   numberKeyOf,
+  slipsFrom,
   type Word,
   withEndingFinished,
   wordsOf,
@@ -12,6 +13,7 @@ import type { AddressEntry, NamedEntry, PlaceIndex } from './place-index-store'
 
 export const MAX_RESULTS = 8
 const MAX_WORDS = 14
+const MAX_RESPELLINGS = 3
 const SHORTEST_PREFIX = 3
 const WORDS_IN_A_NAME = [2, 3, 4]
 
@@ -23,6 +25,7 @@ const POINTS = {
   numberAfter: -1,
   area: 5,
   missing: -3,
+  respelt: -4,
   strayBefore: -4,
   town: -4,
 }
@@ -30,6 +33,8 @@ const POINTS = {
 interface Scored extends PlaceMatch {
   score: number
 }
+
+const isTelling = (word: Word): boolean => !isNumber(word) && !isCommon(word)
 
 /** The run of query words from `start` that follows a name, which may skip some of the name's words. */
 function align(query: Word[], start: number, name: string[]): { end: number; score: number } {
@@ -77,14 +82,14 @@ function matchesOf(
     if (end === start) return []
     const size = kind === 'town' ? POINTS.town + Math.log10(1 + population) / 2 : 0
     const stray = start * POINTS.strayBefore
-    const own = {
-      kind,
-      label,
-      lat,
-      lng,
-      score: score + size + stray + areaScore(query.slice(end), area),
-    }
-    if (!numbered) return [own]
+    const after = query.slice(end)
+    const inArea = areaScore(after, area)
+    // The 14 of "14 Alder" is a house's number, and has nothing to do with Marseille 14.
+    const isChance =
+      query.slice(start, end).every(isNumber) &&
+      (kind === 'town' || (inArea === 0 && after.some(isTelling)))
+    const own = isChance ? [] : [{ kind, label, lat, lng, score: score + size + stray + inArea }]
+    if (!numbered) return own
 
     const addresses = numberSpans(query, start, end).flatMap(([from, to]) =>
       numbered(numberKeyOf(query.slice(from, to))).map(({ area, ...address }): Scored => {
@@ -95,7 +100,7 @@ function matchesOf(
         return { ...address, kind: 'address', score: score + (to - from) * POINTS.number + rest }
       }),
     )
-    return [own, ...addresses]
+    return [...own, ...addresses]
   })
 }
 
@@ -131,16 +136,31 @@ function matchesIn(index: PlaceIndex, query: Word[], near: Point | undefined): S
   })
 }
 
+/** The query with a letter put right, if one of its words begins no word in any index. */
+function respellingsOf(query: Word[], indexes: PlaceIndex[]): Word[][] {
+  const odd = query.find(
+    (word) => isTelling(word) && !indexes.some((index) => index.hasPrefix(word.standard)),
+  )
+  const meant = odd ? indexes.flatMap((index) => index.wordsAmong(slipsFrom(odd.typed))) : []
+  return [...new Set(meant)]
+    .slice(0, MAX_RESPELLINGS)
+    .map((typed) => query.map((word) => (word === odd ? { typed, standard: typed } : word)))
+}
+
 /** Type-ahead search over one or more indexes, best first. */
 export function searchPlaces(indexes: PlaceIndex[], text: string, near?: Point): PlaceMatch[] {
   const query = wordsOf(text).slice(0, MAX_WORDS)
   const finished = withEndingFinished(query)
+  const respellings = respellingsOf(query, indexes)
   const scored = indexes.flatMap((index) => [
     ...matchesIn(index, query, near),
     ...(finished ? matchesIn(index, finished, near) : [])
       .filter(({ label }) => hasJoinedEnding(label))
       // What was typed is one word begun, and not two whole ones.
       .map((match) => ({ ...match, score: match.score - 2 * POINTS.name + POINTS.begun })),
+    ...respellings
+      .flatMap((words) => matchesIn(index, words, near))
+      .map((match) => ({ ...match, score: match.score + POINTS.respelt })),
   ])
 
   const ranked = scored
