@@ -33,7 +33,8 @@ const PARTS: Record<string, Part> = {
     inputs: [...SHARED, 'package.json', 'apps/server/src'],
     make: (folder) =>
       build({
-        entryPoints: ['apps/server/src/cli/main.ts'],
+        entryPoints: ['apps/server/src/cli/main.ts', 'apps/server/src/db/sqlite-worker.js'],
+        entryNames: '[name]',
         outdir: join(folder, 'bundle'),
         bundle: true,
         splitting: true,

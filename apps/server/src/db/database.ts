@@ -6,7 +6,8 @@ import { type Config, OperatorError } from '../config'
 import { isBackup } from './backup-mark'
 import { CamelColumns } from './camel-columns'
 import type { Db, Schema } from './schema'
-import { openSqliteFile, SqliteFileDialect } from './sqlite'
+import { SqliteReader } from './sqlite-reader'
+import { sqliteWriter } from './sqlite-writer'
 
 export interface Database {
   db: Db
@@ -21,7 +22,7 @@ export const sqliteFileIn = ({ DATA_DIR }: Pick<Config, 'DATA_DIR'>): string =>
   join(DATA_DIR, 'carpool.db')
 
 export function openSqlite(file: string): Database {
-  return { db: kysely(new SqliteFileDialect(openSqliteFile(file))) }
+  return { db: kysely(sqliteWriter(file)) }
 }
 
 async function openPostgres(connectionString: string): Promise<Database> {
@@ -62,7 +63,7 @@ export async function openDatabase(
 
 /** For reads that must not wait. On SQLite they would queue behind each transaction of `database`. */
 export function openReader(database: Database, config: Pick<Config, 'DATA_DIR'>): Db {
-  return database.pool ? database.db : openSqlite(sqliteFileIn(config)).db
+  return database.pool ? database.db : kysely(new SqliteReader(sqliteFileIn(config)))
 }
 
 /** For commands, which would otherwise make an empty database out of a wrong setting. */

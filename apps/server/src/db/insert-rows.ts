@@ -1,5 +1,5 @@
 import { chunksOf } from './chunks'
-import { keptQuery } from './kept-query'
+import { keptWrite } from './kept-query'
 import { type Db, type StoredRow, untyped } from './schema'
 
 /** Each number of rows is a statement of its own, so this bounds how many there are to keep. */
@@ -16,7 +16,7 @@ export async function insertRows(
   for (const chunk of chunksOf(rows, ROWS_A_STATEMENT)) {
     const values: unknown[] = []
     for (const row of chunk) for (const name of names) values.push(row[name])
-    await keptQuery(db, `insert ${table} ${names} ${replacingBy}`, values, (slots) => {
+    await keptWrite(db, `insert ${table} ${names} ${replacingBy}`, values, (slots) => {
       const insert = untyped(db)
         .insertInto(table)
         .values(chunksOf(slots, names.length).map((row) => named(names, row)))

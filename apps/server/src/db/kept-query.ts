@@ -20,16 +20,12 @@ function keptFor(db: Db): LRUCache<string, Kept> {
   return kept
 }
 
-/**
- * Runs a query that is built only once, because building one takes longer than SQLite takes to
- * answer it. `build` gets stand-ins for the values, and `shape` must name all else that it depends on.
- */
-export async function keptQuery<const Values extends unknown[], Row>(
+function filledIn<Values extends unknown[], Row>(
   db: Db,
   shape: string,
   values: Values,
   build: (values: Values) => Compilable<Row>,
-): Promise<Row[]> {
+): CompiledQuery<Row> {
   const queries = keptFor(db)
   const key = `${shape} ${values.length}`
   let kept = queries.get(key)
@@ -45,5 +41,30 @@ export async function keptQuery<const Values extends unknown[], Row>(
   const parameters = sources.map((source, index) =>
     source === undefined ? compiled.parameters[index] : values[source],
   )
-  return (await db.executeQuery({ ...compiled, parameters } as CompiledQuery<Row>)).rows
+  return { ...compiled, parameters }
 }
+
+/**
+ * Runs a query that is built only once, because building one takes longer than SQLite takes to
+ * answer it. `build` gets stand-ins for the values, and `shape` must name all else that it depends on.
+ */
+export async function keptQuery<const Values extends unknown[], Row>(
+  db: Db,
+  shape: string,
+  values: Values,
+  build: (values: Values) => Compilable<Row>,
+): Promise<Row[]> {
+  return (await db.executeQuery(filledIn(db, shape, values, build))).rows
+}
+
+/** A kept query that needs no answer. In a transaction, its fault may come with a later statement. */
+export async function keptWrite<const Values extends unknown[]>(
+  db: Db,
+  shape: string,
+  values: Values,
+  build: (values: Values) => Compilable,
+): Promise<void> {
+  await db.executeQuery(Object.assign(filledIn(db, shape, values, build), { unanswered: true }))
+}
+
+export const isUnanswered = (query: CompiledQuery): boolean => 'unanswered' in query

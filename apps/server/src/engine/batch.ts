@@ -12,10 +12,12 @@ import {
   type World,
 } from '@carpool/domain'
 import type { Db } from '../db/schema'
+import { pauses } from '../jobs/pauses'
 import type { CommittedUpdate } from '../realtime/bus'
 import { writeChanges, writeVersions } from './change-store'
 import { findReceipts, type Receipt, saveReceipts } from './receipt-store'
-import type { WorkingSet } from './working-set'
+import type { ScopeCache } from './scope-cache'
+import { WorkingSet } from './working-set'
 
 export interface Write {
   actor: Actor
@@ -45,21 +47,24 @@ interface Step {
   effect?: { world: World; changes: Change[]; updates: CommittedUpdate[] }
 }
 
-export interface BatchTools {
+export interface Transaction {
   trx: Db
-  scopes: WorkingSet
+  /** Sees what `trx` sees, until that writes. */
+  reader: Db
+  /** Whether what was read needs locking. A SQLite transaction locks everything. */
   lock: boolean
-  contextOf(write: Write): Context
-  hooks: WriteHook[]
-  pause(): Promise<void> | undefined
 }
 
-function advance(scopes: WorkingSet, world: World, changes: Change[]): CommittedUpdate[] {
+const keyOf = ({ actor, commandId }: Write): Pick<Receipt, 'actor' | 'commandId'> => ({
+  actor: actorKey(actor),
+  commandId,
+})
+
+function updatesOf(scopes: WorkingSet, world: World, changes: Change[]): CommittedUpdate[] {
   return [...changesByScope(changes)].map(([scope, rowChanges]) => {
     const before = world.stateBefore(scope)
     const state = world.state(scope)
     const version = (scopes.scope(scope)?.version ?? 0) + 1
-    scopes.written.set(scope, { version, state })
     const readers = readersOf(scope, state)
     const formerReaders = readersOf(scope, before).filter((userId) => !readers.includes(userId))
     const newcomers = newcomersIn(scope, state)
@@ -76,67 +81,85 @@ function advance(scopes: WorkingSet, world: World, changes: Change[]): Committed
   })
 }
 
-/** Runs each rule in memory, on top of those before it. Nothing is stored yet. */
-async function decide(
-  writes: Write[],
-  tools: BatchTools,
-): Promise<{ steps: Step[]; fresh: Receipt[] }> {
-  const keyOf = ({ actor, commandId }: Write): Pick<Receipt, 'actor' | 'commandId'> => ({
-    actor: actorKey(actor),
-    commandId,
-  })
-  const stored = await findReceipts(tools.trx, writes.filter((write) => write.receipt).map(keyOf))
-  const fresh: Receipt[] = []
-  const steps: Step[] = []
+/** Writes that share a transaction, and come out as if each had run alone and in order. */
+export class Batch {
+  private readonly steps: Step[] = []
+  private readonly scopes: WorkingSet
+  private storedReceipts: Receipt[] = []
+  private freshReceipts: Receipt[] = []
 
-  for (const write of writes) {
+  constructor(
+    cache: ScopeCache,
+    private readonly contextOf: (write: Write) => Context,
+  ) {
+    this.scopes = new WorkingSet(cache)
+  }
+
+  /** Runs each rule in memory, on top of those before it. Nothing is locked or stored yet. */
+  async decide(reader: Db, writes: Write[]): Promise<void> {
+    const pause = pauses()
+    for (const write of writes) {
+      await pause()
+      const step = this.stepOf(reader, write)
+      this.steps.push(await step.catch((outcome: Error) => ({ write, outcome })))
+    }
+  }
+
+  /** Stores what was decided, after deciding it again if what it rests on has changed since. */
+  async store(transaction: Transaction, hooks: WriteHook[]): Promise<void> {
+    const { trx, reader } = transaction
+    // The check locks what was read, so a second try cannot be overtaken on the same scopes.
+    while (!(await this.stillHolds(transaction))) {
+      this.scopes.written.clear()
+      this.freshReceipts = []
+      const writes = this.steps.splice(0).map(({ write }) => write)
+      await this.decide(reader, writes)
+    }
+
+    const pause = pauses()
+    await writeVersions(
+      trx,
+      this.steps.flatMap(({ effect }) => effect?.updates ?? []),
+    )
+    for (const { write, effect } of this.steps) {
+      if (!effect) continue
+      await pause()
+      await writeChanges(trx, effect.changes, effect.world.purges)
+      await write.alongside?.(trx, effect.world)
+      for (const hook of hooks) await hook(trx, effect.world)
+    }
+    await saveReceipts(trx, this.freshReceipts)
+  }
+
+  /** For after the commit. It answers with each write's outcome. */
+  finish(): Outcome[] {
+    this.scopes.cacheWritten()
+    return this.steps.map(({ outcome }) => outcome)
+  }
+
+  private async stillHolds({ trx, reader, lock }: Transaction): Promise<boolean> {
+    const isCurrent = await this.scopes.isCurrent(trx, lock)
+    const known = this.storedReceipts.length
+    const keys = this.steps.flatMap(({ write }) => (write.receipt ? [keyOf(write)] : []))
+    this.storedReceipts = await findReceipts(reader, keys)
+    return isCurrent && this.storedReceipts.length === known
+  }
+
+  private async stepOf(reader: Db, write: Write): Promise<Step> {
     const key = keyOf(write)
-    const receipt = [...stored, ...fresh].find(
+    const receipt = [...this.storedReceipts, ...this.freshReceipts].find(
       (it) => it.commandId === key.commandId && it.actor === key.actor,
     )
-    if (receipt) {
-      steps.push({ write, outcome: { id: receipt.resultId ?? undefined, updates: null } })
-      continue
-    }
-    const ran = await tools.scopes
-      .run(tools.contextOf(write), write.rule, write.passing)
-      .catch((error: Error) => error)
-    if (ran instanceof Error) steps.push({ write, outcome: ran })
-    else if (isRefusal(ran.result)) steps.push({ write, outcome: ran.result })
-    else {
-      const { world, result } = ran
-      const changes = world.changes()
-      const updates = advance(tools.scopes, world, changes)
-      steps.push({
-        write,
-        outcome: { id: result.id, updates },
-        effect: { world, changes, updates },
-      })
-      if (write.receipt) fresh.push({ ...key, resultId: result.id ?? null, createdAt: world.now })
-    }
-    await tools.pause()
-  }
-  return { steps, fresh }
-}
+    if (receipt) return { write, outcome: { id: receipt.resultId ?? undefined, updates: null } }
 
-/** Carries out writes in one transaction, as if each had run alone and in order. */
-export async function runBatch(writes: Write[], tools: BatchTools): Promise<Outcome[]> {
-  const { trx, scopes, lock, hooks } = tools
-  let decided = await decide(writes, tools)
-  // The check locks what was read, so a second try cannot be overtaken on the same scopes.
-  while (!(await scopes.isCurrent(lock))) decided = await decide(writes, tools)
-
-  await writeVersions(
-    trx,
-    decided.steps.flatMap(({ effect }) => effect?.updates ?? []),
-  )
-  for (const { write, effect } of decided.steps) {
-    if (!effect) continue
-    await writeChanges(trx, effect.changes, effect.world.purges)
-    await write.alongside?.(trx, effect.world)
-    for (const hook of hooks) await hook(trx, effect.world)
-    await tools.pause()
+    const { world, result } = await this.scopes.run(reader, this.contextOf(write), write)
+    if (isRefusal(result)) return { write, outcome: result }
+    const changes = world.changes()
+    const updates = updatesOf(this.scopes, world, changes)
+    for (const { scope, version } of updates)
+      this.scopes.written.set(scope, { version, state: world.state(scope) })
+    if (write.receipt)
+      this.freshReceipts.push({ ...key, resultId: result.id ?? null, createdAt: world.now })
+    return { write, outcome: { id: result.id, updates }, effect: { world, changes, updates } }
   }
-  await saveReceipts(trx, decided.fresh)
-  return decided.steps.map((step) => step.outcome)
 }

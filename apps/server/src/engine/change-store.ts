@@ -1,13 +1,13 @@
 import { type Change, type Purge, type ScopeKey, specOf, type Table } from '@carpool/domain'
 import { chunksOf } from '../db/chunks'
 import { insertRows, named, ROWS_A_STATEMENT } from '../db/insert-rows'
-import { keptQuery } from '../db/kept-query'
+import { keptWrite } from '../db/kept-query'
 import { encodeRow } from '../db/row-codec'
 import { type Db, type StoredRow, untyped } from '../db/schema'
 
 async function updateRow(trx: Db, table: Table, id: string, stored: StoredRow): Promise<void> {
   const names = Object.keys(stored)
-  await keptQuery(
+  await keptWrite(
     trx,
     `update ${table} ${names}`,
     [id, ...Object.values(stored)],
@@ -22,7 +22,7 @@ export async function writeChanges(trx: Db, changes: Change[], purges: Purge[]):
   for (const table of new Set(removed.map((it) => it.table))) {
     const ids = removed.filter((it) => it.table === table).map(({ id }) => id)
     for (const chunk of chunksOf(ids, ROWS_A_STATEMENT))
-      await keptQuery(trx, `delete ${table}`, chunk, (keys) =>
+      await keptWrite(trx, `delete ${table}`, chunk, (keys) =>
         untyped(trx).deleteFrom(table).where('id', 'in', keys),
       )
   }

@@ -117,3 +117,30 @@ test.runIf(process.env.TEST_DATABASE_URL)(
     await eventually(() => expect(elsewhere.client.store.getState().phase).toBe('signed_out'))
   },
 )
+
+test('a write that is decided while another is stored builds on it, and a copy of that one does nothing', async () => {
+  const { server, groupId } = await mondayRide(1)
+  const { engine } = server.services
+  const append = (commandId, letter, more) =>
+    engine.write({
+      actor: JOB,
+      commandId,
+      receipt: true,
+      rule(world) {
+        const { info } = world.group(groupId)
+        world.edit('groups', info, { name: info.name + letter })
+        more?.onDecided?.()
+        return { id: letter }
+      },
+      alongside: more?.alongside,
+    })
+  const later = []
+  const alongside = () =>
+    new Promise((onDecided) => later.push(append('one', 'X'), append('two', 'B', { onDecided })))
+
+  await append('one', 'A', { alongside })
+  expect(await Promise.all(later)).toMatchObject([{ id: 'A', updates: null }, { id: 'B' }])
+  await server.restart()
+  const read = (world) => world.group(groupId).info.name
+  expect(await server.services.engine.read(JOB, read)).toMatch(/[a-z]AB$/)
+})

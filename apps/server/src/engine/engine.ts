@@ -14,9 +14,8 @@ import {
 import type { Clock } from '../clock'
 import type { Database } from '../db/database'
 import type { Db } from '../db/schema'
-import { pauses } from '../jobs/pauses'
 import type { Bus } from '../realtime/bus'
-import { type Committed, type Outcome, runBatch, type Write, type WriteHook } from './batch'
+import { Batch, type Committed, type Outcome, type Write, type WriteHook } from './batch'
 import type { ScopeCache } from './scope-cache'
 import { readVersions } from './scope-store'
 import { WorkingSet } from './working-set'
@@ -37,19 +36,20 @@ export function isStill({ versions }: Reading<unknown>, stored: Map<string, numb
   return versions.every(([key, version]) => version === (stored.get(key) ?? 0))
 }
 
-interface Queued {
-  write: Write
+interface Queued extends Write {
   finish(outcome: Outcome): void
 }
 
 /**
- * The one gate to the domain's tables. Writes queue up, and those that arrive together share a
- * transaction, so a busy server waits for the disk once for many.
+ * The one gate to the domain's tables. Writes that arrive while a transaction goes to disk are
+ * decided meanwhile and share the next, so a busy server never stands waiting.
  */
 export class Engine {
   readonly hooks: WriteHook[] = []
   private readonly queue: Queued[] = []
   private draining: Promise<void> | undefined
+  private isCommitting = false
+  private wake = (): void => {}
 
   constructor(
     private readonly database: Database,
@@ -77,14 +77,14 @@ export class Engine {
     actor: Actor,
     rule: (world: World, versionOf: (key: ScopeKey) => number) => Result,
   ): Promise<Reading<Result>> {
-    const scopes = new WorkingSet(this.reader, this.cache)
+    const scopes = new WorkingSet(this.cache)
     const context = this.contextOf({ actor, commandId: '' })
     const versionOf = (key: ScopeKey): number => scopes.scope(key)?.version ?? 0
     for (;;) {
       const ran = await scopes
-        .run(context, (world) => rule(world, versionOf))
+        .run(this.reader, context, { rule: (world) => rule(world, versionOf) })
         .catch((error: Error) => error)
-      if (!(await scopes.isCurrent(false))) continue
+      if (!(await scopes.isCurrent(this.reader))) continue
       if (ran instanceof Error) throw ran
       return { result: ran.result, versions: scopes.versionsSeen() }
     }
@@ -98,8 +98,9 @@ export class Engine {
 
   async write(write: Write): Promise<Committed | Refusal> {
     const outcome = await new Promise<Outcome>((finish) => {
-      this.queue.push({ write, finish })
+      this.queue.push({ ...write, finish })
       this.draining ??= this.drain()
+      this.wake()
     })
     if (outcome instanceof Error) throw outcome
     return outcome
@@ -133,48 +134,73 @@ export class Engine {
   }
 
   private async drain(): Promise<void> {
-    do {
-      await setImmediate()
-      await this.commit(this.queue.splice(0, MAX_BATCH_SIZE))
-    } while (this.queue.length > 0)
+    while (this.queue.length > 0 || this.isCommitting) {
+      const batch = this.newBatch()
+      const members = await this.gather(batch)
+      if (members.length === 0) continue
+      this.isCommitting = true
+      this.commit(batch, members).finally(() => {
+        this.isCommitting = false
+        this.wake()
+      })
+    }
     this.draining = undefined
   }
 
-  private async commit(batch: Queued[], attempt = 1): Promise<void> {
-    const done = await this.transact(batch.map(({ write }) => write)).catch((error: Error) => error)
-    if (done instanceof Error) {
-      // One write's failure must not be another's.
-      if (batch.length > 1) for (const queued of batch) await this.commit([queued])
-      else if (attempt < MAX_ATTEMPTS) await this.commit(batch, attempt + 1)
-      else batch[0]?.finish(done)
-      return
+  /** Decides the writes that come, until the database is free to take them. */
+  private async gather(batch: Batch): Promise<Queued[]> {
+    const members: Queued[] = []
+    do {
+      await setImmediate()
+      const arrived = this.queue.splice(0, MAX_BATCH_SIZE - members.length)
+      members.push(...arrived)
+      if (arrived.length > 0) await batch.decide(this.reader, arrived)
+      else if (this.isCommitting) await this.nextEvent()
+    } while (this.isCommitting)
+    return members
+  }
+
+  private nextEvent(): Promise<void> {
+    return new Promise((resolve) => {
+      this.wake = resolve
+    })
+  }
+
+  private async commit(batch: Batch, members: Queued[], attempt = 1): Promise<void> {
+    const fault = await this.store(batch).catch((error: Error) => error)
+    if (!fault) return this.announce(batch.finish(), members)
+    if (attempt === MAX_ATTEMPTS) return members[0]?.finish(fault)
+    // One write's failure must not be another's.
+    for (const member of members) {
+      const alone = this.newBatch()
+      await alone.decide(this.reader, [member])
+      await this.commit(alone, [member], members.length > 1 ? 1 : attempt + 1)
     }
-    done.scopes.cacheWritten()
-    done.outcomes.forEach((outcome, index) => {
-      const { write, finish } = batch[index] as Queued
-      if ('updates' in outcome && outcome.updates?.length) {
-        this.bus.publish('commit', { commandId: write.commandId, updates: outcome.updates })
-      }
+  }
+
+  private store(batch: Batch): Promise<void> {
+    const { db, pool } = this.database
+    return db
+      .transaction()
+      .execute((trx) =>
+        batch.store(
+          { trx, reader: pool ? trx : this.reader, lock: pool !== undefined },
+          this.hooks,
+        ),
+      )
+  }
+
+  private announce(outcomes: Outcome[], members: Queued[]): void {
+    outcomes.forEach((outcome, index) => {
+      const { commandId, finish } = members[index] as Queued
+      if ('updates' in outcome && outcome.updates?.length)
+        this.bus.publish('commit', { commandId, updates: outcome.updates })
       finish(outcome)
     })
   }
 
-  private transact(writes: Write[]): Promise<{ scopes: WorkingSet; outcomes: Outcome[] }> {
-    const { db, pool } = this.database
-    return db.transaction().execute(async (trx) => {
-      const scopes = new WorkingSet(trx, this.cache)
-      const contextOf = (write: Write): Context => this.contextOf(write)
-      // A SQLite transaction locks everything as it begins.
-      const tools = {
-        trx,
-        scopes,
-        lock: pool !== undefined,
-        contextOf,
-        hooks: this.hooks,
-        pause: pauses(),
-      }
-      return { scopes, outcomes: await runBatch(writes, tools) }
-    })
+  private newBatch(): Batch {
+    return new Batch(this.cache, (write) => this.contextOf(write))
   }
 
   private contextOf({ actor, commandId }: Pick<Write, 'actor' | 'commandId'>): Context {

@@ -9,7 +9,7 @@ import {
   tablesIn,
 } from '@carpool/domain'
 import { chunksOf } from '../db/chunks'
-import { keptQuery } from '../db/kept-query'
+import { keptQuery, keptWrite } from '../db/kept-query'
 import { decodeRow, rowText } from '../db/row-codec'
 import { type Db, untyped } from '../db/schema'
 
@@ -97,14 +97,14 @@ export async function groupsToTend(db: Db, now: number, limit: number): Promise<
 }
 
 export async function setTendAt(db: Db, groupId: string, tendAt: number | null): Promise<void> {
-  await keptQuery(db, 'set tendAt', [scopeKey('group', groupId), tendAt], ([key, at]) =>
+  await keptWrite(db, 'set tendAt', [scopeKey('group', groupId), tendAt], ([key, at]) =>
     db.updateTable('scopes').set({ tendAt: at }).where('key', '=', key),
   )
 }
 
 /** Brings a group's next tending forward. Only tending itself puts it later. */
 export async function tendBy(db: Db, groupId: string, tendAt: number): Promise<void> {
-  await keptQuery(db, 'tend by', [scopeKey('group', groupId), tendAt], ([key, at]) =>
+  await keptWrite(db, 'tend by', [scopeKey('group', groupId), tendAt], ([key, at]) =>
     db
       .updateTable('scopes')
       .set({ tendAt: at })

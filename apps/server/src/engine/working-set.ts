@@ -10,10 +10,7 @@ export class WorkingSet {
   readonly written = new Map<ScopeKey, Scope>()
   private readonly passedThrough = new Set<ScopeKey>()
 
-  constructor(
-    private readonly db: Db,
-    private readonly cache: ScopeCache,
-  ) {}
+  constructor(private readonly cache: ScopeCache) {}
 
   scope(key: ScopeKey): Scope | undefined {
     const known = this.written.get(key) ?? this.seen.get(key)
@@ -25,21 +22,21 @@ export class WorkingSet {
 
   /** Runs a pure rule, from the start again each time that it needs more scopes loaded. */
   async run<Result>(
+    db: Db,
     context: Context,
-    rule: (world: World) => Result,
-    passing = false,
+    { rule, passing = false }: { rule(world: World): Result; passing?: boolean },
   ): Promise<{ world: World; result: Result }> {
     for (;;) {
       const world = new World((key) => this.scope(key)?.state, context)
       try {
         const result = rule(world)
         const awaited = world.awaited()
-        if (awaited.length > 0) await this.load(awaited, passing)
+        if (awaited.length > 0) await this.load(db, awaited, passing)
         world.finish()
         return { world, result }
       } catch (error) {
         if (!(error instanceof NotAtHand)) throw error
-        await this.load(error.scopes, passing)
+        await this.load(db, error.scopes, passing)
       }
     }
   }
@@ -55,8 +52,8 @@ export class WorkingSet {
   }
 
   /** Whether all that was seen is still so. If not, the stale part is forgotten for another try. */
-  async isCurrent(lock: boolean): Promise<boolean> {
-    const versions = await readVersions(this.db, [...this.seen.keys()], lock)
+  async isCurrent(db: Db, lock = false): Promise<boolean> {
+    const versions = await readVersions(db, [...this.seen.keys()], lock)
     const stale = [...this.seen].filter(
       ([key, { version }]) => version !== (versions.get(key) ?? 0),
     )
@@ -64,12 +61,11 @@ export class WorkingSet {
       this.seen.delete(key)
       if (this.cache.get(key)?.version !== versions.get(key)) this.cache.drop(key)
     }
-    if (stale.length > 0) this.written.clear()
     return stale.length === 0
   }
 
-  private async load(keys: ScopeKey[], passing: boolean): Promise<void> {
-    for (const [key, scope] of await loadScopes(this.db, keys)) {
+  private async load(db: Db, keys: ScopeKey[], passing: boolean): Promise<void> {
+    for (const [key, scope] of await loadScopes(db, keys)) {
       this.seen.set(key, scope)
       if (passing) this.passedThrough.add(key)
       else this.cache.keep(key, scope)

@@ -3,9 +3,13 @@ import { MINUTE_MS, wantsAlert } from '@carpool/domain'
 import type { Router } from '../../http/router'
 import type { Services } from '../../services'
 import { devicesOf, setPushAddress } from '../auth/device-store'
-import { newRecordId } from '../auth/tokens'
 import { deliver } from './deliver'
-import { addDeliveries, claimDeliveries, type Delivery } from './delivery-store'
+import {
+  addMailDeliveries,
+  addPushDeliveries,
+  claimDeliveries,
+  dueDeliveries,
+} from './delivery-store'
 import { loadSenders, type Senders } from './senders'
 
 const CLAIM_SIZE = 300
@@ -14,7 +18,7 @@ const CLAIM_MS = 5 * MINUTE_MS
 const MAX_CLAIMS_IN_FLIGHT = 20
 
 export function alertRoutes(router: Router, services: Services): void {
-  const { db, engine, bus, jobs, clock, mailer, background } = services
+  const { db, reader, engine, bus, jobs, clock, mailer, background } = services
   let senders: Promise<Senders> | undefined
 
   router.signedIn(DEVICES.setPush, async ({ address }, { deviceId }) => {
@@ -36,25 +40,9 @@ export function alertRoutes(router: Router, services: Services): void {
       .flatMap(({ before, after }) =>
         after && !before && wantsAlert(world.user(after.userId).info, after) ? [after] : [],
       )
-    const devices = await devicesOf(trx, [...new Set(alerts.map(({ userId }) => userId))])
-    const deliveries = alerts.flatMap(({ id, userId, deliverAt }) => {
-      const deviceIds = devices
-        .filter((it) => it.userId === userId && it.pushAddress !== null)
-        .map((it) => it.id)
-      const byMail = mailer && world.user(userId).info.emailAlerts ? [null] : []
-      return [...deviceIds, ...byMail].map(
-        (deviceId): Delivery => ({
-          id: newRecordId(),
-          userId,
-          notificationId: id,
-          deviceId,
-          step: 'send',
-          ticketId: null,
-          dueAt: deliverAt,
-        }),
-      )
-    })
-    await addDeliveries(trx, deliveries)
+    await addPushDeliveries(trx, alerts)
+    const byMail = alerts.filter(({ userId }) => mailer && world.user(userId).info.emailAlerts)
+    await addMailDeliveries(trx, byMail)
   })
 
   bus.on('commit', ({ updates }) => {
@@ -67,7 +55,8 @@ export function alertRoutes(router: Router, services: Services): void {
   jobs.add('deliver', '*/5 * * * * *', async () => {
     while (!jobs.stopping && background.size < MAX_CLAIMS_IN_FLIGHT) {
       const now = clock.now()
-      const claimed = await claimDeliveries(db, now, now + CLAIM_MS, CLAIM_SIZE)
+      const due = await dueDeliveries(reader, now, CLAIM_SIZE)
+      const claimed = await claimDeliveries(db, due, now, now + CLAIM_MS)
       if (claimed.length === 0) return
       senders ??= loadSenders(services)
       background.add(senders.then((loaded) => deliver(db, loaded, claimed, now)))

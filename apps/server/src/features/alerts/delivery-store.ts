@@ -1,35 +1,63 @@
 import type { Notification } from '@carpool/domain'
-import { insertRows } from '../../db/insert-rows'
-import { keptQuery } from '../../db/kept-query'
+import { sql } from 'kysely'
+import { chunksOf } from '../../db/chunks'
+import { insertRows, ROWS_A_STATEMENT } from '../../db/insert-rows'
+import { keptQuery, keptWrite } from '../../db/kept-query'
 import { decodeRow, rowText } from '../../db/row-codec'
 import { type Db, type Schema, untyped } from '../../db/schema'
 
 export type Delivery = Schema['deliveries']
 
-export async function addDeliveries(db: Db, deliveries: Delivery[]): Promise<void> {
+/** One for each device that has a push address. The alerts must be stored already. */
+export async function addPushDeliveries(db: Db, alerts: Notification[]): Promise<void> {
+  const ids = alerts.map(({ id }) => id)
+  for (const chunk of chunksOf(ids, ROWS_A_STATEMENT)) {
+    await keptWrite(db, 'add push deliveries', chunk, (slots) => ({
+      compile: () =>
+        sql`
+          insert into deliveries (id, user_id, notification_id, device_id, step, due_at)
+          select alert.id || device.id, alert.user_id, alert.id, device.id, 'send', alert.deliver_at
+          from notifications alert join devices device on device.user_id = alert.user_id
+          where alert.id in (${sql.join(slots)}) and device.push_address is not null`.compile(db),
+    }))
+  }
+}
+
+export async function addMailDeliveries(db: Db, alerts: Notification[]): Promise<void> {
+  const deliveries = alerts.map(
+    ({ id, userId, deliverAt }): Delivery => ({
+      id,
+      userId,
+      notificationId: id,
+      deviceId: null,
+      step: 'send',
+      ticketId: null,
+      dueAt: deliverAt,
+    }),
+  )
   await insertRows(db, 'deliveries', deliveries)
 }
 
-/** Takes what is due by putting it off: if this process dies, it comes due again. */
-export async function claimDeliveries(
-  db: Db,
-  now: number,
-  until: number,
-  limit: number,
-): Promise<Delivery[]> {
+export async function dueDeliveries(db: Db, now: number, limit: number): Promise<string[]> {
   const due = await keptQuery(db, 'deliveries due', [now, limit], ([by, most]) =>
     db.selectFrom('deliveries').select('id').where('dueAt', '<=', by).orderBy('dueAt').limit(most),
   )
-  if (due.length === 0) return []
+  return due.map(({ id }) => id)
+}
+
+/** Takes those that are due by putting them off: if this process dies, they come due again. */
+export async function claimDeliveries(
+  db: Db,
+  ids: string[],
+  now: number,
+  until: number,
+): Promise<Delivery[]> {
+  if (ids.length === 0) return []
   return (
     db
       .updateTable('deliveries')
       .set({ dueAt: until })
-      .where(
-        'id',
-        'in',
-        due.map(({ id }) => id),
-      )
+      .where('id', 'in', ids)
       // Tested again here, or two processes could both take a row.
       .where('dueAt', '<=', now)
       .returningAll()
@@ -53,7 +81,7 @@ export async function settleDeliveries(
         claimed.map(({ id }) => id),
       )
       .execute()
-    await addDeliveries(trx, next)
+    await insertRows(trx, 'deliveries', next)
   })
 }
 

@@ -19,10 +19,10 @@ export class Heartbeats {
 
   /** Each connection's heartbeat. One whose sign-in has ended is closed instead. */
   async framesFor(connections: Connection[]): Promise<Map<Connection, string>> {
-    const { sessions, hub, db, instance, clock } = this.services
+    const { sessions, hub, reader, instance, clock } = this.services
     const identities = await sessions.identifyAll(connections.map(({ tokenHash }) => tokenHash))
     const keys = connections.flatMap((it) => this.listed.get(it)?.result ?? [])
-    const stored = await readVersions(db, [...new Set(keys)])
+    const stored = await readVersions(reader, [...new Set(keys)])
 
     const frames = new Map<Connection, string>()
     for (const connection of connections) {
@@ -47,12 +47,12 @@ export class Heartbeats {
   }
 
   private async listAfresh(connection: Connection): Promise<Versions> {
-    const { engine, db } = this.services
+    const { engine, reader } = this.services
     const { userId } = connection
     const listed = await engine.reading({ kind: 'user', userId }, (world) =>
       scopesReadBy(world, userId),
     )
     this.listed.set(connection, listed)
-    return versionsOf(listed.result, await readVersions(db, listed.result))
+    return versionsOf(listed.result, await readVersions(reader, listed.result))
   }
 }

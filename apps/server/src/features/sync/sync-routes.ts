@@ -4,7 +4,10 @@ import { readVersions } from '../../engine/scope-store'
 import type { Router } from '../../http/router'
 import type { Services } from '../../services'
 
-export function syncRoutes(router: Router, { engine, db, instance, clock, jobs }: Services): void {
+export function syncRoutes(
+  router: Router,
+  { engine, reader, instance, clock, jobs }: Services,
+): void {
   jobs.add('notice-restore', '*/5 * * * * *', () => instance.load(), { everyProcess: true })
 
   router.signedIn(SYNC, async (held, { actor, userId }) => {
@@ -14,7 +17,7 @@ export function syncRoutes(router: Router, { engine, db, instance, clock, jobs }
 
     // A group that the device has already need not be loaded at all.
     const listed = await engine.read(actor, (world) => scopesReadBy(world, userId))
-    const stored = await readVersions(db, listed)
+    const stored = await readVersions(reader, listed)
     const scopes = await engine.read(actor, (world, versionOf): Snapshot['scopes'] => {
       const keys = scopesReadBy(world, userId)
       const wanted = keys.filter((key) => !has(key, stored.get(key)))
