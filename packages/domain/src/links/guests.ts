@@ -2,6 +2,7 @@ import type { World } from '../engine'
 import { adultIn } from '../groups/members'
 import { type CrewMember, type GroupState, rowsOf } from '../model'
 import { editRide, isAhead } from '../rides/ride-state'
+import type { Reach } from '../schedule/reach'
 import { DAY_MS } from '../time'
 
 /** Whether one of a crew still has a place in the group. A guest has it through whoever sent them. */
@@ -35,8 +36,8 @@ const UNNAMED_GUEST = 'A guest'
 const NAME_KEPT_MS = 5 * DAY_MS
 
 /** A guest has no account to delete, so their name goes by itself: with its sender, or within a week. */
-export function forgetGuests(world: World, group: GroupState): void {
-  for (const occurrence of rowsOf(group.occurrences)) {
+export function forgetGuests(world: World, group: GroupState, reach: Reach): void {
+  for (const occurrence of reach.occurrences()) {
     if (!occurrence.rides.some(({ crew }) => crew.some(({ guest }) => guest))) continue
     const isOld = occurrence.at < world.now - NAME_KEPT_MS
     world.edit('occurrences', occurrence, ({ rides }) => {

@@ -1,4 +1,3 @@
-import type { Draft } from 'immer'
 import { z } from 'zod'
 import { mustBeCrew, onRide, type RideSubject } from '../access'
 import { listed } from '../alerts/words'
@@ -6,13 +5,14 @@ import { conflict, invalid, type Refusal } from '../engine'
 import { weigherFor } from '../fairness/weights'
 import { childName } from '../groups/members'
 import { isPresent } from '../links/guests'
-import { field, LIMITS, type Ride, type RideEvent, type RiderState } from '../model'
+import { field, LIMITS, type RiderState } from '../model'
 import { OVER } from '../schedule/edit-occurrence'
 import { ridersIn } from '../schedule/occurrences'
 import { MINUTE_MS } from '../time'
 import { crewOrOrganiser, mustBeScheduled } from './crew'
 import { RESET } from './plan-rides'
 import {
+  addEvent,
   arrivalOf,
   departureOf,
   editRide,
@@ -47,16 +47,6 @@ function tapTime({ world, ride }: RideSubject, at = world.now): number {
   return Math.max(...earlier, Math.min(at, world.now))
 }
 
-function record(
-  { world }: RideSubject,
-  ride: Draft<Ride>,
-  type: RideEvent['type'],
-  at: number,
-  childId: string | null = null,
-): void {
-  ride.events.push({ id: world.newId(), type, childId, at })
-}
-
 function complete(subject: RideSubject, endedAt: number | null): void {
   const { world, group, occurrence, ride } = subject
   editRide(world, occurrence, ride, (draft, whole) => {
@@ -65,7 +55,7 @@ function complete(subject: RideSubject, endedAt: number | null): void {
     draft.trade = null
     // On a walk, someone who could not come is not credited, although nobody took their place.
     draft.crew = ride.crew.filter(({ coverAskedAt }, place) => place === 0 || coverAskedAt === null)
-    if (endedAt !== null) record(subject, draft, 'ended', endedAt)
+    if (endedAt !== null) addEvent(draft, 'ended', endedAt)
     for (const rider of whole.riders) if (rider.rideId === ride.id) delete rider.firstName
     whole.weights ??= weigherFor(group)(occurrence)
   })
@@ -98,7 +88,7 @@ export const startRide = onRide.command({
       draft.crew.sort(
         (a, b) => Number(b.userId === viewer.userId) - Number(a.userId === viewer.userId),
       )
-      record(subject, draft, 'started', world.now)
+      addEvent(draft, 'started', world.now)
     })
   },
 })
@@ -154,7 +144,7 @@ export const markRiders = onRide.command({
         if (!riders.some(({ childId }) => childId === rider.childId) || rider.state === mark)
           continue
         Object.assign(rider, { state: mark, withdrawn: false, rideId: ride.id })
-        record(subject, draft, mark, tapTime(subject, at), rider.childId)
+        addEvent(draft, mark, tapTime(subject, at), rider.childId)
       }
     })
   },

@@ -1,6 +1,6 @@
 import type { Draft } from 'immer'
 import type { World } from '../engine'
-import type { CrewMember, Occurrence, Ride } from '../model'
+import type { CrewMember, Occurrence, Ride, RideEvent } from '../model'
 import { HOUR_MS, MINUTE_MS } from '../time'
 
 export const START_WINDOW_MS = 60 * MINUTE_MS
@@ -66,6 +66,16 @@ export function isOpen(occurrence: Occurrence, now: number): boolean {
   return occurrence.rides.some(
     (ride) => ride.status === 'in_progress' || isAhead(occurrence, ride, now),
   )
+}
+
+/** An event's id is its number in its ride. */
+export function addEvent(
+  { events }: Draft<Ride>,
+  type: RideEvent['type'],
+  at: number,
+  childId: string | null = null,
+): void {
+  events.push({ id: `${Number(events.at(-1)?.id ?? 0) + 1}`, type, childId, at })
 }
 
 export function editRide(

@@ -22,9 +22,14 @@ const NARROW_TABLES: Table[] = [
   'absences',
   'unavailability',
   'notifications',
+  'bookings',
   'users',
   'familyMembers',
 ]
+
+export function isWide(world: World): boolean {
+  return world.tablesWritten.some((it) => !NARROW_TABLES.includes(it))
+}
 
 const STATUS_BEFORE = { scheduled: null, in_progress: 'scheduled', completed: 'in_progress' }
 
@@ -73,31 +78,28 @@ export function wholeOf(group: GroupState): Reach {
 
 /** What this command's changes can bear on, in a group that was settled before it. */
 export function reachOfChanges(world: World, group: GroupState): Reach {
-  const isWide = (): boolean => world.tablesWritten.some((it) => !NARROW_TABLES.includes(it))
-  const absences = (): Absence[] =>
-    world.changed('absences').flatMap(({ before, after }) => [before ?? [], after ?? []].flat())
+  // No stage changes an absence.
+  const away = world
+    .changed('absences')
+    .flatMap(({ before, after }) => [before ?? [], after ?? []].flat())
   // Rotation also plans for dates that have no occurrence yet.
   const reachesProjected = ({ lastDate }: Absence): boolean =>
     daysBetween(dayAt(world.now, group.info.zone), lastDate) >= WINDOW_DAYS - 1
-  // Their marks are made without settling.
-  const running = rowsOf(group.occurrences).filter((it) => statusOf(it) === 'in_progress')
+  // A running ride is here because its marks are made without settling.
+  const ids = new Set<string>()
+  for (const it of rowsOf(group.occurrences))
+    if (statusOf(it) === 'in_progress' || away.some((absence) => absenceCovers(absence, it)))
+      ids.add(it.id)
   return {
     occurrences(): readonly Occurrence[] {
-      const all = rowsOf(group.occurrences)
-      if (isWide()) return all
-      const changed = new Set(world.changed('occurrences').map(({ after }) => after))
-      const away = absences()
-      return all.filter(
-        (it) =>
-          changed.has(it) ||
-          running.some(({ id }) => id === it.id) ||
-          away.some((absence) => absenceCovers(absence, it)),
-      )
+      if (isWide(world)) return rowsOf(group.occurrences)
+      for (const { id } of world.changed('occurrences')) ids.add(id)
+      return [...ids].map((id) => group.occurrences[id]).filter((it) => it !== undefined)
     },
     rotation: () =>
-      isWide() ||
+      isWide(world) ||
       world.tablesWritten.includes('unavailability') ||
-      absences().some(reachesProjected) ||
+      away.some(reachesProjected) ||
       movesTurns(group, world.changed('occurrences')),
   }
 }

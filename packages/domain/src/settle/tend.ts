@@ -4,7 +4,7 @@ import { syncRoster } from '../groups/roster'
 import { forgetGuests, revokeLinklessGuests } from '../links/guests'
 import { type GroupState, type Occurrence, rowsOf, scopeKey } from '../model'
 import { isFinal } from '../rides/plan-rides'
-import { type Reach, reachOfChanges } from '../schedule/reach'
+import { isWide, type Reach, wholeOf } from '../schedule/reach'
 import { addDays, DAY_MS, dayAt } from '../time'
 import { dutiesOf, keepWatch } from '../watch/keep-watch'
 import { settleGroups } from './settle'
@@ -56,7 +56,7 @@ export function tendGroup(world: World, groupId: string): void {
   if (!group) return
   // This loads the families and adults, before any work that would then be done again.
   syncRoster(world, group)
-  forgetGuests(world, group)
+  forgetGuests(world, group, wholeOf(group))
   archiveOld(world, group)
   revokeLinklessGuests(world, group)
   settleGroups(world, [groupId], () => reachOfTime(world, group))
@@ -77,12 +77,17 @@ export function nextTendAt(
   return soonest
 }
 
-/** The soonest tending that a command's changes call for. A duty looks no further than its own day. */
+/** The soonest tending that a command's changes call for. */
 export function tendAtAfterChanges(world: World, group: GroupState): number {
-  const former = world.changed('occurrences').flatMap(({ before }) => before ?? [])
-  const dates = new Set(
-    [...former, ...reachOfChanges(world, group).occurrences()].map(({ date }) => date),
+  if (isWide(world)) return nextTendAt(group, world.now)
+  const changes = world.changed('occurrences')
+  const changed = changes.flatMap(({ id }) => group.occurrences[id] ?? [])
+  // Only a ride home bears on the duties of other occurrences, which are those of its day.
+  const homeDates = changes
+    .flatMap(({ before, after }) => [before, after])
+    .flatMap((it) => (it?.direction === 'from' ? [it.date] : []))
+  const sameDay = [...new Set(homeDates)].flatMap((date) =>
+    rowsOf(group.occurrences).filter((it) => it.date === date),
   )
-  const sameDay = rowsOf(group.occurrences).filter(({ date }) => dates.has(date))
-  return nextTendAt(group, world.now, sameDay)
+  return nextTendAt(group, world.now, [...changed, ...sameDay])
 }

@@ -4,7 +4,7 @@ import type { World } from '../engine'
 import { adultName, userIdsOf } from '../groups/members'
 import { homesOf } from '../homes/homes-of'
 import { familiesFollowing } from '../rides/ride-sheet'
-import { editRide, isCrew, isSharing, type RideIds } from '../rides/ride-state'
+import { addEvent, editRide, isCrew, isSharing, type RideIds } from '../rides/ride-state'
 import { ridersIn } from '../schedule/occurrences'
 import { MINUTE_MS } from '../time'
 import { lateKey, type Progress } from './live-ride'
@@ -26,12 +26,7 @@ export function recordProgress(
     for (const rider of whole.riders) {
       if (rider.approachedAt !== null || !approachingChildIds.includes(rider.childId)) continue
       rider.approachedAt = world.now
-      draft.events.push({
-        id: world.newId(),
-        type: 'approaching',
-        childId: rider.childId,
-        at: world.now,
-      })
+      addEvent(draft, 'approaching', world.now, rider.childId)
     }
   })
   if (!isNewlyLate) return

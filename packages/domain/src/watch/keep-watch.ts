@@ -3,6 +3,7 @@ import { type GroupState, type Occurrence, type Ride, rowsOf } from '../model'
 import { needsAdult } from '../rides/cover'
 import { departureOf, isAhead, nextToCover } from '../rides/ride-state'
 import { ridersIn } from '../schedule/occurrences'
+import type { Reach } from '../schedule/reach'
 import { DAY_MS } from '../time'
 import {
   type Duty,
@@ -58,8 +59,8 @@ export function keepWatch(world: World, group: GroupState): void {
 }
 
 /** A ride that found a driver and then loses them is raised afresh. */
-export function rearmWatch(world: World, group: GroupState): void {
-  for (const occurrence of rowsOf(group.occurrences)) {
+export function rearmWatch(world: World, group: GroupState, reach: Reach): void {
+  for (const occurrence of reach.occurrences()) {
     if (occurrence.raised.length === 0) continue
     const stillOpen = occurrence.rides.filter((ride) => needsAdult(group, occurrence, ride))
     const raised = occurrence.raised.filter(
