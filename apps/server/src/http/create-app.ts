@@ -1,3 +1,4 @@
+import { constants } from 'node:zlib'
 import compress from '@fastify/compress'
 import cors from '@fastify/cors'
 import swagger from '@fastify/swagger'
@@ -87,9 +88,10 @@ export async function createApp(config: Config, log: FastifyBaseLogger): Promise
   // The web app is served from here, except by Expo's development server, on another local port.
   if (!config.PUBLIC_URL) await app.register(cors, { origin: LOCAL_ORIGIN })
   await app.register(compress, {
-    encodings: ['gzip'],
+    encodings: ['br', 'gzip'],
     threshold: 8192,
     globalDecompression: false,
+    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
     zlibOptions: { level: 3 },
   })
   await app.register(websocket, {

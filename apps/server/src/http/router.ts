@@ -32,10 +32,11 @@ const clientOf = ({ ip, headers }: FastifyRequest): Client => ({
   userAgent: headers['user-agent'] ?? '',
 })
 
+/** It may answer with its output as JSON that is written already. */
 type Handler<Input extends z.ZodType, Output extends z.ZodType, Who> = (
   input: z.output<Input>,
   who: Who,
-) => Promise<z.output<Output> | Refusal>
+) => Promise<z.output<Output> | Buffer | Refusal>
 
 /** Mounts the contract's endpoints. A route is for signed-in people unless it says otherwise. */
 export class Router {
@@ -109,7 +110,7 @@ export class Router {
       onRequest: [...(signedIn ? [this.authenticate] : []), ...this.limitFor(endpoint, signedIn)],
       async handler(request, reply) {
         const result = await handle(request)
-        reply.header('cache-control', 'no-store')
+        reply.header('cache-control', 'no-store').type('application/json; charset=utf-8')
         return isRefusal(result) ? sendRefusal(reply, result) : reply.send(result)
       },
     })

@@ -12,7 +12,7 @@ import {
   viewNamed,
 } from '@carpool/domain'
 import type { Caller, Router } from '../../http/router'
-import { audienceOf, shownUpdate } from '../../realtime/shown-update'
+import { withUpdates } from '../../realtime/shown-update'
 import type { Services } from '../../services'
 
 /** One endpoint for each of the domain's commands and views. */
@@ -39,10 +39,8 @@ export function operationRoutes(router: Router, { engine, attempts }: Services):
         }),
       )
       if (isRefusal(outcome)) return outcome
-      const updates = outcome.updates
-        ?.filter(({ readers }) => readers.includes(caller.userId))
-        .map((update) => shownUpdate(update, audienceOf(update, caller.userId)))
-      return { id: outcome.id, updates: updates ?? null }
+      const { id, updates } = outcome
+      return updates ? Buffer.concat(withUpdates({ id }, updates)(caller.userId)) : { id, updates }
     })
   }
 
