@@ -10,9 +10,12 @@ import {
 import type { Call } from './api'
 import { Backoff } from './backoff'
 import { readAll, type Storage } from './host'
+import { jsonByRow } from './json-by-row'
 
 const PREFIX = 'scope:'
 const SAVE_DELAY_MS = 200
+/** As in `held.state.occurrences[id]`. */
+const ROW_DEPTH = 3
 
 export type Scopes = Partial<Record<ScopeKey, ScopeState>>
 
@@ -90,7 +93,7 @@ export class Replica {
     const writes = keys.map((key) => {
       const held = this.held.get(key)
       return held
-        ? this.storage.set(PREFIX + key, JSON.stringify(held))
+        ? this.storage.set(PREFIX + key, jsonByRow(held, ROW_DEPTH))
         : this.storage.remove(PREFIX + key)
     })
     // This is a cache: if the device is full, the server still has it all.

@@ -1,12 +1,16 @@
 import {
+  type AgendaItem,
+  agendaItem,
   type FamilyState,
   familyIdsOf,
   type GroupState,
   groupIdsOf,
   type InboxState,
   type Notification,
+  type RideIds,
   scopeKey,
   type UserState,
+  viewerOf,
 } from '@carpool/domain'
 import type { ClientState } from './state'
 
@@ -36,4 +40,11 @@ export function selectGroups(state: ClientState): GroupState[] {
     .map((id) => state.scopes[scopeKey('group', id)])
     .filter((group) => group?.info) as GroupState[]
   return groups.sort((a, b) => a.info.createdAt - b.info.createdAt)
+}
+
+export function selectRide(state: ClientState, ids: RideIds): AgendaItem | undefined {
+  const group = selectGroups(state).find(({ id }) => id === ids.groupId)
+  const viewer = group && viewerOf(group, state.account?.id ?? '')
+  const occurrence = group?.occurrences[ids.occurrenceId]
+  return group && viewer && occurrence && agendaItem(group, viewer, occurrence, ids.rideId)
 }

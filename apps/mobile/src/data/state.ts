@@ -6,13 +6,50 @@ import {
   selectUser,
 } from '@carpool/client'
 import type { FamilyState, GroupState, Notification, UserState } from '@carpool/domain'
-import { useEffect, useReducer } from 'react'
-import { useStore } from 'zustand'
+import { createContext, useCallback, useContext, useRef, useSyncExternalStore } from 'react'
 import { useShallow } from 'zustand/react/shallow'
 import { client } from './client'
 
+interface Focus {
+  isFocused(): boolean
+  addListener(event: 'focus', listener: () => void): () => void
+}
+
+/** Screens stay mounted under the top one. With this, they rest there, and catch up on return. */
+export const ScreenFocus = createContext<Focus>({
+  isFocused: () => true,
+  addListener: () => () => {},
+})
+
+type Subscribe = (changed: (cannotWait?: boolean) => void) => () => void
+
+function useWhileInView<Value>(subscribe: Subscribe, read: () => Value): Value {
+  const screen = useContext(ScreenFocus)
+  const subscribeInView = useCallback(
+    (update: () => void) => {
+      const stopFollowing = subscribe(
+        (cannotWait) => (cannotWait || screen.isFocused()) && update(),
+      )
+      const stopListening = screen.addListener('focus', update)
+      return (): void => {
+        stopFollowing()
+        stopListening()
+      }
+    },
+    [subscribe, screen],
+  )
+  return useSyncExternalStore(subscribeInView, read)
+}
+
+// What someone may no longer see goes from every screen at once.
+const toClient: Subscribe = (changed) =>
+  client.store.subscribe(({ scopes }, before) =>
+    changed(Object.keys(before.scopes).some((key) => !(key in scopes))),
+  )
+
 export function useClient<Selected>(select: (state: ClientState) => Selected): Selected {
-  return useStore(client.store, useShallow(select))
+  const selectStably = useShallow(select)
+  return useWhileInView(toClient, () => selectStably(client.store.getState()))
 }
 
 let lastUser: UserState | undefined
@@ -33,11 +70,18 @@ export const useIsOffline = (): boolean => useClient(({ connection }) => connect
 
 /** The server's time. The component renders again every so often, and if the clock is corrected. */
 export function useNow(everyMs = 10_000): number {
-  const [, tick] = useReducer((count: number) => count + 1, 0)
+  const ticks = useRef(0)
+  const toClock: Subscribe = useCallback(
+    (changed) => {
+      const timer = setInterval(() => {
+        ticks.current++
+        changed()
+      }, everyMs)
+      return () => clearInterval(timer)
+    },
+    [everyMs],
+  )
+  useWhileInView(toClock, () => ticks.current)
   useClient(({ clockOffset }) => clockOffset)
-  useEffect(() => {
-    const timer = setInterval(tick, everyMs)
-    return () => clearInterval(timer)
-  }, [everyMs])
   return client.now()
 }

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react'
+import { useScreenfulFirst } from './below-the-fold'
 import { IconButton } from './button'
 import { Field, type FieldProps } from './field'
 import { WEEKDAYS, weekdayName } from './format'
@@ -134,7 +135,7 @@ export function AnyOf<Value>({
   return (
     <Field {...field}>
       <Row role="group" aria-label={field.label} gap={ticks ? 8 : 6} wrap>
-        {options.map((option) => {
+        {useScreenfulFirst(options, 12).map((option) => {
           const checked = value.includes(option.value)
           const next = checked
             ? value.filter((it) => it !== option.value)

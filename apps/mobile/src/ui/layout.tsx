@@ -1,5 +1,6 @@
 import type { ReactElement, Ref } from 'react'
 import { StyleSheet, View, type ViewProps } from 'react-native'
+import { keyedStyle } from './keyed-style'
 
 interface Props extends ViewProps {
   ref?: Ref<View>
@@ -13,9 +14,10 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
 })
+const spacedBy = keyedStyle((gap: number) => ({ gap }))
 
 export function Stack({ gap = 12, grow, style, ...rest }: Props): ReactElement {
-  return <View style={[{ gap }, grow && styles.grow, style]} {...rest} />
+  return <View style={[spacedBy(gap), grow && styles.grow, style]} {...rest} />
 }
 
 export function Row({ gap = 8, wrap, style, ...rest }: Props & { wrap?: boolean }): ReactElement {

@@ -1,11 +1,31 @@
 import { Children, isValidElement, type ReactElement, type ReactNode } from 'react'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { UnlessCramped } from './cramped'
 import { Icon, type IconName } from './icon'
+import { keyedStyle } from './keyed-style'
 import { Row, Stack } from './layout'
 import { Detail, OnSolid, Text } from './text'
 import { MARGIN, RADIUS, type Tone, useTheme } from './theme'
 import { Touchable } from './touchable'
+
+const styles = StyleSheet.create({
+  row: { justifyContent: 'flex-end' },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    flexGrow: 1,
+    flexBasis: 170,
+    minWidth: 0,
+    minHeight: 56,
+    paddingVertical: 10,
+    paddingLeft: MARGIN,
+    paddingRight: 12,
+  },
+  beforeTrailing: { paddingRight: 4 },
+  trailing: { paddingRight: 8, paddingVertical: 4, maxWidth: '100%' },
+})
+const ruledAbove = keyedStyle((borderColor: string) => ({ borderTopWidth: 1, borderColor }))
 
 export function Section({
   title,
@@ -52,7 +72,7 @@ export function List({ children }: { children: ReactNode }): ReactElement | null
   return (
     <View style={{ backgroundColor: card, borderRadius: RADIUS, overflow: 'hidden' }}>
       {rows.map((row, index) => (
-        <View key={row.key} style={index > 0 && { borderTopWidth: 1, borderColor: rule }}>
+        <View key={row.key} style={index > 0 && ruledAbove(rule)}>
           {row}
         </View>
       ))}
@@ -87,16 +107,9 @@ export function ListRow({
   isAnswer,
   onPress,
 }: RowProps): ReactElement {
+  const style = [styles.content, Boolean(trailing) && styles.beforeTrailing]
   const content = (
-    <Row
-      gap={12}
-      style={{
-        minHeight: 56,
-        paddingVertical: 10,
-        paddingLeft: MARGIN,
-        paddingRight: trailing ? 4 : 12,
-      }}
-    >
+    <>
       {leading ? (
         <UnlessCramped>{leading}</UnlessCramped>
       ) : (
@@ -110,15 +123,19 @@ export function ListRow({
         {children}
       </Stack>
       {onPress && !trailing && !tone && !isAnswer && <Icon name="next" ink="secondary" />}
-    </Row>
+    </>
   )
   return (
-    <Row gap={0} wrap style={{ justifyContent: 'flex-end' }}>
-      <View style={{ flexGrow: 1, flexBasis: 170, minWidth: 0 }}>
-        {onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content}
-      </View>
+    <Row gap={0} wrap style={styles.row}>
+      {onPress ? (
+        <Touchable style={style} onPress={onPress}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={style}>{content}</View>
+      )}
       {trailing && (
-        <Row gap={0} style={{ paddingRight: 8, paddingVertical: 4, maxWidth: '100%' }}>
+        <Row gap={0} style={styles.trailing}>
           {trailing}
         </Row>
       )}

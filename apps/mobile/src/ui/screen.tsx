@@ -1,12 +1,5 @@
-import { type Href, router, useNavigation } from 'expo-router'
-import {
-  createContext,
-  type ReactElement,
-  type ReactNode,
-  useContext,
-  useEffect,
-  useState,
-} from 'react'
+import { type Href, router } from 'expo-router'
+import { createContext, type ReactElement, type ReactNode, useContext, useState } from 'react'
 import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { IconButton } from './button'
@@ -54,11 +47,9 @@ export function Screen({
 }: Props): ReactElement {
   const theme = useTheme()
   const insets = useSafeAreaInsets()
-  const navigation = useNavigation()
   const cramped = useIsCramped()
   const [marked] = useState(() => new MarkedFields())
   const hasSubtitle = Boolean(subtitle) && subtitle !== title
-  useEffect(() => navigation.setOptions({ title }), [navigation, title])
 
   return (
     <KeyboardAvoidingView

@@ -1,5 +1,6 @@
 import { createContext, memo, type ReactElement, useContext } from 'react'
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native'
+import { keyedStyle } from './keyed-style'
 import { type Ink, TYPE, useTheme } from './theme'
 
 /** True on a solid fill, where text and controls take the contrasting ink. */
@@ -10,6 +11,7 @@ export function useInk(ink: Ink): string {
 }
 
 const VARIANTS = StyleSheet.create(TYPE)
+const inked = keyedStyle((color: string) => ({ color, flexShrink: 1 }))
 
 /** Without these, iOS would enlarge a heading as many times as it does body text. */
 const RAMPS: Partial<Record<keyof typeof TYPE, TextProps['dynamicTypeRamp']>> = {
@@ -38,12 +40,7 @@ export const Text = memo(function Text({
       allowFontScaling={variant !== 'fixed'}
       dynamicTypeRamp={RAMPS[variant]}
       {...(heading && { role: 'heading', 'aria-level': heading })}
-      style={[
-        VARIANTS[variant],
-        { color: useInk(ink), flexShrink: 1 },
-        centred && { textAlign: 'center' },
-        style,
-      ]}
+      style={[VARIANTS[variant], inked(useInk(ink)), centred && { textAlign: 'center' }, style]}
       {...rest}
     />
   )

@@ -28,13 +28,14 @@ export function toast(message: string, more: Omit<Toast, 'message'> = {}): void 
 }
 
 /** For a screen that leads with news. Toasts then sit this far above its bottom edge. */
-export function useToastsBelow(lift: number): void {
+export function ToastsBelow({ lift }: { lift: number }): null {
   const isFocused = useIsFocused()
   useEffect(() => {
     if (!isFocused) return undefined
     useToast.setState({ lift })
     return () => useToast.setState({ lift: undefined })
   }, [isFocused, lift])
+  return null
 }
 
 /** Usually at the top, where it never covers the button that a thumb is about to press. */

@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react'
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native'
+import { keyedStyle } from './keyed-style'
 import { TARGET } from './theme'
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress(): unknown
   style?: StyleProp<ViewStyle>
 }
+
+const target = keyedStyle((opacity: number) => ({ minHeight: TARGET, opacity }))
 
 /** Anything that can be tapped: big enough for a thumb, and dimmed while it is pressed. */
 export function Touchable({
@@ -25,10 +28,7 @@ export function Touchable({
     <Pressable
       {...{ role, disabled, onKeyDown }}
       onPress={() => onPress()}
-      style={({ pressed }) => [
-        { minHeight: TARGET, opacity: disabled ? 0.45 : pressed ? 0.6 : 1 },
-        style,
-      ]}
+      style={({ pressed }) => [target(disabled ? 0.45 : pressed ? 0.6 : 1), style]}
       {...rest}
     />
   )

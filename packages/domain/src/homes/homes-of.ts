@@ -1,5 +1,5 @@
 import { childIn } from '../groups/members'
-import type { GroupState, Occurrence, Rider } from '../model'
+import { type GroupState, type Occurrence, type Rider, rowsOf } from '../model'
 
 type ChildRef = Pick<Rider, 'childId' | 'familyId'>
 
@@ -12,6 +12,20 @@ export function homesOf(group: GroupState, { childId, familyId }: ChildRef): str
 
 export function belongsTo(group: GroupState, child: ChildRef, familyIds: string[]): boolean {
   return homesOf(group, child).some((familyId) => familyIds.includes(familyId))
+}
+
+/** A trip's riders who belong to these families. Looking a child up is slow, and few have two homes. */
+export function ridersOfFamilies(
+  group: GroupState,
+  { riders }: Occurrence,
+  familyIds: string[],
+): Rider[] {
+  const withTwoHomes = rowsOf(group.groupChildren).filter(({ otherHome }) => otherHome)
+  return riders.filter((rider) =>
+    withTwoHomes.some(({ childId }) => childId === rider.childId)
+      ? belongsTo(group, rider, familyIds)
+      : familyIds.includes(rider.familyId),
+  )
 }
 
 /** The family whose door a trip uses for a listed child, and that the child counts for. */

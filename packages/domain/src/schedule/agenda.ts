@@ -1,5 +1,5 @@
 import { type Viewer, viewerOf } from '../access'
-import { belongsTo } from '../homes/homes-of'
+import { ridersOfFamilies } from '../homes/homes-of'
 import type { GroupState, Occurrence, Ride, Rider } from '../model'
 import { needsAdult } from '../rides/cover'
 import { departureOf, isCrew } from '../rides/ride-state'
@@ -20,16 +20,13 @@ export interface AgendaItem {
   at: number
 }
 
-const ownRidersOn = (group: GroupState, viewer: Viewer, occurrence: Occurrence): Rider[] =>
-  occurrence.riders.filter((rider) => belongsTo(group, rider, viewer.familyIds))
-
 export function agendaItem(
   group: GroupState,
   viewer: Viewer,
   occurrence: Occurrence,
   rideId?: string,
 ): AgendaItem {
-  const own = ownRidersOn(group, viewer, occurrence)
+  const own = ridersOfFamilies(group, occurrence, viewer.familyIds)
   const { rides } = occurrence
   const ride =
     rides.find(({ id }) => id === rideId) ??
@@ -58,7 +55,7 @@ export function agendaItem(
 export function withOtherCars(item: AgendaItem): AgendaItem[] {
   const { group, viewer, occurrence, ride } = item
   if (occurrence.rides.length === 1) return [item]
-  const own = ownRidersOn(group, viewer, occurrence)
+  const own = ridersOfFamilies(group, occurrence, viewer.familyIds)
   const others = occurrence.rides.filter(
     (car) =>
       car.id !== ride.id &&

@@ -3,6 +3,7 @@ import {
   alertUrl,
   type GroupState,
   isAhead,
+  isCrew,
   MINUTE_MS,
   ridersIn,
   tripName,
@@ -30,10 +31,13 @@ const FRESH_MS = MINUTE_MS
 function leaveReminders(groups: GroupState[], user: UserState): (LocalAlert & { at: number })[] {
   if (!wantsAlert(user.info, { topic: 'reminder' })) return []
   const now = client.now()
-  return agendaOf(groups, user.id, ({ cancelledBy }) => cancelledBy === null)
+  return agendaOf(
+    groups,
+    user.id,
+    ({ cancelledBy, rides }) => cancelledBy === null && rides.some((it) => isCrew(it, user.id)),
+  )
     .filter(
-      ({ role, at, occurrence, ride }) =>
-        role === 'driving' &&
+      ({ at, occurrence, ride }) =>
         at - LEAVE_WARNING_MS > now &&
         isAhead(occurrence, ride, now) &&
         ridersIn(occurrence, ride).length > 0,

@@ -1,4 +1,4 @@
-import { type Message, messagesOf, unreadMessages } from '@carpool/domain'
+import { adultName, type Message, messagesOf, unreadMessages } from '@carpool/domain'
 import { useIsFocused } from 'expo-router'
 import { type ReactElement, useEffect, useState } from 'react'
 import { client } from '@/data/client'
@@ -96,11 +96,15 @@ export function ChatTab({ group, viewer }: InGroup): ReactElement {
           }
           renderItem={({ item, index }) => (
             <MessageBubble
-              {...{ group, viewer, user }}
               message={item}
               before={newestFirst[index + 1]}
+              sender={adultName(group, item.senderId)}
+              zone={group.info.zone}
+              mine={item.senderId === user.id}
+              muted={user.info.mutedUserIds.includes(item.senderId)}
               unsent={index < unsent}
-              onDeleted={() => older.forget(item.id)}
+              organises={viewer.organises}
+              onDeleted={older.forget}
             />
           )}
         />

@@ -1,5 +1,5 @@
-import { adultName, dayAt, type Message, type UserState } from '@carpool/domain'
-import type { ReactElement } from 'react'
+import { dayAt, type Message } from '@carpool/domain'
+import { memo, type ReactElement } from 'react'
 import { client } from '@/data/client'
 import { act } from '@/data/commands'
 import { copyText } from '@/platform/sharing'
@@ -10,31 +10,33 @@ import { OnSolid, Text } from '@/ui/text'
 import { useTheme } from '@/ui/theme'
 import { toast } from '@/ui/toast'
 import { Touchable } from '@/ui/touchable'
-import type { InGroup } from '../shell/subjects'
 
-interface Props extends InGroup {
-  user: UserState
+interface Props {
   message: Message
   before: Message | undefined
+  sender: string
+  zone: string
+  mine: boolean
+  muted: boolean
   unsent: boolean
-  onDeleted(): void
+  /** Whether the reader may delete anyone's message. */
+  organises: boolean
+  onDeleted(messageId: string): void
 }
 
-export function MessageBubble({
-  group,
-  viewer,
-  user,
+export const MessageBubble = memo(function MessageBubble({
   message,
   before,
+  sender,
+  zone,
+  mine,
+  muted,
   unsent,
+  organises,
   onDeleted,
 }: Props): ReactElement {
   const { action, card } = useTheme()
   const { id: messageId, groupId, senderId, sentAt, text } = message
-  const { zone } = group.info
-  const mine = senderId === user.id
-  const muted = user.info.mutedUserIds.includes(senderId)
-  const sender = adultName(group, senderId)
   const day = dayAt(sentAt, zone)
   const startsDay = !before || dayAt(before.sentAt, zone) !== day
 
@@ -54,11 +56,12 @@ export function MessageBubble({
           (await act('reportMessage', { groupId, senderId, sentAt })) &&
           toast('Reported to the organisers.'),
       },
-      (mine || viewer.organises) && {
+      (mine || organises) && {
         label: 'Delete',
         icon: 'remove',
         tone: 'danger',
-        value: async () => (await act('deleteMessage', { groupId, messageId })) && onDeleted(),
+        value: async () =>
+          (await act('deleteMessage', { groupId, messageId })) && onDeleted(messageId),
       },
     ])
 
@@ -99,4 +102,4 @@ export function MessageBubble({
       </Touchable>
     </Stack>
   )
-}
+})

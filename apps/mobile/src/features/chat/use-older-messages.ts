@@ -1,6 +1,6 @@
 import { HISTORY } from '@carpool/contract'
 import { CHAT_PAGE_SIZE, type GroupState, type Message, messagesOf } from '@carpool/domain'
-import { useRef, useState } from 'react'
+import { useCallback, useRef, useState } from 'react'
 import { client } from '@/data/client'
 
 interface OlderMessages {
@@ -53,10 +53,13 @@ export function useOlderMessages(group: GroupState): OlderMessages {
     load,
     messages: pages.messages,
     mayHaveMore: !pages.exhausted && recent.length > CHAT_PAGE_SIZE / 2,
-    forget: (id) =>
-      setPages((now) => ({
-        ...now,
-        messages: now.messages.filter((message) => message.id !== id),
-      })),
+    forget: useCallback(
+      (id) =>
+        setPages((now) => ({
+          ...now,
+          messages: now.messages.filter((message) => message.id !== id),
+        })),
+      [],
+    ),
   }
 }

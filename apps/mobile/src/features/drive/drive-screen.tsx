@@ -14,6 +14,7 @@ import { act, can } from '@/data/commands'
 import { useNow } from '@/data/state'
 import { keepAwake } from '@/platform/driving-aids'
 import { location } from '@/platform/location'
+import { BelowTheFold } from '@/ui/below-the-fold'
 import { Button } from '@/ui/button'
 import { useIsCramped } from '@/ui/cramped'
 import { clockAt } from '@/ui/format'
@@ -47,7 +48,9 @@ function UndoButton({ item }: { item: AgendaItem }): ReactElement | null {
       icon="undo"
       label={cramped ? 'Undo' : label}
       spoken={label}
-      onPress={() => unlessDoubleTap(() => undo(item, last.childIds, last.mark))}
+      onPress={() =>
+        unlessDoubleTap(() => undo(idsOf(item.occurrence, item.ride), last.childIds, last.mark))
+      }
     />
   )
 }
@@ -141,20 +144,22 @@ export function Drive({ item, greeting }: RidePage): ReactElement {
       {running && group.info.type === 'walk' && <Register item={item} sheet={sheet} />}
       <RideMap item={item} sheet={sheet} position={position} now={now} />
       <StopOrder item={item} sheet={sheet} large={greeting !== undefined} />
-      {(!running || group.info.type !== 'walk') && <Register item={item} sheet={sheet} />}
-      {can('undoStart', ids) && (
-        <Button
-          kind="quiet"
-          icon="undo"
-          label="I started by mistake"
-          onPress={() => act('undoStart', ids)}
-        />
-      )}
-      <Detail>
-        {`During the ${words.ride}, your location goes to ${audienceLine(item)}.`}
-        {!location.worksInBackground &&
-          ' Keep this page open: a browser shares nothing while it is hidden.'}
-      </Detail>
+      <BelowTheFold>
+        {(!running || group.info.type !== 'walk') && <Register item={item} sheet={sheet} />}
+        {can('undoStart', ids) && (
+          <Button
+            kind="quiet"
+            icon="undo"
+            label="I started by mistake"
+            onPress={() => act('undoStart', ids)}
+          />
+        )}
+        <Detail>
+          {`During the ${words.ride}, your location goes to ${audienceLine(item)}.`}
+          {!location.worksInBackground &&
+            ' Keep this page open: a browser shares nothing while it is hidden.'}
+        </Detail>
+      </BelowTheFold>
     </Screen>
   )
 }

@@ -1,4 +1,4 @@
-import { type AgendaItem, idsOf, type Mark } from '@carpool/domain'
+import type { AgendaItem, Mark, RideIds } from '@carpool/domain'
 import { client } from '@/data/client'
 import { act } from '@/data/commands'
 import { tick } from '@/platform/driving-aids'
@@ -8,8 +8,8 @@ const DOUBLE_TAP_MS = 700
 
 let lastTapAt = 0
 
-export function mark({ occurrence, ride }: AgendaItem, childIds: string[], mark: Mark): void {
-  void act('markRiders', { ...idsOf(occurrence, ride), childIds, mark, at: client.now() })
+export function mark(ids: RideIds, childIds: string[], mark: Mark): void {
+  void act('markRiders', { ...ids, childIds, mark, at: client.now() })
   tick()
 }
 
@@ -19,8 +19,8 @@ export function unlessDoubleTap(action: () => void): void {
   action()
 }
 
-export function undo({ occurrence, ride }: AgendaItem, childIds: string[], mark: Mark): void {
-  void act('undoMark', { ...idsOf(occurrence, ride), childIds, mark })
+export function undo(ids: RideIds, childIds: string[], mark: Mark): void {
+  void act('undoMark', { ...ids, childIds, mark })
 }
 
 /** The children of the latest tap. */

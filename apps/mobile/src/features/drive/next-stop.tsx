@@ -2,6 +2,7 @@ import type { RideSheet } from '@carpool/client'
 import {
   type AgendaItem,
   childName,
+  idsOf,
   type PlannedStop,
   ridersAt,
   ridersIn,
@@ -48,7 +49,7 @@ export function NextStop({
             'Who is absent?',
             childIds.map((value) => ({ value, label: childName(group, value) })),
           )
-    if (childId) mark(item, [childId], 'absent')
+    if (childId) mark(idsOf(occurrence, ride), [childId], 'absent')
   }
 
   return (
@@ -109,7 +110,7 @@ export function NextStop({
 
 /** The one big button, always in the same place. It marks everyone at the stop. */
 export function StopButton({ item, stop }: Props): ReactElement {
-  const { group, occurrence } = item
+  const { group, occurrence, ride } = item
   const task = taskAt(occurrence, stop)
   const words = wordsFor(group)
   const allArrive = group.info.type === 'walk' && stop.place === 'destination'
@@ -120,7 +121,7 @@ export function StopButton({ item, stop }: Props): ReactElement {
       huge
       icon="check"
       label={label}
-      onPress={() => unlessDoubleTap(() => mark(item, task.childIds, task.mark))}
+      onPress={() => unlessDoubleTap(() => mark(idsOf(occurrence, ride), task.childIds, task.mark))}
     />
   )
 }

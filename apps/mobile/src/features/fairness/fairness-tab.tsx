@@ -12,6 +12,7 @@ import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useNow } from '@/data/state'
 import { Avatar } from '@/ui/avatar'
+import { useScreenfulFirst } from '@/ui/below-the-fold'
 import { Chip } from '@/ui/chip'
 import { relativeDay, wallClock } from '@/ui/format'
 import { Row, Stack } from '@/ui/layout'
@@ -105,7 +106,7 @@ export function FairnessTab({ group }: InGroup): ReactElement {
         note={`The mark on each bar is that family's fair share, going by ${group.info.shareBy === 'rides' ? 'the rides that its children take' : 'its regular riders'}.`}
       >
         <List>
-          {shown.map((standing) => (
+          {useScreenfulFirst(shown, 4).map((standing) => (
             <FamilyShare key={standing.familyId} group={group} standing={standing} max={max} />
           ))}
         </List>

@@ -10,6 +10,7 @@ import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { act, can } from '@/data/commands'
 import { Avatar } from '@/ui/avatar'
+import { useScreenfulFirst } from '@/ui/below-the-fold'
 import { Button, IconButton } from '@/ui/button'
 import { Chip } from '@/ui/chip'
 import { confirm, offer } from '@/ui/dialogs'
@@ -187,7 +188,7 @@ export function MembersTab({ group, viewer }: InGroup): ReactElement {
           onPress={() => router.push(`/groups/${group.id}/invite`)}
         />
       )}
-      {families.map((family) => (
+      {useScreenfulFirst(families, 4).map((family) => (
         <FamilyCard key={family.id} group={group} viewer={viewer} family={family} />
       ))}
     </>

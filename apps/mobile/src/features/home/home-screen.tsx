@@ -19,7 +19,7 @@ import { List, ListRow, Section } from '@/ui/list'
 import { Notice } from '@/ui/notice'
 import { Screen } from '@/ui/screen'
 import { MARGIN, TAB_BAR_HEIGHT } from '@/ui/theme'
-import { useToastsBelow } from '@/ui/toast'
+import { ToastsBelow } from '@/ui/toast'
 import { ReachWarning } from '../alerts/reach-warning'
 import { CalendarTrouble } from '../calendar/calendar-trouble'
 import { GroupNotices } from '../groups/group-notices'
@@ -41,7 +41,6 @@ export function HomeScreen(): ReactElement {
   const groups = useGroups()
   const now = useNow(5000)
   const today = useToday()
-  useToastsBelow(TAB_BAR_HEIGHT + MARGIN)
   const userId = useUser().id
   const todays = new Map(groups.map(({ id, info }) => [id, dayAt(now, info.zone)]))
   const tomorrows = new Map([...todays].map(([id, day]) => [id, addDays(day, 1)]))
@@ -78,6 +77,7 @@ export function HomeScreen(): ReactElement {
         )
       }
     >
+      <ToastsBelow lift={TAB_BAR_HEIGHT + MARGIN} />
       <OutboxNotes refusedOnly about={() => true} />
       {items.length === 0 && <NoRides groups={groups} />}
       {lead && <LeadCard item={lead} now={now} />}

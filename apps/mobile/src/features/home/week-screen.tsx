@@ -3,6 +3,7 @@ import { router } from 'expo-router'
 import { type ReactElement, useState } from 'react'
 import { useFamilies, useGroups, useNow, useUser } from '@/data/state'
 import { printPage } from '@/platform/printing'
+import { useScreenfulFirst } from '@/ui/below-the-fold'
 import { Button, IconButton } from '@/ui/button'
 import { dayRange, relativeDay } from '@/ui/format'
 import { List, Section } from '@/ui/list'
@@ -27,6 +28,7 @@ export function WeekScreen(): ReactElement {
   )
   const { carriesChosen, field: childFilter } = useChildFilter(all)
   const items = all.filter(carriesChosen ?? (({ role }) => role !== 'none'))
+  const listed = useScreenfulFirst(items, 6)
   const print = (): Promise<void> =>
     printPage(printableWeek(days, items, today)).catch(() =>
       toast("Couldn't open the printer. Try again.", { failed: true }),
@@ -69,7 +71,7 @@ export function WeekScreen(): ReactElement {
         <Empty icon="calendar" title="A quiet week" body="There are no rides on these days." />
       )}
       {days.map((day) => {
-        const rides = items.filter(({ occurrence }) => occurrence.date === day)
+        const rides = listed.filter(({ occurrence }) => occurrence.date === day)
         return (
           rides.length > 0 && (
             <Section key={day} title={relativeDay(day, today)}>

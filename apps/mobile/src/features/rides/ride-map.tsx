@@ -15,6 +15,7 @@ import type { ReactElement } from 'react'
 import { client } from '@/data/client'
 import { unwrap } from '@/data/queries'
 import type { MapStop } from '@/platform/map/map-types'
+import { memoByValue } from '@/ui/memo-by-value'
 import { StreetMap } from '../places/street-map'
 import { ownRiding } from './ride-words'
 import { shownStops, stopTitle } from './stop-list'
@@ -25,6 +26,8 @@ interface Props {
   position: LivePosition | undefined
   now: number
 }
+
+const DrawnMap = memoByValue(StreetMap)
 
 function markerOf(
   item: AgendaItem,
@@ -62,7 +65,7 @@ export function RideMap({ item, sheet, position, now }: Props): ReactElement | n
       : ''
   const straight = [...(sheet?.start ? [sheet.start] : []), ...stops.map(({ point }) => point)]
   return (
-    <StreetMap
+    <DrawnMap
       height={260}
       description={`A map of ${counted(stops.length, 'stop')}.${where}`}
       stops={stops}

@@ -11,6 +11,7 @@ import {
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useNow } from '@/data/state'
+import { BelowTheFold } from '@/ui/below-the-fold'
 import { Button } from '@/ui/button'
 import { Chip } from '@/ui/chip'
 import { clockAt, relativeDay, weekdayList } from '@/ui/format'
@@ -121,13 +122,15 @@ export const RideScreen = onOccurrence(function Ride({ item }): ReactElement {
       {isOn && <CarsSection item={item} now={now} />}
       {isOn && <CrewSection item={item} now={now} />}
       <RidersSection item={item} sheet={sheet} now={now} />
-      {isOn && hasRiders && ride.plan && (
-        <Section title="Stops">
-          <StopList item={item} sheet={sheet} />
-        </Section>
-      )}
-      <LinksSection item={item} now={now} />
-      <ScheduleActions item={item} />
+      <BelowTheFold>
+        {isOn && hasRiders && ride.plan && (
+          <Section title="Stops">
+            <StopList item={item} sheet={sheet} />
+          </Section>
+        )}
+        <LinksSection item={item} now={now} />
+        <ScheduleActions item={item} />
+      </BelowTheFold>
     </Screen>
   )
 })

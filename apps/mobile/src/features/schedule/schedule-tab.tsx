@@ -106,7 +106,7 @@ export function ScheduleTab({ group, viewer }: InGroup): ReactElement {
       <LongList
         data={byDay(items)}
         keyExtractor={([day]) => day}
-        initialNumToRender={8}
+        initialNumToRender={3}
         maxToRenderPerBatch={3}
         gap={16}
         ListHeaderComponent={

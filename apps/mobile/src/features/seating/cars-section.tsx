@@ -1,6 +1,7 @@
 import { type AgendaItem, agendaItem, ridersIn, unseatedOn } from '@carpool/domain'
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
+import { useScreenfulFirst } from '@/ui/below-the-fold'
 import { Chip } from '@/ui/chip'
 import { Row } from '@/ui/layout'
 import { List, ListRow, Section } from '@/ui/list'
@@ -12,8 +13,9 @@ import { seatedLine } from './seating-status'
 /** The cars of a trip that has several. The rest of the screen is about the one chosen here. */
 export function CarsSection({ item, now }: { item: AgendaItem; now: number }): ReactElement | null {
   const { group, viewer, occurrence } = item
-  if (occurrence.rides.length < 2) return null
   const cars = occurrence.rides.map(({ id }) => agendaItem(group, viewer, occurrence, id))
+  const listed = useScreenfulFirst(cars, 5)
+  if (cars.length < 2) return null
   const unseated = unseatedOn(occurrence)
 
   return (
@@ -26,7 +28,7 @@ export function CarsSection({ item, now }: { item: AgendaItem; now: number }): R
       )}
       <CarsMap cars={cars} now={now} />
       <List>
-        {cars.map((car, index) => (
+        {listed.map((car, index) => (
           <ListRow
             key={car.ride.id}
             title={`Car ${index + 1}: ${crewNames(car) || 'nobody yet'}`}

@@ -93,3 +93,20 @@ test('turning alerts on registers the phone and schedules reminders to leave, an
   await week.sam.do('cancelOccurrence', week.on(12))
   await waitFor(() => expect(centre.posted).toHaveLength(2))
 })
+
+test('a covered screen rests until it is shown again, but loses a group at once', async () => {
+  const anywhere = (words) => screen.queryAllByText(words, { includeHiddenElements: true })
+  openApp()
+  await sees('Tomorrow')
+  act(() => router.push('/week'))
+  await week.sam.do('editOccurrence', { ...week.on(11), title: 'Zoo trip' })
+  await sees('Zoo trip')
+  expect(anywhere(/· Zoo trip/)).toEqual([])
+  act(() => router.back())
+  await sees(/· Zoo trip/)
+
+  act(() => router.push('/week'))
+  await week.sam.do('deleteGroup', week.on(11))
+  await sees('A quiet week')
+  expect(anywhere(/Zoo trip/)).toEqual([])
+})

@@ -1,8 +1,8 @@
 import { selectUser } from '@carpool/client'
 import { Redirect, Stack, usePathname } from 'expo-router'
-import { type ReactElement, useEffect, useState } from 'react'
+import { memo, type ReactElement, useEffect, useState } from 'react'
 import { queries } from '@/data/queries'
-import { useClient } from '@/data/state'
+import { ScreenFocus, useClient } from '@/data/state'
 import { Screen, ScreenBanner } from '@/ui/screen'
 import { useDeviceAlerts } from '../alerts/use-device-alerts'
 import { useCalendarSync } from '../calendar/calendar-sync'
@@ -28,6 +28,21 @@ function Upkeep(): null {
   return null
 }
 
+/** The layout renders at each change of address, which none of this depends on. */
+const Screens = memo(function Screens(): ReactElement {
+  return (
+    <ScreenBanner value={<OfflineBanner />}>
+      <Upkeep />
+      <Stack
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ navigation, children }) => (
+          <ScreenFocus value={navigation}>{children}</ScreenFocus>
+        )}
+      />
+    </ScreenBanner>
+  )
+})
+
 export function SignedInLayout(): ReactElement {
   const signedIn = useClient(({ phase }) => phase === 'signed_in')
   const loaded = useClient((state) => selectUser(state) !== undefined)
@@ -51,10 +66,5 @@ export function SignedInLayout(): ReactElement {
       </Screen>
     )
   }
-  return (
-    <ScreenBanner value={<OfflineBanner />}>
-      <Upkeep />
-      <Stack screenOptions={{ headerShown: false }} />
-    </ScreenBanner>
-  )
+  return <Screens />
 }

@@ -1,9 +1,9 @@
 import { unreadMessages } from '@carpool/domain'
 import { Redirect, useIsFocused } from 'expo-router'
-import { Tabs } from 'expo-router/js-tabs'
-import type { ReactElement, ReactNode } from 'react'
+import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs'
+import { type ReactElement, type ReactNode, useMemo } from 'react'
 import { View } from 'react-native'
-import { useAlerts, useGroups, useUser } from '@/data/state'
+import { ScreenFocus, useAlerts, useGroups, useUser } from '@/data/state'
 import { TabBar } from '@/ui/tabs'
 import { useNewRelease } from './use-new-release'
 
@@ -17,30 +17,40 @@ function Scene({ children }: { children: ReactNode }): ReactElement {
   )
 }
 
-export function TabsLayout(): ReactElement {
+function Sections({ state, navigation }: BottomTabBarProps): ReactElement {
   const user = useUser()
-  const groups = useGroups()
+  const unreadChat = useGroups().flatMap((group) => unreadMessages(group, user)).length
   const unreadAlerts = useAlerts().filter(({ readAt }) => readAt === null).length
+  const selected = state.routes[state.index]?.name ?? ''
   useNewRelease()
-  if (Object.keys(user.familyMembers).length === 0) return <Redirect href="/setup" />
+  return useMemo(
+    () => (
+      <TabBar
+        selected={selected}
+        onSelect={(name) => navigation.navigate(name)}
+        tabs={[
+          { key: 'index', label: 'Today', icon: 'today' },
+          { key: 'groups', label: 'Groups', icon: 'groups', badge: unreadChat },
+          { key: 'alerts', label: 'Alerts', icon: 'bell', badge: unreadAlerts },
+          { key: 'settings', label: 'Settings', icon: 'settings' },
+        ]}
+      />
+    ),
+    [selected, navigation, unreadChat, unreadAlerts],
+  )
+}
 
-  const unreadChat = groups.flatMap((group) => unreadMessages(group, user)).length
+export function TabsLayout(): ReactElement {
+  if (Object.keys(useUser().familyMembers).length === 0) return <Redirect href="/setup" />
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <Scene>{children}</Scene>}
-      tabBar={({ state, navigation }) => (
-        <TabBar
-          selected={state.routes[state.index]?.name ?? ''}
-          onSelect={(name) => navigation.navigate(name)}
-          tabs={[
-            { key: 'index', label: 'Today', icon: 'today' },
-            { key: 'groups', label: 'Groups', icon: 'groups', badge: unreadChat },
-            { key: 'alerts', label: 'Alerts', icon: 'bell', badge: unreadAlerts },
-            { key: 'settings', label: 'Settings', icon: 'settings' },
-          ]}
-        />
+      screenLayout={({ navigation, children }) => (
+        <ScreenFocus value={navigation}>
+          <Scene>{children}</Scene>
+        </ScreenFocus>
       )}
+      tabBar={(bar) => <Sections {...bar} />}
     />
   )
 }

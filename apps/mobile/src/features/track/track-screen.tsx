@@ -19,7 +19,7 @@ import { Screen } from '@/ui/screen'
 import { Empty } from '@/ui/states'
 import { Text } from '@/ui/text'
 import { MARGIN } from '@/ui/theme'
-import { useToastsBelow } from '@/ui/toast'
+import { ToastsBelow } from '@/ui/toast'
 import { CallButton } from '../groups/call-button'
 import { RideMap } from '../rides/ride-map'
 import { crewNames, namesOf, ownTimeLine, pathOf } from '../rides/ride-words'
@@ -80,7 +80,6 @@ export function Track({ item, greeting }: RidePage): ReactElement {
   const follows = mayFollow(group, viewer, occurrence, ride)
   const { title, detail, tone } = headlineOf(item, position, now)
   const [lead] = ride.crew
-  useToastsBelow(MARGIN)
 
   return (
     <Screen
@@ -89,6 +88,7 @@ export function Track({ item, greeting }: RidePage): ReactElement {
       back={greeting ? undefined : pathOf(item)}
       actions={lead && <CallButton group={group} viewer={viewer} userId={lead.userId} />}
     >
+      <ToastsBelow lift={MARGIN} />
       {greeting}
       {ride.status === 'scheduled' ? (
         <Empty
