@@ -2,8 +2,8 @@ import { HISTORY } from '@carpool/contract'
 import {
   isRefusal,
   mustBeGuardian,
+  type Occurrence,
   onFamily,
-  type Row,
   scopeKey,
   shownState,
   withoutWhereabouts,
@@ -31,16 +31,9 @@ export function exportRoute(router: Router, { db, engine }: Services): void {
     if (isRefusal(held)) return held
 
     const isOurs = (it: { familyId: string }): boolean => it.familyId === familyId
-    const ourPartIn = ({
-      groupId,
-      title,
-      date,
-      time,
-      direction,
-      place,
-      riders,
-      rides,
-    }: Row<'occurrences'>): object[] => {
+    const ourPartIn = (trip: Occurrence): object[] => {
+      const { groupId, title, date, time, direction, place, riders, rides } =
+        withoutWhereabouts(trip)
       const ours = riders.filter(isOurs)
       const drivers = rides.flatMap(({ crew }) => crew.filter(isOurs))
       const events = rides.flatMap((ride) =>
@@ -52,8 +45,8 @@ export function exportRoute(router: Router, { db, engine }: Services): void {
     }
     const rides: object[] = []
     for (const groupId of held.groupIds) {
-      for await (const trips of allCompletedTrips(db, { groupId }))
-        rides.push(...trips.map(withoutWhereabouts).flatMap(ourPartIn))
+      for await (const parts of allCompletedTrips(db, { groupId }, ourPartIn))
+        rides.push(...parts.flat())
     }
     return {
       family: held.family,

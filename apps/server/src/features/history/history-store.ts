@@ -1,7 +1,7 @@
-import { setImmediate } from 'node:timers/promises'
 import type { Message, Occurrence } from '@carpool/domain'
 import { decodeRow, rowText } from '../../db/row-codec'
 import { type Db, untyped } from '../../db/schema'
+import { pauses } from '../../jobs/pauses'
 
 const PAGE_SIZE = 50
 
@@ -22,21 +22,31 @@ export async function archivedMessages(
   return rows.map(decodeRow<'messages'>)
 }
 
+interface TripKey {
+  at: number
+  id: string
+}
+
 export interface TripQuery {
   groupId: string
   archivedOnly?: boolean
-  before?: { at: number; id: string } | null
+  before?: TripKey | null
 }
 
-/** A page of the occurrences on which some ride was completed, newest first. */
-export async function completedTrips(
+/**
+ * A page of the occurrences on which some ride was completed, newest first. A large group's are
+ * slow to decode, so it lets other work in between them, and holds only what `read` takes from each.
+ */
+export async function completedTrips<Value>(
   db: Db,
   { groupId, archivedOnly, before }: TripQuery,
-): Promise<{ trips: Occurrence[]; more: boolean }> {
-  const page = async (archived: number): Promise<Occurrence[]> => {
+  read: (trip: Occurrence) => Value,
+): Promise<{ values: Value[]; next: TripKey | undefined }> {
+  const page = (archived: number): Promise<(TripKey & { rowText: string })[]> => {
     let query = untyped(db)
       .selectFrom('occurrences')
-      .select(rowText(db, 'occurrences'))
+      .select(['at', 'id', rowText(db, 'occurrences')])
+      .$narrowType<TripKey>()
       .where((is) => is.and({ groupId, archived }))
       .where('weights', 'is not', null)
     if (before) {
@@ -44,28 +54,35 @@ export async function completedTrips(
         .where('at', '<=', before.at)
         .where((is) => is.or([is('at', '<', before.at), is('id', '<', before.id)]))
     }
-    const rows = await query
+    return query
       .orderBy('at', 'desc')
       .orderBy('id', 'desc')
       .limit(PAGE_SIZE + 1)
       .execute()
-    return rows.map(decodeRow<'occurrences'>)
   }
   const recent = archivedOnly ? [] : await page(0)
-  const unique = new Map([...recent, ...(await page(1))].map((trip) => [trip.id, trip]))
-  const trips = [...unique.values()].sort((a, b) => b.at - a.at || (a.id < b.id ? 1 : -1))
-  return { trips: trips.slice(0, PAGE_SIZE), more: trips.length > PAGE_SIZE }
+  const unique = new Map([...recent, ...(await page(1))].map((row) => [row.id, row]))
+  const rows = [...unique.values()].sort((a, b) => b.at - a.at || (a.id < b.id ? 1 : -1))
+  const pause = pauses()
+  const values: Value[] = []
+  for (const row of rows.slice(0, PAGE_SIZE)) {
+    values.push(read(decodeRow<'occurrences'>(row)))
+    await pause()
+  }
+  return { values, next: rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined }
 }
 
-export async function* allCompletedTrips(db: Db, query: TripQuery): AsyncGenerator<Occurrence[]> {
-  for (let { before } = query; ; ) {
-    const { trips, more } = await completedTrips(db, { ...query, before })
-    yield trips
-    if (!more) return
-    before = trips.at(-1)
-    // SQLite never yields by itself, and years of history would keep live rides waiting.
-    await setImmediate()
-  }
+export async function* allCompletedTrips<Value>(
+  db: Db,
+  query: TripQuery,
+  read: (trip: Occurrence) => Value,
+): AsyncGenerator<Value[]> {
+  let { before } = query
+  do {
+    const { values, next } = await completedTrips(db, { ...query, before }, read)
+    yield values
+    before = next
+  } while (before)
 }
 
 export async function allGroupIds(db: Db): Promise<string[]> {

@@ -24,9 +24,12 @@ export function statsJob(_router: Router, { db, engine, jobs }: Services): void 
     const stored = await engine.read(JOB, storedIn)
     if (!stored) return
     let tallies = Object.fromEntries(Object.keys(stored).map((familyId) => [familyId, EMPTY_TALLY]))
-    for await (const trips of allCompletedTrips(db, { groupId, archivedOnly: true })) {
-      tallies = addToTallies(tallies, trips.map(ledgerEntryOf))
-    }
+    for await (const entries of allCompletedTrips(
+      db,
+      { groupId, archivedOnly: true },
+      ledgerEntryOf,
+    ))
+      tallies = addToTallies(tallies, entries)
     if (isDeepStrictEqual(tallies, stored)) return
     await engine.perform(JOB, (world) => {
       // If more was archived meanwhile, these sums are already out of date.
