@@ -40,17 +40,11 @@ export function feedRoutes(router: Router, { db, engine, digest, publicUrl }: Se
           url: publicUrl() + alertUrl({ ...event, topic: 'schedule' }),
         })),
       )
-      const { default: ical } = await import('ical-generator')
-      const calendar = ical({
-        name: 'Carpool',
-        prodId: '//Carpool Organizer//EN',
-        ttl: 3600,
-        events,
-      })
+      const { writeIcs } = await import('../../adapters/calendar/write-ics')
       return reply
         .type('text/calendar; charset=utf-8')
         .header('cache-control', 'no-store')
-        .send(calendar.toString())
+        .send(writeIcs(events))
     },
   )
 }
