@@ -71,6 +71,8 @@ function spareCarOf(
 
 function fittedRides(world: World, group: GroupState, occurrence: Occurrence): Ride[] {
   const cars = carsOf(group, occurrence)
+  const allFitInOne = occurrence.riders.length <= (cars[0]?.seats ?? 0)
+  if (occurrence.rides.length === 1 && allFitInOne) return occurrence.rides
   const parties = partiesOf(occurrence, cars)
   const spare = spareCarOf(occurrence, cars, parties, world.now)
   const rides = occurrence.rides.filter((it) => it !== spare)
