@@ -1,5 +1,6 @@
 import { setFlagsFromString } from 'node:v8'
 import type { Config } from '../config'
+import { rehearseTending } from '../features/tending/tending-jobs'
 import { startServer } from '../server'
 
 const SHUTDOWN_LIMIT_MS = 15_000
@@ -20,5 +21,7 @@ export async function serve(config: Config): Promise<void> {
   process.stdout.on('error', () => {})
   const server = await startServer(config)
   stopOnSignal(server.stop)
+  // The real tending will report any fault.
+  await rehearseTending(server.services).catch(() => {})
   console.log(`Carpool Organizer is running. Open ${config.PUBLIC_URL ?? server.url}`)
 }

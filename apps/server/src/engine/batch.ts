@@ -95,28 +95,26 @@ export class Batch {
     this.scopes = new WorkingSet(cache)
   }
 
-  /** Runs each rule in memory, on top of those before it. Nothing is locked or stored yet. */
-  async decide(reader: Db, writes: Write[]): Promise<void> {
-    const pause = pauses()
-    for (const write of writes) {
-      await pause()
-      const step = this.stepOf(reader, write)
-      this.steps.push(await step.catch((outcome: Error) => ({ write, outcome })))
-    }
+  /** Runs a rule in memory, on top of those before it. Nothing is locked or stored yet. */
+  async decide(reader: Db, write: Write): Promise<void> {
+    const step = await this.stepOf(reader, write).catch((outcome: Error) => ({ write, outcome }))
+    this.steps.push(step)
   }
 
   /** Stores what was decided, after deciding it again if what it rests on has changed since. */
   async store(transaction: Transaction, hooks: WriteHook[]): Promise<void> {
     const { trx, reader } = transaction
+    const pause = pauses()
     // The check locks what was read, so a second try cannot be overtaken on the same scopes.
     while (!(await this.stillHolds(transaction))) {
       this.scopes.written.clear()
       this.freshReceipts = []
-      const writes = this.steps.splice(0).map(({ write }) => write)
-      await this.decide(reader, writes)
+      for (const { write } of this.steps.splice(0)) {
+        await this.decide(reader, write)
+        await pause()
+      }
     }
 
-    const pause = pauses()
     await writeVersions(
       trx,
       this.steps.flatMap(({ effect }) => effect?.updates ?? []),

@@ -14,6 +14,7 @@ import {
 import type { Clock } from '../clock'
 import type { Database } from '../db/database'
 import type { Db } from '../db/schema'
+import { TIME_SLICE_MS } from '../jobs/pauses'
 import type { Bus } from '../realtime/bus'
 import { Batch, type Committed, type Outcome, type Write, type WriteHook } from './batch'
 import type { ScopeCache } from './scope-cache'
@@ -150,16 +151,21 @@ export class Engine {
   /** Decides the writes that come, until the database is free to take them. */
   private async gather(batch: Batch): Promise<Queued[]> {
     const members: Queued[] = []
+    const hasNext = (): boolean => this.queue.length > 0 && members.length < MAX_BATCH_SIZE
     do {
+      if (!hasNext()) await this.nextEvent()
       await setImmediate()
-      const arrived = this.queue.splice(0, MAX_BATCH_SIZE - members.length)
-      members.push(...arrived)
-      if (arrived.length > 0) await batch.decide(this.reader, arrived)
-      else if (this.isCommitting) await this.nextEvent()
+      const sliceEnd = performance.now() + TIME_SLICE_MS
+      while (hasNext() && performance.now() < sliceEnd) {
+        const next = this.queue.shift() as Queued
+        members.push(next)
+        await batch.decide(this.reader, next)
+      }
     } while (this.isCommitting)
     return members
   }
 
+  /** Waits for a write to come, or for a commit to end. */
   private nextEvent(): Promise<void> {
     return new Promise((resolve) => {
       this.wake = resolve

@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises'
 
-const TIME_SLICE_MS = 8
+export const TIME_SLICE_MS = 5
 
 /**
  * SQLite answers without ever yielding, which would keep live positions waiting. Long work awaits

@@ -1,14 +1,36 @@
-import { DAY_MS, MINUTE_MS, nextTendAt, tendAtAfterChanges, tendGroup } from '@carpool/domain'
+import {
+  DAY_MS,
+  MINUTE_MS,
+  nextTendAt,
+  react,
+  tendAtAfterChanges,
+  tendGroup,
+} from '@carpool/domain'
 import { JOB } from '../../engine/engine'
 import { deleteReceiptsBefore } from '../../engine/receipt-store'
 import { groupsToTend, setTendAt, tendBy } from '../../engine/scope-store'
 import type { Router } from '../../http/router'
 import type { Services } from '../../services'
 
-const GROUPS_AT_ONCE = 8
+const GROUPS_A_PAGE = 100
+/** Enough to tend one while others are stored. A person's command may wait behind this many. */
+const GROUPS_AT_ONCE = 4
 const RETRY_MS = 10 * MINUTE_MS
 /** A phone that stays offline for longer than this could have a command carried out twice. */
 const RECEIPT_LIFETIME_MS = 180 * DAY_MS
+
+/**
+ * Tends some group and keeps nothing of it. The rules are ten times slower on their first run, which
+ * should not come while a parent waits or a car is being followed.
+ */
+export async function rehearseTending({ engine, db }: Services): Promise<void> {
+  for (const groupId of await groupsToTend(db, Number.MAX_SAFE_INTEGER, 1)) {
+    await engine.read(JOB, (world) => {
+      tendGroup(world, groupId)
+      react(world)
+    })
+  }
+}
 
 /** Each group says when it next needs attention, so one small sweep does all the timed work. */
 export function tendingJobs(_router: Router, { engine, db, clock, jobs, log }: Services): void {
@@ -45,12 +67,15 @@ export function tendingJobs(_router: Router, { engine, db, clock, jobs, log }: S
     const startedAt = clock.now()
     const tended = new Set<string>()
     while (!jobs.stopping) {
-      const due = (await groupsToTend(db, startedAt, GROUPS_AT_ONCE)).filter(
-        (id) => !tended.has(id),
-      )
+      const due = (await groupsToTend(db, startedAt, GROUPS_A_PAGE)).filter((id) => !tended.has(id))
       if (due.length === 0) return
       for (const groupId of due) tended.add(groupId)
-      await Promise.all(due.map(tend))
+      const queue = due.values()
+      await Promise.all(
+        Array.from({ length: GROUPS_AT_ONCE }, async () => {
+          for (const groupId of queue) if (!jobs.stopping) await tend(groupId)
+        }),
+      )
     }
   })
 
