@@ -1,4 +1,4 @@
-import { NO_ROAD_SECONDS, routeSeconds } from './route-cost'
+import { NO_ROAD_SECONDS } from './route-cost'
 import { NO_CAR, type Seating } from './seating'
 import { seededRandom } from './seeded-random'
 
@@ -54,10 +54,10 @@ function handfulsOf(
 /** Takes a handful of these stops out and seats them again, now and then keeping a worse seating. */
 export function improveSeating(seating: Seating, stops: number[], mostRounds = MAX_ROUNDS): void {
   if (stops.length < 2) return
-  const { state, carOf, freeSeats, leg } = seating
+  const { state, carOf, freeSeats } = seating
   const rounds = Math.min(MAX_ROUNDS, mostRounds, 20 * stops.length ** 2)
-  const driving = seating.routes().reduce((sum, route) => sum + routeSeconds(leg, route), 0)
-  const averageLeg = (driving % NO_ROAD_SECONDS) / (carOf.length + freeSeats.length)
+  const averageLeg =
+    (seating.drivingSeconds() % NO_ROAD_SECONDS) / (carOf.length + freeSeats.length)
   const random = seededRandom(carOf.length)
   const nextHandful = handfulsOf(stops, seating, random)
   const unseated = (): number[] => stops.filter((stop) => carOf[stop] === NO_CAR)

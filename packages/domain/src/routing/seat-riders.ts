@@ -24,8 +24,8 @@ export function bestSeating(problem: SeatingProblem): Seating {
   const leftFrom = new Set(leftOver.map(previousCarOf))
   const undecided = unpinned.filter((stop) => leftFrom.has(previousCarOf(stop)))
   improveSeating(seating, undecided, mostRounds)
-  const wastesSeats = carOf.includes(NO_CAR) && freeSeats.some((free) => free > 0)
-  if (wastesSeats && undecided.length < unpinned.length)
+  // If someone still has no seat, the others may be able to make room.
+  if (carOf.includes(NO_CAR) && undecided.length < unpinned.length)
     improveSeating(seating, unpinned, mostRounds)
   return seating
 }

@@ -27,6 +27,13 @@ const ROOM_FOR_ALL = 1e9
 const UNSEATED_COST = 1e10
 const MOVE_COST = 1e6
 
+function timesAmong(points: number[], leg: Leg): Float64Array {
+  const times = new Float64Array(points.length ** 2)
+  let cell = 0
+  for (const from of points) for (const to of points) times[cell++] = leg(from, to)
+  return times
+}
+
 /**
  * A seating being worked on. A route is a chain of nodes, which are numbered: the stops, then the
  * cars' starts, then the end. All that changes lies in `state`, so a copy of that is a snapshot.
@@ -37,16 +44,16 @@ export class Seating {
   readonly carOf: Int32Array
   /** By car. */
   readonly freeSeats: Int32Array
-  readonly leg: Leg
   readonly end: number
   private readonly next: Int32Array
   private readonly stops: SeatingStop[]
   private readonly points: number[]
+  private readonly times: Float64Array
 
   constructor({ seconds, cars, stops, end }: SeatingProblem) {
-    this.leg = legsOf(seconds)
     this.stops = stops
     this.points = [...stops.map(({ point }) => point), ...cars.map(({ start }) => start), end]
+    this.times = timesAmong(this.points, legsOf(seconds))
     this.end = stops.length + cars.length
     this.state = new Int32Array(2 * this.end)
     this.carOf = this.state.subarray(0, stops.length).fill(NO_CAR)
@@ -96,7 +103,14 @@ export class Seating {
   }
 
   seconds(fromNode: number, toNode: number): number {
-    return this.leg(this.points[fromNode] as number, this.points[toNode] as number)
+    return this.times[fromNode * (this.end + 1) + toNode] as number
+  }
+
+  drivingSeconds(): number {
+    return this.next.reduce(
+      (sum, after, node) => (this.carOf[node] === NO_CAR ? sum : sum + this.seconds(node, after)),
+      0,
+    )
   }
 
   /** Each car's points, from its start to the end. */
