@@ -179,7 +179,7 @@ export class Engine {
     // One write's failure must not be another's.
     for (const member of members) {
       const alone = this.newBatch()
-      await alone.decide(this.reader, [member])
+      await alone.decide(this.reader, member)
       await this.commit(alone, [member], members.length > 1 ? 1 : attempt + 1)
     }
   }
