@@ -9,17 +9,17 @@ const MARK = `
   </g>
   <circle cx="67" cy="35" r="10" fill="#fff"/>`
 
-const ICONS: [file: string, size: number, ground: string][] = [
-  ['assets/icon.png', 1024, '#1D4ED8'],
-  ['assets/mark.png', 1024, 'none'],
-  ['public/icons/192.png', 192, '#1D4ED8'],
-  ['public/icons/512.png', 512, '#1D4ED8'],
+const ICONS: [file: string, size: number, ground: string, box: string][] = [
+  ['assets/icon.png', 1024, '#1D4ED8', '6 6 88 88'],
+  ['assets/mark.png', 1024, 'none', '-5 -5 110 110'],
+  ['assets/notification.png', 96, 'none', '20 20 60 60'],
+  ['public/icons/192.png', 192, '#1D4ED8', '6 6 88 88'],
+  ['public/icons/512.png', 512, '#1D4ED8', '6 6 88 88'],
 ]
 
 const browser = await chromium.launch({ executablePath })
-for (const [file, size, ground] of ICONS) {
+for (const [file, size, ground, box] of ICONS) {
   const page = await browser.newPage({ viewport: { width: size, height: size } })
-  const box = ground === 'none' ? '-5 -5 110 110' : '6 6 88 88'
   await page.setContent(
     `<body style="margin:0"><svg viewBox="${box}" style="display:block;background:${ground}">${MARK}</svg>`,
   )

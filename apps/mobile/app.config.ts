@@ -7,7 +7,15 @@ const {
   GOOGLE_SERVICES_FILE,
   SENTRY_DSN,
   EAS_PROJECT_ID,
+  EAS_BUILD_PROFILE,
 } = process.env
+
+// The defaults are for development, and a store build with them could never sign anyone in.
+if (
+  EAS_BUILD_PROFILE === 'production' &&
+  !(SERVER_URL.startsWith('https://') && process.env.APP_ID)
+)
+  throw new Error('A production build needs APP_ID, and a SERVER_URL that starts with https://')
 
 const BLUE = '#1D4ED8'
 const WHILE_DRIVING =
@@ -53,7 +61,7 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-notifications',
-      { icon: './assets/mark.png', color: BLUE, enableBackgroundRemoteNotifications: true },
+      { icon: './assets/notification.png', color: BLUE, enableBackgroundRemoteNotifications: true },
     ],
     [
       'expo-location',
