@@ -151,6 +151,14 @@ test('Journey: shared nanny', async ({ server, phone }) => {
     await looksRight(page, 'filtered')
   })
 
+  await test.step("She is not offered what is a guardian's to do", async () => {
+    await page.getByRole('tab', { name: 'Groups' }).click()
+    await sees(page, 'Join with code')
+    await seesNo(page, 'Create group')
+    await page.goto(`/join/${await sam.inviteCode()}`)
+    await sees(page, 'Only a guardian can join a group')
+  })
+
   await test.step('She takes a drive for the Raos, and a clash is pointed out', async () => {
     await page.goto(ridePath(on('12')))
     await tap(page, "I'll drive")

@@ -8,6 +8,7 @@ import { useView } from '@/data/queries'
 import { useFamilies } from '@/data/state'
 import { Button } from '@/ui/button'
 import { Submit, useZodForm } from '@/ui/form'
+import { Notice } from '@/ui/notice'
 import { Screen } from '@/ui/screen'
 import { Awaited, Empty } from '@/ui/states'
 import { TextField } from '@/ui/text-field'
@@ -64,6 +65,7 @@ function Invitation({
     )
   }
   if (!family) return <Redirect href={{ pathname: '/setup', params: { next: `/join/${code}` } }} />
+  const refusal = client.whyNot('joinGroup', { familyId: family.id })
 
   async function join(): Promise<void> {
     const joined = await act('joinGroup', { familyId: family?.id ?? '', code })
@@ -76,7 +78,11 @@ function Invitation({
       body={`${TYPE_NAMES[group.type]} organised by the ${familyName} family.\n${counted(group.families, 'family', 'families')} so far.`}
     >
       {field}
-      <Button label="Join group" onPress={join} />
+      {refusal?.refused === 'forbidden' ? (
+        <Notice title="Only a guardian can join a group" body="Pass this invite on to one." />
+      ) : (
+        <Button label="Join group" onPress={join} />
+      )}
     </Empty>
   )
 }

@@ -59,12 +59,13 @@ function Greeting({ page, item }: { page: GuestPage; item: AgendaItem }): ReactE
 
 function Over({ page }: { page: GuestPage | undefined }): ReactElement {
   const [item] = page ? agendaOf([page.group], page.guestId) : []
+  const isSent = useClient(({ outbox }) => outbox.every(({ failure }) => failure))
   if (item?.role === 'driving' && item.ride.status !== 'scheduled')
     return (
       <Empty
         icon="done"
         title="All done. Thank you!"
-        body="Your location is no longer shared. You can close this page."
+        body={`Your location is no longer shared. ${isSent ? 'You can close this page.' : 'Keep this page open until all is sent.'}`}
       />
     )
   const last = item && headlineOf(item, undefined, client.now())

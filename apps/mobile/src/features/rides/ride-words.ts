@@ -118,10 +118,13 @@ export function roleLine(item: AgendaItem): string {
   const words = wordsFor(group)
   const riding = ownRiding(item)
   const crew = crewNames(item)
-  if (role === 'driving') return `You ${words.drive}`
+  const away = ownRiders.filter(({ childId }) => !riding.includes(childId))
+  const notRiding = away.length > 0 && `${riderNames(item, away)} not riding`
   if (role === 'none') return crew && `${words.Driver}: ${crew}`
-  if (riding.length === 0) return `${riderNames(item, ownRiders)} not riding`
-  return `${namesOf(item, riding)} ${words.ride}${riding.length === 1 ? 's' : ''}${crew && ` with ${crew}`}`
+  const rides =
+    riding.length > 0 &&
+    `${namesOf(item, riding)} ${words.ride}${riding.length === 1 ? 's' : ''}${crew && ` with ${crew}`}`
+  return [role === 'driving' ? `You ${words.drive}` : rides, notRiding].filter(Boolean).join(' · ')
 }
 
 export function notesFor(sheet: RideSheet | undefined, childId: string): string {
