@@ -2,6 +2,7 @@ import { HISTORY } from '@carpool/contract'
 import { CHAT_PAGE_SIZE, type GroupState, type Message, messagesOf } from '@carpool/domain'
 import { useCallback, useRef, useState } from 'react'
 import { client } from '@/data/client'
+import { shown } from '@/data/commands'
 
 interface OlderMessages {
   messages: Message[]
@@ -34,10 +35,10 @@ export function useOlderMessages(group: GroupState): OlderMessages {
   async function load(): Promise<void> {
     if (loading.current || pages.exhausted || before === undefined) return
     loading.current = true
-    const page = await client.call(HISTORY.messages, { groupId: group.id, before })
+    const page = shown(await client.call(HISTORY.messages, { groupId: group.id, before }))
     loading.current = false
-    if (!page.ok) return
-    const earlier = page.value.reverse()
+    if (!page) return
+    const earlier = page.reverse()
     setPages((now) =>
       (now.messages[0] ?? now.recent[0])?.sentAt === before
         ? {

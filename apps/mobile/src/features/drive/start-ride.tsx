@@ -2,7 +2,7 @@ import { type AgendaItem, idsOf, SECOND_MS, wordsFor } from '@carpool/domain'
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react'
 import { client } from '@/data/client'
 import { shown } from '@/data/commands'
-import { useIsOffline } from '@/data/state'
+import { useClient, useIsOffline } from '@/data/state'
 import { Button } from '@/ui/button'
 import { useIsCramped } from '@/ui/cramped'
 import { Notice } from '@/ui/notice'
@@ -56,6 +56,7 @@ export function useStart(item: AgendaItem): Start {
 
 export function StartButton({ item, phase, begin }: Start & { item: AgendaItem }): ReactElement {
   const offline = useIsOffline()
+  const unreachable = useClient(({ trouble }) => trouble?.kind === 'unreachable')
   const cramped = useIsCramped()
   const { ride } = wordsFor(item.group)
   const refusal = client.whyNot('startRide', idsOf(item.occurrence, item.ride))
@@ -70,7 +71,7 @@ export function StartButton({ item, phase, begin }: Start & { item: AgendaItem }
       ) : (
         (offline || phase === 'held') && (
           <Notice
-            title={offline ? `Can't start ${ride} offline` : 'No answer yet'}
+            title={offline || unreachable ? `Can't start ${ride} offline` : 'No answer yet'}
             body={cramped ? undefined : advice}
           />
         )

@@ -51,9 +51,13 @@ export function announceRefusals(): () => void {
 
 export function OfflineBanner(): ReactElement | null {
   const offline = useIsOffline()
-  const [asking, isOurFault] = useClient((it) => [it.asking > 0, it.trouble?.kind === 'busy'])
+  const [asking, isOurFault, caughtUp] = useClient((it) => [
+    it.asking > 0,
+    it.trouble?.kind === 'busy',
+    it.caughtUp,
+  ])
   const waiting = useEntries().filter((entry) => entry.waiting && !entry.failure).length
-  const slow = useLasts(asking || waiting > 0)
+  const slow = useLasts(asking || waiting > 0 || (isOurFault && !caughtUp))
   const cramped = useIsCramped()
   if (!offline && !slow) return null
   const why = isOurFault
