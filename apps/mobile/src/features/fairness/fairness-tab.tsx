@@ -30,7 +30,7 @@ function FamilyShare({
   max,
 }: Pick<InGroup, 'group'> & { standing: Standing; max: number }): ReactElement {
   const { familyId, name, tally, fairShare, excused, former } = standing
-  const figureWidth = 64 * useTextScale()
+  const figureWidth = 80 * useTextScale()
   const numbers = [
     ['drives', tally.drives, group.info.type === 'walk' ? 'Walks' : 'Drives'],
     ['shares', roundedShare(fairShare), 'Fair share'],
