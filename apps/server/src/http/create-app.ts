@@ -3,7 +3,13 @@ import compress from '@fastify/compress'
 import cors from '@fastify/cors'
 import swagger from '@fastify/swagger'
 import websocket from '@fastify/websocket'
-import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify'
+import Fastify, {
+  type FastifyBaseLogger,
+  type FastifyInstance,
+  type FastifyReply,
+  type FastifyRequest,
+  LogController,
+} from 'fastify'
 import { jsonSchemaTransform } from 'fastify-type-provider-zod'
 import helmet from 'helmet'
 import type { z } from 'zod'
@@ -44,6 +50,13 @@ function contentSecurityPolicy(config: Config): Record<string, string[]> {
   }
 }
 
+async function logRequest(
+  { log, method, routeOptions }: FastifyRequest,
+  { statusCode, elapsedTime }: FastifyReply,
+): Promise<void> {
+  log.debug({ method, route: routeOptions.url, statusCode, ms: Math.round(elapsedTime) }, 'request')
+}
+
 export async function createApp(config: Config, log: FastifyBaseLogger): Promise<FastifyInstance> {
   const app = Fastify({
     loggerInstance: log,
@@ -72,12 +85,7 @@ export async function createApp(config: Config, log: FastifyBaseLogger): Promise
   app.setSerializerCompiler(() => (data) => JSON.stringify(data))
   app.setErrorHandler(sendError)
   boundClosing(app)
-  app.addHook('onResponse', async ({ log, method, routeOptions }, { statusCode, elapsedTime }) => {
-    log.debug(
-      { method, route: routeOptions.url, statusCode, ms: Math.round(elapsedTime) },
-      'request',
-    )
-  })
+  if (config.LOG_LEVEL === 'debug') app.addHook('onResponse', logRequest)
 
   const directives = contentSecurityPolicy(config)
   // Fastify's own plugin for this works out the policy afresh for each request, twice.

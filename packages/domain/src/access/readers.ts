@@ -3,6 +3,7 @@ import {
   type FamilyState,
   type GroupState,
   parseScopeKey,
+  rowsOf,
   type ScopeKey,
   type ScopeState,
   scopeKey,
@@ -45,7 +46,7 @@ export function readersOf(key: ScopeKey, state: ScopeState): string[] {
   if (kind === 'user') return [id]
   const adults =
     kind === 'group' ? (state as GroupState).groupAdults : (state as FamilyState).familyMembers
-  return [...new Set(Object.values(adults).map((adult) => adult.userId))]
+  return [...new Set(rowsOf<{ userId: string }>(adults).map((adult) => adult.userId))]
 }
 
 /** An adult's groups, as their devices may see them. */

@@ -3,6 +3,7 @@ import {
   parseScopeKey,
   type Row,
   type RowChange,
+  rowsOf,
   type ScopeKey,
   type ScopeState,
   specOf,
@@ -15,7 +16,7 @@ import { isWelcomed } from './viewer'
 export function newcomersIn(key: ScopeKey, state: ScopeState): string[] {
   if (parseScopeKey(key).kind !== 'group' || !state.info) return []
   const group = state as GroupState
-  const adults = Object.values(group.groupAdults)
+  const adults = rowsOf(group.groupAdults)
   const waiting = new Set(adults.map(({ userId }) => userId))
   for (const { userId, familyId } of adults) if (isWelcomed(group, familyId)) waiting.delete(userId)
   return [...waiting]

@@ -1,4 +1,5 @@
-import { type GroupState, linkId } from '../model'
+import { familyIn } from '../groups/members'
+import { type GroupState, rowsOf } from '../model'
 
 /** An adult's standing in a group. */
 export interface Viewer {
@@ -13,12 +14,12 @@ export interface Viewer {
 }
 
 export function isWelcomed(group: GroupState, familyId: string): boolean {
-  const family = group.groupFamilies[linkId(group.id, familyId)]
+  const family = familyIn(group, familyId)
   return family !== undefined && family.leftAt === null && family.welcomedAt !== null
 }
 
 export function viewerOf(group: GroupState, userId: string): Viewer | undefined {
-  const familyIds = Object.values(group.groupAdults)
+  const familyIds = rowsOf(group.groupAdults)
     .filter((adult) => adult.userId === userId)
     .map((adult) => adult.familyId)
   if (familyIds.length === 0) return undefined

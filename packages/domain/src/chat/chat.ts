@@ -3,7 +3,7 @@ import { notify } from '../alerts/notify'
 import { dayAndClock } from '../alerts/words'
 import { forbidden, missing, type World } from '../engine'
 import { adultName, organiserIdsOf } from '../groups/members'
-import { field, type GroupState, linkId, type Message, type UserState } from '../model'
+import { field, type GroupState, linkId, type Message, rowsOf, type UserState } from '../model'
 
 /** This many stay in the group's scope. Older ones are read in pages of the same size. */
 export const CHAT_PAGE_SIZE = 50
@@ -11,12 +11,12 @@ export const CHAT_PAGE_SIZE = 50
 const messageText = field.paragraph(1000).min(1, 'Write a message first.')
 
 export function messagesOf(group: GroupState): Message[] {
-  return Object.values(group.messages).sort((a, b) => a.sentAt - b.sentAt)
+  return [...rowsOf(group.messages)].sort((a, b) => a.sentAt - b.sentAt)
 }
 
 export function unreadMessages(group: GroupState, user: UserState): Message[] {
   const readThrough = user.readMarks[linkId(user.id, group.id)]?.readThrough ?? 0
-  return Object.values(group.messages).filter(
+  return rowsOf(group.messages).filter(
     ({ senderId, sentAt }) =>
       sentAt > readThrough && senderId !== user.id && !user.info.mutedUserIds.includes(senderId),
   )

@@ -1,26 +1,31 @@
 import {
+  finderBy,
   type Group,
   type GroupAdult,
   type GroupChild,
   type GroupFamily,
   type GroupState,
   linkId,
+  rowsOf,
 } from '../model'
 import type { TravelMode } from '../places'
 
+const byFamilyId = finderBy('familyId')
+const byChildId = finderBy('childId')
+
 /** The families in the group today, in the order they joined. */
 export function currentFamilies(group: GroupState): GroupFamily[] {
-  return Object.values(group.groupFamilies)
+  return rowsOf(group.groupFamilies)
     .filter((family) => family.leftAt === null)
     .sort((a, b) => a.joinedAt - b.joinedAt || a.id.localeCompare(b.id))
 }
 
 export function familyIn(group: GroupState, familyId: string): GroupFamily | undefined {
-  return group.groupFamilies[linkId(group.id, familyId)]
+  return byFamilyId(group.groupFamilies, familyId)
 }
 
 export function childIn(group: GroupState, childId: string): GroupChild | undefined {
-  return group.groupChildren[linkId(group.id, childId)]
+  return byChildId(group.groupChildren, childId)
 }
 
 export function adultIn(
@@ -31,7 +36,7 @@ export function adultIn(
 }
 
 export function adultsOf(group: GroupState, familyIds: string[]): GroupAdult[] {
-  return Object.values(group.groupAdults).filter((adult) => familyIds.includes(adult.familyId))
+  return rowsOf(group.groupAdults).filter((adult) => familyIds.includes(adult.familyId))
 }
 
 export function userIdsOf(group: GroupState, familyIds: string[]): string[] {
@@ -45,12 +50,12 @@ export function welcomedFamilyIds(group: GroupState): string[] {
 }
 
 export function adultName(group: GroupState, userId: string): string {
-  const adult = Object.values(group.groupAdults).find((it) => it.userId === userId)
+  const adult = rowsOf(group.groupAdults).find((it) => it.userId === userId)
   return adult?.name ?? guestNamed(group, userId) ?? 'A former member'
 }
 
 function guestNamed(group: GroupState, guestId: string): string | undefined {
-  return Object.values(group.occurrences)
+  return rowsOf(group.occurrences)
     .flatMap(({ rides }) => rides.flatMap(({ crew }) => crew))
     .find(({ userId }) => userId === guestId)?.guest?.name
 }
@@ -60,7 +65,7 @@ export function childName(group: GroupState, childId: string): string {
 }
 
 function riderNamed(group: GroupState, childId: string): string | undefined {
-  return Object.values(group.occurrences)
+  return rowsOf(group.occurrences)
     .flatMap(({ riders }) => riders)
     .find((it) => it.childId === childId && it.firstName)?.firstName
 }

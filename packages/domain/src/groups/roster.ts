@@ -28,7 +28,7 @@ export function syncRoster(world: World, group: GroupState): void {
     return family
   })
 
-  const members = families.flatMap((family) => Object.values(family.familyMembers))
+  const members = families.flatMap((family) => rowsOf(family.familyMembers))
   world.need(
     'user',
     members.map(({ userId }) => userId),
@@ -47,7 +47,7 @@ export function syncRoster(world: World, group: GroupState): void {
   world.replace('groupAdults', group.groupAdults, adults)
 
   const children = families
-    .flatMap((family) => Object.values(family.children))
+    .flatMap((family) => rowsOf(family.children))
     .map(
       ({ id, familyId, firstName }): GroupChild => ({
         id: linkId(group.id, id),

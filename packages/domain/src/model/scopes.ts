@@ -86,6 +86,25 @@ export function rowsOf<Value>(rows: Readonly<Record<string, Value>>): readonly V
   return list as readonly Value[]
 }
 
+/** Finds a table's row by a column that tells them apart, which is quicker than making its id. */
+export function finderBy<Column extends string>(
+  column: Column,
+): <Value extends Record<Column, string>>(
+  rows: Readonly<Record<string, Value>>,
+  key: string,
+) => Value | undefined {
+  const indexes = new WeakMap<object, Map<string, unknown>>()
+  return (rows, key) => {
+    const list = rowsOf(rows)
+    let index = indexes.get(list)
+    if (!index) {
+      index = new Map(list.map((row) => [row[column], row]))
+      indexes.set(list, index)
+    }
+    return index.get(key) as (typeof list)[number] | undefined
+  }
+}
+
 // With no prototype it is a hash table from the start. A spread would make a class for each set of ids.
 function copyOf(rows: Record<string, Row> = {}): Record<string, Row> {
   const copy: Record<string, Row> = Object.create(null)

@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { anyMember, onAccount } from '../access'
-import { alertTopic, field } from '../model'
+import { alertTopic, field, rowsOf } from '../model'
 
 const MAX_MUTED = 200
 
@@ -47,7 +47,7 @@ export const readAlerts = onAccount.command({
   settles: false,
   guard: anyMember,
   run({ world, user }, { through }) {
-    for (const alert of Object.values(world.inbox(user.id).notifications)) {
+    for (const alert of rowsOf(world.inbox(user.id).notifications)) {
       if (alert.readAt === null && alert.createdAt <= through)
         world.edit('notifications', alert, { readAt: world.now })
     }

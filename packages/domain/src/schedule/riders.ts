@@ -2,7 +2,15 @@ import type { World } from '../engine'
 import { childIn } from '../groups/members'
 import { ownChild } from '../homes/custody'
 import { dayHomeOf } from '../homes/homes-of'
-import type { Absence, FamilyState, GroupState, Occurrence, Rider, Series } from '../model'
+import {
+  type Absence,
+  type FamilyState,
+  type GroupState,
+  type Occurrence,
+  type Rider,
+  rowsOf,
+  type Series,
+} from '../model'
 import { isOpen } from '../rides/ride-state'
 import { seatsIn } from '../seating/seats'
 import { type Day, weekdayOf } from '../time'
@@ -23,7 +31,7 @@ export function absencesFrom(
   occurrence: Occurrence,
 ): Absence[] {
   const ownId = ownChild(family, childId)?.id
-  return Object.values(family.absences).filter(
+  return rowsOf(family.absences).filter(
     (absence) => absence.childId === ownId && absenceCovers(absence, occurrence),
   )
 }

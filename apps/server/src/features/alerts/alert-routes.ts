@@ -47,7 +47,7 @@ export function alertRoutes(router: Router, services: Services): void {
 
   bus.on('commit', ({ updates }) => {
     const hasAlerts = updates.some(({ changes }) =>
-      changes.some(({ table }) => table === 'notifications'),
+      changes.some(({ row }) => row && 'deliverAt' in row && row.readAt === null),
     )
     return hasAlerts && jobs.run('deliver')
   })
