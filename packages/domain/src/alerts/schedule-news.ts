@@ -1,5 +1,6 @@
 import { dequal } from 'dequal/lite'
 import type { World } from '../engine'
+import { gather } from '../gather'
 import { adultName, childIn, childName, currentFamilies, userIdsOf } from '../groups/members'
 import { homesOf } from '../homes/homes-of'
 import { contactFor } from '../links/guests'
@@ -18,11 +19,20 @@ const ANNOUNCE_TURNS_WITHIN_MS = 14 * DAY_MS
 
 const crewOf = (ride: Ride | undefined): string[] => ride?.crew.map(({ userId }) => userId) ?? []
 
-const contactsOf = (occurrence: Occurrence | null): string[] =>
-  occurrence?.rides.flatMap((ride) => ride.crew.map(contactFor)) ?? []
+const contactsOf = (occurrence: Occurrence): string[] =>
+  gather(occurrence.rides, (ride) => ride.crew.map(contactFor))
 
 const familiesOf = (group: GroupState, riders: Rider[]): string[] =>
-  riders.flatMap((rider) => homesOf(group, rider))
+  gather(riders, (rider) => homesOf(group, rider))
+
+/** The adults of its riders' families, and those who drive it. */
+function peopleOf(group: GroupState, occurrence: Occurrence | null): string[] {
+  if (!occurrence) return []
+  return [...userIdsOf(group, familiesOf(group, ridingOn(occurrence))), ...contactsOf(occurrence)]
+}
+
+const ridingByChild = (occurrence: Occurrence): Map<string, Rider> =>
+  new Map(ridingOn(occurrence).map((rider) => [rider.childId, rider]))
 
 /** False if it has only come into range with the days: a series' next date, or a calendar's next year. */
 export function isNewlyAdded(world: World, { seriesId, at }: Occurrence): boolean {
@@ -42,15 +52,9 @@ function tripNews(
   after: Occurrence | null,
 ): News | undefined {
   const occurrence = (after ?? before) as Occurrence
-  const riders = [...(before ? ridingOn(before) : []), ...ridingOn(occurrence)]
-  const userIds = [
-    ...userIdsOf(group, familiesOf(group, riders)),
-    ...contactsOf(before),
-    ...contactsOf(after),
-  ]
   const news = (summary: string, body: News['body']): News => ({
     occurrence,
-    userIds,
+    userIds: [...peopleOf(group, before), ...peopleOf(group, after)],
     topic: 'schedule',
     title: `${tripName(occurrence)} ${summary}`,
     summary,
@@ -61,12 +65,10 @@ function tripNews(
   const isOn = after?.cancelledBy === null
   if (wasOn && !isOn) return news('cancelled', (ride) => `${ride} is off.`)
   if (!after || !isOn) return undefined
-  if (!before)
-    return {
-      ...news('added', (ride) => `${ride} is on the schedule.`),
-      major: undefined,
-      userIds: isNewlyAdded(world, after) ? userIds : [],
-    }
+  if (!before) {
+    if (!isNewlyAdded(world, after)) return undefined
+    return { ...news('added', (ride) => `${ride} is on the schedule.`), major: undefined }
+  }
   if (!wasOn) return news('back on', (ride) => `${ride} is going ahead after all.`)
   if (isRetimed(before, after)) {
     const moved = news(
@@ -128,11 +130,10 @@ function droppedCarNews(before: Occurrence, after: Occurrence): News[] {
 }
 
 function riderNews(world: World, group: GroupState, before: Occurrence, after: Occurrence): News[] {
-  const only = (a: Occurrence, b: Occurrence): Rider[] =>
-    ridingOn(a).filter(
-      ({ childId, state }) =>
-        state === 'expected' && !ridingOn(b).some((it) => it.childId === childId),
-    )
+  function only(a: Occurrence, b: Occurrence): Rider[] {
+    const others = ridingByChild(b)
+    return ridingOn(a).filter(({ childId, state }) => state === 'expected' && !others.has(childId))
+  }
   const changes = [
     ['not riding', only(before, after)],
     ['riding', only(after, before)],
@@ -160,8 +161,9 @@ function riderNews(world: World, group: GroupState, before: Occurrence, after: O
 
 /** The homes hear of it as a change of nights. The driver has only this to go by. */
 function otherDoorNews(group: GroupState, before: Occurrence, after: Occurrence): News[] {
-  const moved = ridingOn(after).filter(({ childId, familyId }) =>
-    ridingOn(before).some((was) => was.childId === childId && was.familyId !== familyId),
+  const earlier = ridingByChild(before)
+  const moved = ridingOn(after).filter(
+    ({ childId, familyId }) => (earlier.get(childId)?.familyId ?? familyId) !== familyId,
   )
   if (moved.length === 0) return []
   const names = listed(moved.map(({ childId }) => childName(group, childId)))
@@ -178,10 +180,12 @@ function otherDoorNews(group: GroupState, before: Occurrence, after: Occurrence)
 }
 
 function carNews(group: GroupState, before: Occurrence, after: Occurrence): News[] {
-  return ridingOn(after).flatMap((rider): News[] => {
-    const was = before.riders.find(({ childId }) => childId === rider.childId)
+  const earlier = ridingByChild(before)
+  return gather(ridingOn(after), (rider): News[] => {
+    const was = earlier.get(rider.childId)
+    if (was?.rideId === rider.rideId) return []
     const [from, to] = [was && rideOf(before, was), rideOf(after, rider)]
-    if (!from || !to || from.id === to.id || !(isDriven(from) || isDriven(to))) return []
+    if (!from || !to || !(isDriven(from) || isDriven(to))) return []
     const name = childName(group, rider.childId)
     const [lead] = to.crew
     return [
@@ -212,7 +216,7 @@ export function newsOf(
   if (!before || !after || after.cancelledBy !== null) return trip ? [trip] : []
   const isSoon = after.at - world.now < ANNOUNCE_TURNS_WITHIN_MS
   const people = [
-    ...after.rides.flatMap((car) => driverNews(world, group, before, after, car)),
+    ...gather(after.rides, (car) => driverNews(world, group, before, after, car)),
     ...droppedCarNews(before, after),
     ...(isSoon ? carNews(group, before, after) : []),
     ...riderNews(world, group, before, after),

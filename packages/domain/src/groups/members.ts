@@ -36,7 +36,8 @@ export function adultIn(
 }
 
 export function adultsOf(group: GroupState, familyIds: string[]): GroupAdult[] {
-  return rowsOf(group.groupAdults).filter((adult) => familyIds.includes(adult.familyId))
+  const wanted = new Set(familyIds)
+  return rowsOf(group.groupAdults).filter((adult) => wanted.has(adult.familyId))
 }
 
 export function userIdsOf(group: GroupState, familyIds: string[]): string[] {
