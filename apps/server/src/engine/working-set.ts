@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises'
 import { type Context, NotAtHand, type ScopeKey, World } from '@carpool/domain'
 import type { Db } from '../db/schema'
 import type { ScopeCache } from './scope-cache'
@@ -70,5 +71,7 @@ export class WorkingSet {
       if (passing) this.passedThrough.add(key)
       else this.cache.keep(key, scope)
     }
+    // Nobody is waiting for a sweep, so live positions go first.
+    if (passing) await setImmediate()
   }
 }
