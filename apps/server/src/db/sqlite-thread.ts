@@ -15,7 +15,10 @@ interface Answer {
   inTransaction: boolean
 }
 
-/** A connection to a SQLite file on a thread of its own, so that nothing else waits for the disk. */
+/**
+ * A connection to a SQLite file on a thread of its own, so that nothing else waits for the disk.
+ * Nothing catches the thread's death, so that the process ends rather than serve without writing.
+ */
 export class SqliteThread {
   inTransaction = false
   private readonly worker: Worker

@@ -2,6 +2,7 @@ import { spawnSync } from 'node:child_process'
 import { mkdtempSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
+import { setImmediate } from 'node:timers/promises'
 import Sqlite from 'better-sqlite3'
 import { sql } from 'kysely'
 import { expect, onTestFinished, test } from 'vitest'
@@ -76,4 +77,18 @@ test('another program cannot take the file for its own, however often it was ope
     .exec('pragma locking_mode = exclusive; select * from meta')`
   const { stderr } = spawnSync(process.execPath, ['-e', script, file], { encoding: 'utf8' })
   expect(stderr).toContain('SQLITE_BUSY')
+})
+
+test('closing waits for the writes that are under way or in line', async () => {
+  const { config, keys } = await opened()
+  const { db } = await openDatabase(config)
+  const later = []
+  await db.transaction().execute(async (trx) => {
+    await put(trx, 'a')
+    later.push(put(db, 'b'), db.destroy())
+    await setImmediate()
+  })
+  expect(await keys()).toContain('a')
+  await Promise.all(later)
+  expect(await keys()).toEqual(['a', 'b'])
 })

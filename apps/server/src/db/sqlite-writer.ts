@@ -79,8 +79,10 @@ class Writer implements Driver, DatabaseConnection {
     if (this.inTransaction) await this.send(statement('rollback'))
   }
 
-  destroy(): Promise<void> {
-    return this.thread.close()
+  // It waits its turn. Kysely lets nobody join the line behind it.
+  async destroy(): Promise<void> {
+    await this.acquireConnection()
+    await this.thread.close()
   }
 
   private get inTransaction(): boolean {
