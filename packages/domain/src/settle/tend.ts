@@ -12,6 +12,15 @@ import { settleGroups } from './settle'
 export const RECENT_DAYS = 7
 /** Time changes nothing about a ride that is further off than this. */
 const NEAR_MS = 8 * DAY_MS
+/** All that a duty is worked out from. */
+const WATCHED_TABLES = [
+  'groups',
+  'groupFamilies',
+  'groupAdults',
+  'groupChildren',
+  'series',
+  'occurrences',
+] as const
 
 function isOld(occurrence: Occurrence, cutoff: string): boolean {
   return (
@@ -77,8 +86,7 @@ export function nextTendAt(
   return soonest
 }
 
-/** The soonest tending that a command's changes call for. */
-export function tendAtAfterChanges(world: World, group: GroupState): number {
+function tendAtAfterChanges(world: World, group: GroupState): number {
   if (isWide(world)) return nextTendAt(group, world.now)
   const changes = world.changed('occurrences')
   const changed = changes.flatMap(({ id }) => group.occurrences[id] ?? [])
@@ -90,4 +98,17 @@ export function tendAtAfterChanges(world: World, group: GroupState): number {
     rowsOf(group.occurrences).filter((it) => it.date === date),
   )
   return nextTendAt(group, world.now, [...changed, ...sameDay])
+}
+
+/** The soonest tending that a command's changes call for, by group. */
+export function tendingCalledFor(world: World): Map<string, number> {
+  const times = new Map<string, number>()
+  for (const table of WATCHED_TABLES) {
+    for (const { id, before, after } of world.changed(table)) {
+      const row = after ?? before
+      const group = world.findGroup(row && 'groupId' in row ? row.groupId : id)
+      if (group && !times.has(group.id)) times.set(group.id, tendAtAfterChanges(world, group))
+    }
+  }
+  return times
 }

@@ -1,16 +1,9 @@
-import {
-  DAY_MS,
-  MINUTE_MS,
-  nextTendAt,
-  react,
-  tendAtAfterChanges,
-  tendGroup,
-} from '@carpool/domain'
+import { DAY_MS, MINUTE_MS, nextTendAt, react, tendGroup, tendingCalledFor } from '@carpool/domain'
 import { JOB } from '../../engine/engine'
 import { deleteReceiptsBefore } from '../../engine/receipt-store'
-import { groupsToTend, setTendAt, tendBy } from '../../engine/scope-store'
 import type { Router } from '../../http/router'
 import type { Services } from '../../services'
+import { groupsToTend, setTendAt, tendBy } from './tending-store'
 
 const GROUPS_A_PAGE = 100
 /** Enough to tend one while others are stored. A person's command may wait behind this many. */
@@ -35,15 +28,7 @@ export async function rehearseTending({ engine, db }: Services): Promise<void> {
 /** Each group says when it next needs attention, so one small sweep does all the timed work. */
 export function tendingJobs(_router: Router, { engine, db, clock, jobs, log }: Services): void {
   engine.hooks.push(async (trx, world) => {
-    const groupIds = new Set([
-      ...world.changed('groups').map(({ id }) => id),
-      ...world.changed('groupAdults').flatMap(({ before }) => before?.groupId ?? []),
-      ...world.changed('occurrences').flatMap(({ after }) => after?.groupId ?? []),
-    ])
-    for (const groupId of groupIds) {
-      const group = world.findGroup(groupId)
-      if (group) await tendBy(trx, groupId, tendAtAfterChanges(world, group))
-    }
+    for (const [groupId, tendAt] of tendingCalledFor(world)) await tendBy(trx, groupId, tendAt)
   })
 
   async function tend(groupId: string): Promise<void> {
