@@ -33,6 +33,7 @@ export interface Overrides {
 export interface Services {
   config: Config
   db: Db
+  /** For short reads that must not wait behind a write. It sees only what is committed. */
   reader: Db
   instance: Instance
   clock: Clock

@@ -3,7 +3,7 @@ import { setImmediate } from 'node:timers/promises'
 export const TIME_SLICE_MS = 5
 
 /**
- * SQLite answers without ever yielding, which would keep live positions waiting. Long work awaits
+ * Rules and SQLite's reader never yield, which would keep live positions waiting. Long work awaits
  * the function that this returns between its steps, and so lets others in once in each slice.
  */
 export function pauses(): () => Promise<void> | undefined {
