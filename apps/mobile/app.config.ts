@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config'
+import { AndroidConfig } from 'expo/config-plugins'
 
 const {
   SERVER_URL = 'http://127.0.0.1:3000',
@@ -93,4 +94,9 @@ const config: ExpoConfig = {
   },
 }
 
-export default config
+// AsyncStorage's own limit on Android is 6 MB, which two or three large groups would fill.
+const withRoomToStore = AndroidConfig.BuildProperties.createBuildGradlePropsConfigPlugin([
+  { propName: 'AsyncStorage_db_size_in_MB', propValueGetter: () => '200' },
+])
+
+export default withRoomToStore(config)

@@ -1,7 +1,7 @@
 import { execSync } from 'node:child_process'
 import { Platform } from 'react-native'
 
-test('the built app has the permissions and background modes that a ride needs, and no backup', () => {
+test('the built app has the permissions and background modes that a ride needs, room to store, and no backup', () => {
   const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' }
   const { ios, android } = JSON.parse(
     execSync('npx expo config --type introspect --json', { env }).toString(),
@@ -31,4 +31,9 @@ test('the built app has the permissions and background modes that a ride needs, 
   )
   expect(asked.join()).not.toMatch(/STORAGE|SYSTEM_ALERT_WINDOW/)
   expect(application[0].$['android:allowBackup']).toBe('false')
+  expect(android.gradleProperties).toContainEqual({
+    type: 'property',
+    key: 'AsyncStorage_db_size_in_MB',
+    value: '200',
+  })
 })

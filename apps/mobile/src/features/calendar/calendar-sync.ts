@@ -8,6 +8,7 @@ import { calendars } from '@/platform/calendar'
 import { onForeground } from '@/platform/connectivity'
 import { reportError } from '@/platform/monitoring'
 import { storage } from '@/platform/storage'
+import { turns } from '@/platform/turns'
 import { reconcile } from './reconcile'
 
 const KEY = 'calendar'
@@ -28,18 +29,15 @@ interface Choice {
 
 export const useCalendarChoice = create<Choice>(() => ({}))
 
-let queue = Promise.resolve()
-
 /** One at a time, or two syncs would each add the same ride. */
-function inTurn(work: (choice: Choice) => Promise<Choice>): Promise<void> {
-  queue = queue
-    .then(async () => {
-      const choice = await work(JSON.parse((await storage.get(KEY)) ?? '{}'))
-      useCalendarChoice.setState(choice, true)
-      await storage.set(KEY, JSON.stringify(choice))
-    })
-    .catch(reportError)
-  return queue
+const inTurn = turns()
+
+function revise(work: (choice: Choice) => Promise<Choice>): Promise<void> {
+  return inTurn(async () => {
+    const choice = await work(JSON.parse((await storage.get(KEY)) ?? '{}'))
+    useCalendarChoice.setState(choice, true)
+    await storage.set(KEY, JSON.stringify(choice))
+  }).catch(reportError)
 }
 
 /** Answers with the choice as it stands afterwards: off, if the calendar cannot be had. */
@@ -58,7 +56,7 @@ const eventsOf = (userId: string): CalendarEvent[] =>
   calendarEventsFor(selectGroups(client.store.getState()), userId)
 
 export function syncCalendar(): Promise<void> {
-  return inTurn(async (choice) => {
+  return revise(async (choice) => {
     const userId = signedInId()
     if (!userId || choice.userId !== userId) return choice
     return fill(choice, eventsOf(userId)).catch(() => ({ ...choice, trouble: BEHIND }))
@@ -67,7 +65,7 @@ export function syncCalendar(): Promise<void> {
 
 /** Moves the rides to another calendar or, with none, takes them out. */
 export function chooseCalendar(calendarId: string | undefined): Promise<void> {
-  return inTurn(async (previous) => {
+  return revise(async (previous) => {
     if (previous.calendarId !== calendarId) await fill(previous, []).catch(reportError)
     const userId = signedInId()
     if (!calendarId || !userId) return {}

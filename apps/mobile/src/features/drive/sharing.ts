@@ -14,6 +14,7 @@ import { create } from 'zustand'
 import { client } from '@/data/client'
 import { isForeground } from '@/platform/connectivity'
 import { location } from '@/platform/location'
+import { turns } from '@/platform/turns'
 
 const KEY = 'sharing'
 const { storage } = client.host
@@ -33,14 +34,8 @@ async function stored(): Promise<Sharing | null> {
   return JSON.parse((await storage.get(KEY)) ?? 'null')
 }
 
-let turns: Promise<unknown> = Promise.resolve()
-
 /** Starts and stops take turns. Otherwise a stop that was decided before a start could land after it. */
-function inTurn<Value>(step: () => Promise<Value>): Promise<Value> {
-  const done = turns.then(step, step)
-  turns = done
-  return done
-}
+const inTurn = turns()
 
 async function stop(): Promise<void> {
   useSharing.setState({ rideId: undefined })
