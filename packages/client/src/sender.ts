@@ -1,13 +1,16 @@
-import { commandNamed, type Done } from '@carpool/domain'
+import { type CommandName, commandNamed, type Done } from '@carpool/domain'
 import type { StoreApi } from 'zustand/vanilla'
 import type { Outbox, Sent } from './outbox'
 import { type Intent, predict } from './predict'
 import { failed, type Result, refusedWith, success, troubleIn, UNREACHABLE } from './result'
 import type { ClientState } from './state'
 
+/** The app sends these by itself. Nobody waits for them, and their failure costs nothing. */
+export const TIDYING: CommandName[] = ['readChat', 'readAlerts', 'seeChange']
+
 /** Gives a command to the outbox or, if it may not queue, straight to the server. */
 export class Sender {
-  /** The last tap, if it had no answer. Tapping again reuses its id, and so cannot do it twice. */
+  /** The last tap, until it has an answer. Tapping again reuses its id, and so cannot do it twice. */
   private unanswered: { tap: string; id: string } | undefined
 
   constructor(
@@ -28,7 +31,7 @@ export class Sender {
     const { scopes, account } = this.store.getState()
     const { refusal, id } = predict(scopes, account?.id ?? '', intent)
     if (refusal) return refusedWith(refusal)
-    this.unanswered = undefined
+    if (!TIDYING.includes(intent.name)) this.unanswered = undefined
     const result = await this.outbox.add(intent)
     return result.ok ? success({ id, ...result.value }) : result
   }
@@ -39,8 +42,9 @@ export class Sender {
     if (this.outbox.pending.length > 0) return failed(this.store.getState().trouble ?? UNREACHABLE)
     const tap = JSON.stringify([intent.name, intent.input])
     const { id } = this.unanswered?.tap === tap ? this.unanswered : intent
+    this.unanswered = { tap, id }
     const result = await this.deliver({ ...intent, id })
-    this.unanswered = troubleIn(result) && { tap, id }
+    if (!troubleIn(result) && this.unanswered?.id === id) this.unanswered = undefined
     return result
   }
 }

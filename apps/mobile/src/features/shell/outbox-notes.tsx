@@ -1,4 +1,4 @@
-import type { Entry } from '@carpool/client'
+import { type Entry, TIDYING } from '@carpool/client'
 import { type CommandInput, type CommandName, counted } from '@carpool/domain'
 import type { ReactElement } from 'react'
 import { client } from '@/data/client'
@@ -10,9 +10,6 @@ import { Stack } from '@/ui/layout'
 import { Notice } from '@/ui/notice'
 import { toast } from '@/ui/toast'
 import { useLasts } from '@/ui/use-lasts'
-
-/** Commands that only tidy up. Nobody waits for them, and their failure costs nothing. */
-const UNREMARKED: CommandName[] = ['readChat', 'readAlerts', 'seeChange']
 
 const NAMES: Partial<Record<CommandName, string>> = {
   addTrip: 'Your new trip',
@@ -28,7 +25,7 @@ const NAMES: Partial<Record<CommandName, string>> = {
   sendMessage: 'Your message',
 }
 
-const isRemarked = ({ name }: Entry): boolean => !UNREMARKED.includes(name)
+const isRemarked = ({ name }: Entry): boolean => !TIDYING.includes(name)
 const nameOf = ({ name }: Entry): string => NAMES[name] ?? 'Your change'
 
 function useEntries(): Entry[] {
