@@ -43,8 +43,13 @@ export function selectGroups(state: ClientState): GroupState[] {
 }
 
 export function selectRide(state: ClientState, ids: RideIds): AgendaItem | undefined {
-  const group = selectGroups(state).find(({ id }) => id === ids.groupId)
-  const viewer = group && viewerOf(group, state.account?.id ?? '')
+  const group = state.scopes[scopeKey('group', ids.groupId)] as GroupState | undefined
+  const viewer = group?.info && viewerOf(group, state.account?.id ?? '')
   const occurrence = group?.occurrences[ids.occurrenceId]
   return group && viewer && occurrence && agendaItem(group, viewer, occurrence, ids.rideId)
+}
+
+export function selectRunningRide(state: ClientState, ids: RideIds): AgendaItem | undefined {
+  const item = selectRide(state, ids)
+  return item?.ride.id === ids.rideId && item.ride.status === 'in_progress' ? item : undefined
 }

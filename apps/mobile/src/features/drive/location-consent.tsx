@@ -1,7 +1,9 @@
+import { selectRunningRide } from '@carpool/client'
 import {
   type AgendaItem,
   familiesFollowing,
   familyIn,
+  idsOf,
   type LivePosition,
   listed,
   SIGNAL_LOST_MS,
@@ -11,7 +13,7 @@ import { useQuery } from '@tanstack/react-query'
 import { type ReactElement, useEffect } from 'react'
 import { client } from '@/data/client'
 import { queries } from '@/data/queries'
-import { onForeground } from '@/platform/connectivity'
+import { isForeground, onForeground } from '@/platform/connectivity'
 import { location } from '@/platform/location'
 import { reportError } from '@/platform/monitoring'
 import { Button } from '@/ui/button'
@@ -31,6 +33,21 @@ export function audienceLine({ group, occurrence, ride }: AgendaItem): string {
   return `the ${listed(names)} ${names.length === 1 ? 'family' : 'families'}, and the organisers`
 }
 
+async function shareIfRunning(item: AgendaItem): Promise<void> {
+  if (!selectRunningRide(client.store.getState(), idsOf(item.occurrence, item.ride))) return
+  await startSharing(item).catch((error) => {
+    if (isForeground()) {
+      reportError(error)
+      return toast("Couldn't start sharing. Check that location is on.", { failed: true })
+    }
+    // Android will not start it from behind the maps app, where a slow start may find the driver.
+    const stopWaiting = onForeground(() => {
+      stopWaiting()
+      void shareIfRunning(item)
+    })
+  })
+}
+
 /** Explains before the system asks, then shares if it may. The ride goes on either way. */
 export async function shareLocation(item: AgendaItem): Promise<void> {
   let access = await location.access()
@@ -48,11 +65,7 @@ export async function shareLocation(item: AgendaItem): Promise<void> {
     access = await location.askForRide()
   }
   queries.setQueryData(ACCESS.queryKey, access)
-  if (access !== 'precise') return
-  await startSharing(item).catch((error) => {
-    reportError(error)
-    toast("Couldn't start sharing. Check that location is on.", { failed: true })
-  })
+  if (access === 'precise') await shareIfRunning(item)
 }
 
 /** Tells the driver whenever the families cannot see the car, and why. */

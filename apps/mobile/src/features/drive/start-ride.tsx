@@ -1,5 +1,6 @@
-import { type AgendaItem, idsOf, SECOND_MS, wordsFor } from '@carpool/domain'
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react'
+import { selectRunningRide } from '@carpool/client'
+import { type AgendaItem, idsOf, type RideIds, SECOND_MS, wordsFor } from '@carpool/domain'
+import { type ReactElement, useEffect, useRef, useState } from 'react'
 import { client } from '@/data/client'
 import { shown } from '@/data/commands'
 import { useClient, useIsOffline } from '@/data/state'
@@ -18,40 +19,57 @@ interface Start {
   begin(): void
 }
 
-/** A start never queues, so it is asked for until the server answers or the driver leaves the screen. */
-export function useStart(item: AgendaItem): Start {
-  const [wanted, setWanted] = useState(false)
-  const running = item.ride.status === 'in_progress'
-  const asking = wanted && !running
-  const held = useLasts(asking, client.host.patienceMs)
-  const send = useEffectEvent(() => client.send('startRide', idsOf(item.occurrence, item.ride)))
-  const setOff = useEffectEvent(() => {
-    setWanted(false)
-    // The stop button has just appeared under the same thumb.
-    unlessDoubleTap(() => {})
-    if (item.ride.crew[0]?.userId === item.viewer.userId) void shareLocation(item)
-  })
-
-  useEffect(() => {
+/**
+ * A start never queues, so it is asked for until the server answers or it is no longer wanted. This
+ * follows the store and not the screen, which may be covered or gone by the time that it gets through.
+ */
+function start(ids: RideIds, isWanted: () => boolean): Promise<AgendaItem | undefined> {
+  return new Promise((resolve) => {
+    let isOver = false
+    const running = (): AgendaItem | undefined => selectRunningRide(client.store.getState(), ids)
     // The socket may bring the start though its reply was lost.
-    if (!asking) return wanted ? setOff() : undefined
-    let stopped = false
+    const stopFollowing = client.store.subscribe(() => running() && finish())
+
+    function finish(): void {
+      isOver = true
+      stopFollowing()
+      resolve(running())
+    }
+
     async function ask(): Promise<void> {
-      if (stopped) return
-      const result = await send()
-      if (result.ok || result.failure.kind !== 'refused') setTimeout(ask, RETRY_MS)
-      else if (!stopped) {
-        shown(result)
-        setWanted(false)
-      }
+      if (isOver || !isWanted()) return finish()
+      const result = await client.send('startRide', ids)
+      if (isOver) return
+      if (result.ok || result.failure.kind !== 'refused') return void setTimeout(ask, RETRY_MS)
+      shown(result)
+      finish()
     }
     void ask()
-    return () => {
-      stopped = true
-    }
-  }, [asking, wanted])
+  })
+}
 
-  return { phase: held ? 'held' : asking ? 'asking' : 'idle', begin: () => setWanted(true) }
+export function useStart({ occurrence, ride, viewer }: AgendaItem): Start {
+  const [asking, setAsking] = useState(false)
+  const held = useLasts(asking, client.host.patienceMs)
+  const isOpen = useRef(false)
+  useEffect(() => {
+    isOpen.current = true
+    return () => {
+      isOpen.current = false
+    }
+  }, [])
+
+  async function setOff(): Promise<void> {
+    setAsking(true)
+    const started = await start(idsOf(occurrence, ride), () => isOpen.current)
+    setAsking(false)
+    if (!started) return
+    // The stop button has just appeared under the same thumb.
+    unlessDoubleTap(() => {})
+    if (started.ride.crew[0]?.userId === viewer.userId) await shareLocation(started)
+  }
+
+  return { phase: held ? 'held' : asking ? 'asking' : 'idle', begin: () => void setOff() }
 }
 
 export function StartButton({ item, phase, begin }: Start & { item: AgendaItem }): ReactElement {

@@ -1,4 +1,4 @@
-import { Platform } from 'react-native'
+import { AppState, Platform } from 'react-native'
 import { tasks } from './expo-task-manager'
 
 export const Accuracy = { High: 4 }
@@ -33,8 +33,13 @@ export const requestBackgroundPermissionsAsync = async (): Promise<object> => ({
   status: 'denied',
 })
 
-export const startLocationUpdatesAsync = async (name: string, options: object): Promise<unknown> =>
+export async function startLocationUpdatesAsync(name: string, options: object): Promise<void> {
+  if (Platform.OS === 'android' && AppState.currentState === 'background')
+    throw new Error(
+      'Foreground service cannot be started when the application is in the background',
+    )
   tasks.registered.set(name, options)
+}
 
 export const stopLocationUpdatesAsync = async (name: string): Promise<unknown> =>
   tasks.registered.delete(name)
