@@ -12,13 +12,13 @@ import { client } from './client'
 
 interface Focus {
   isFocused(): boolean
-  addListener(event: 'focus', listener: () => void): () => void
+  onReveal(listener: () => void): () => void
 }
 
 /** Screens stay mounted under the top one. With this, they rest there, and catch up on return. */
 export const ScreenFocus = createContext<Focus>({
   isFocused: () => true,
-  addListener: () => () => {},
+  onReveal: () => () => {},
 })
 
 type Subscribe = (changed: (cannotWait?: boolean) => void) => () => void
@@ -30,7 +30,7 @@ function useWhileInView<Value>(subscribe: Subscribe, read: () => Value): Value {
       const stopFollowing = subscribe(
         (cannotWait) => (cannotWait || screen.isFocused()) && update(),
       )
-      const stopListening = screen.addListener('focus', update)
+      const stopListening = screen.onReveal(update)
       return (): void => {
         stopFollowing()
         stopListening()

@@ -94,6 +94,16 @@ test('turning alerts on registers the phone and schedules reminders to leave, an
   await waitFor(() => expect(centre.posted).toHaveLength(2))
 })
 
+test('a covered screen catches up as a swipe back begins to show it', async () => {
+  openApp()
+  await sees('Tomorrow')
+  act(() => router.push('/week'))
+  await week.sam.do('editOccurrence', { ...week.on(11), title: 'Farm visit' })
+  await sees('Farm visit')
+  fireEvent(screen.getByText('Settings', { includeHiddenElements: true }), 'willAppear')
+  expect(screen.queryAllByText(/· Farm visit/, { includeHiddenElements: true })).toHaveLength(1)
+})
+
 test('a covered screen rests until it is shown again, but loses a group at once', async () => {
   const anywhere = (words) => screen.queryAllByText(words, { includeHiddenElements: true })
   openApp()

@@ -2,13 +2,14 @@ import { selectUser } from '@carpool/client'
 import { Redirect, Stack, usePathname } from 'expo-router'
 import { memo, type ReactElement, useEffect, useState } from 'react'
 import { queries } from '@/data/queries'
-import { ScreenFocus, useClient } from '@/data/state'
+import { useClient } from '@/data/state'
 import { Screen, ScreenBanner } from '@/ui/screen'
 import { useDeviceAlerts } from '../alerts/use-device-alerts'
 import { useCalendarSync } from '../calendar/calendar-sync'
 import { useSheetsForOffline } from '../rides/use-ride-sheet'
 import { CatchingUp } from './catching-up'
 import { announceRefusals, OfflineBanner } from './outbox-notes'
+import { RestsWhenCovered } from './rests-when-covered'
 
 /** What runs for as long as someone is signed in, whichever screen they are on. */
 function Upkeep(): null {
@@ -36,7 +37,7 @@ const Screens = memo(function Screens(): ReactElement {
       <Stack
         screenOptions={{ headerShown: false }}
         screenLayout={({ navigation, children }) => (
-          <ScreenFocus value={navigation}>{children}</ScreenFocus>
+          <RestsWhenCovered navigation={navigation}>{children}</RestsWhenCovered>
         )}
       />
     </ScreenBanner>

@@ -3,8 +3,9 @@ import { Redirect, useIsFocused } from 'expo-router'
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs'
 import { type ReactElement, type ReactNode, useMemo } from 'react'
 import { View } from 'react-native'
-import { ScreenFocus, useAlerts, useGroups, useUser } from '@/data/state'
+import { useAlerts, useGroups, useUser } from '@/data/state'
 import { TabBar } from '@/ui/tabs'
+import { RestsWhenCovered } from './rests-when-covered'
 import { useNewRelease } from './use-new-release'
 
 /** On the web, the other tabs lie under the one that shows, where the keyboard would reach them. */
@@ -46,9 +47,9 @@ export function TabsLayout(): ReactElement {
     <Tabs
       screenOptions={{ headerShown: false }}
       screenLayout={({ navigation, children }) => (
-        <ScreenFocus value={navigation}>
+        <RestsWhenCovered navigation={navigation}>
           <Scene>{children}</Scene>
-        </ScreenFocus>
+        </RestsWhenCovered>
       )}
       tabBar={(bar) => <Sections {...bar} />}
     />
