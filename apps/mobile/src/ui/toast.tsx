@@ -27,6 +27,13 @@ export function toast(message: string, more: Omit<Toast, 'message'> = {}): void 
   AccessibilityInfo.announceForAccessibility(message)
 }
 
+/** For words that stop being true. If they are still on show by then, they give way to `next`. */
+export function toastUntil(over: Promise<void>, { message, ...more }: Toast, next?: Toast): void {
+  toast(message, more)
+  const { shown } = useToast.getState()
+  void over.then(() => useToast.getState().shown === shown && useToast.setState({ shown: next }))
+}
+
 /** For a screen that leads with news. Toasts then sit this far above its bottom edge. */
 export function ToastsBelow({ lift }: { lift: number }): null {
   const isFocused = useIsFocused()
@@ -75,7 +82,14 @@ export function Toasts(): ReactElement {
           }}
         >
           <OnSolid value>
-            <Stack gap={0} grow style={{ paddingVertical: 12, minWidth: cramped ? '95%' : 0 }}>
+            <Stack
+              gap={0}
+              grow
+              style={[
+                { paddingVertical: 12 },
+                cramped ? { minWidth: '95%', paddingRight: 8 } : { minWidth: 0 },
+              ]}
+            >
               <Text variant="label">{shown.message}</Text>
               {shown.detail ? (
                 <Text variant="detail" numberOfLines={2}>

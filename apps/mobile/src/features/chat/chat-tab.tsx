@@ -9,7 +9,7 @@ import { onEnter } from '@/ui/enter-key'
 import { Row, Stack } from '@/ui/layout'
 import { LongList } from '@/ui/long-list'
 import { Footer } from '@/ui/screen'
-import { Empty } from '@/ui/states'
+import { Awaited, Empty } from '@/ui/states'
 import { TextBox } from '@/ui/text-field'
 import { OutboxNotes } from '../shell/outbox-notes'
 import type { InGroup } from '../shell/subjects'
@@ -90,9 +90,11 @@ export function ChatTab({ group, viewer }: InGroup): ReactElement {
           keyExtractor={({ id }) => id}
           onEndReached={older.load}
           ListFooterComponent={
-            older.mayHaveMore ? (
+            !older.mayHaveMore ? null : older.failure ? (
+              <Awaited query={{ error: older.failure, refetch: older.load }} />
+            ) : (
               <Button kind="quiet" label="Earlier messages" onPress={older.load} />
-            ) : null
+            )
           }
           renderItem={({ item, index }) => (
             <MessageBubble

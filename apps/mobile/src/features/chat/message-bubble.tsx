@@ -8,8 +8,8 @@ import { clockAt, relativeDay } from '@/ui/format'
 import { Stack } from '@/ui/layout'
 import { OnSolid, Text } from '@/ui/text'
 import { useTheme } from '@/ui/theme'
-import { toast } from '@/ui/toast'
 import { Touchable } from '@/ui/touchable'
+import { announceSent } from '../shell/outbox-notes'
 
 interface Props {
   message: Message
@@ -52,9 +52,10 @@ export const MessageBubble = memo(function MessageBubble({
       !mine && {
         label: 'Report to the organisers',
         icon: 'flag',
-        value: async () =>
-          (await act('reportMessage', { groupId, senderId, sentAt })) &&
-          toast('Reported to the organisers.'),
+        value: async () => {
+          const sent = await act('reportMessage', { groupId, senderId, sentAt })
+          if (sent) announceSent(sent, 'Your report goes to the organisers.')
+        },
       },
       (mine || organises) && {
         label: 'Delete',

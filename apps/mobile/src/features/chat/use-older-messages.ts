@@ -1,12 +1,14 @@
+import type { Failure } from '@carpool/client'
 import { HISTORY } from '@carpool/contract'
 import { CHAT_PAGE_SIZE, type GroupState, type Message, messagesOf } from '@carpool/domain'
 import { useCallback, useRef, useState } from 'react'
 import { client } from '@/data/client'
-import { shown } from '@/data/commands'
 
 interface OlderMessages {
   messages: Message[]
   mayHaveMore: boolean
+  /** Why the last page did not come. */
+  failure: Failure | undefined
   load(): Promise<void>
   forget(id: string): void
 }
@@ -15,6 +17,7 @@ interface OlderMessages {
 export function useOlderMessages(group: GroupState): OlderMessages {
   const recent = messagesOf(group)
   const [pages, setPages] = useState({ recent, messages: [] as Message[], exhausted: false })
+  const [failure, setFailure] = useState<Failure>()
   const loading = useRef(false)
 
   const [oldest] = recent
@@ -35,10 +38,11 @@ export function useOlderMessages(group: GroupState): OlderMessages {
   async function load(): Promise<void> {
     if (loading.current || pages.exhausted || before === undefined) return
     loading.current = true
-    const page = shown(await client.call(HISTORY.messages, { groupId: group.id, before }))
+    const page = await client.call(HISTORY.messages, { groupId: group.id, before })
     loading.current = false
-    if (!page) return
-    const earlier = page.reverse()
+    setFailure(page.ok ? undefined : page.failure)
+    if (!page.ok) return
+    const earlier = page.value.reverse()
     setPages((now) =>
       (now.messages[0] ?? now.recent[0])?.sentAt === before
         ? {
@@ -52,6 +56,7 @@ export function useOlderMessages(group: GroupState): OlderMessages {
 
   return {
     load,
+    failure,
     messages: pages.messages,
     mayHaveMore: !pages.exhausted && recent.length > CHAT_PAGE_SIZE / 2,
     forget: useCallback(

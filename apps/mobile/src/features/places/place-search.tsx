@@ -18,6 +18,7 @@ const TYPING_PAUSE_MS = 150
 const SLOW_SEARCH_MS = 700
 const DOOR_VIEW_METRES = 400
 const ROUGH_VIEW_METRES = { street: 800, town: 4000 }
+const OTHER_WAYS = 'Search for your town and place a pin, or paste coordinates or a maps link.'
 const KINDS: Record<PlaceMatch['kind'], { icon: IconName; detail: string }> = {
   address: { icon: 'home', detail: 'Address' },
   place: { icon: 'flag', detail: 'Place' },
@@ -56,6 +57,7 @@ export function PlaceSearch({ text, onText, near, onFound, onDraft }: Props): Re
     placeholderData: keepPreviousData,
   })
   const isSlow = useLasts(results.isFetching, SLOW_SEARCH_MS)
+  const isNotFound = searching && results.data?.length === 0 && !isSlow
   const label = pasted ? '' : text.trim()
 
   function choose(match: PlaceMatch): void {
@@ -95,9 +97,7 @@ export function PlaceSearch({ text, onText, near, onFound, onDraft }: Props): Re
       {searching && (results.error || isSlow) && (
         <Awaited query={{ error: results.error, refetch: results.refetch }} />
       )}
-      {searching && results.data?.length === 0 && !isSlow && (
-        <Notice tone="secondary" icon="search" title="Not found. Try your town's name." />
-      )}
+      {isNotFound && <Notice tone="secondary" icon="search" title="Not found" body={OTHER_WAYS} />}
       <List>
         {pasted && (
           <ListRow
@@ -152,9 +152,7 @@ export function PlaceSearch({ text, onText, near, onFound, onDraft }: Props): Re
           />
         )}
       </List>
-      <Detail>
-        Not listed? Search for your town and place a pin, or paste coordinates or a maps link.
-      </Detail>
+      {!isNotFound && <Detail>{`Not listed? ${OTHER_WAYS}`}</Detail>}
     </>
   )
 }

@@ -16,7 +16,7 @@ import { client } from '@/data/client'
 import { act, can, shown } from '@/data/commands'
 import { type Choice, choose, confirm } from '@/ui/dialogs'
 import { dayRange } from '@/ui/format'
-import { toast } from '@/ui/toast'
+import { announceSent } from '../shell/outbox-notes'
 import { riderNames } from './ride-words'
 
 export type Action = Choice<() => unknown>
@@ -56,13 +56,13 @@ export async function takeRide(
 export async function askForCover({ group, viewer, occurrence, ride }: AgendaItem): Promise<void> {
   const ids = idsOf(occurrence, ride)
   const sent = await act('askForCover', ids)
-  if (!sent || sent.queued) return
+  if (!sent) return
   if (canDoWithout(group, occurrence, ride, viewer.userId))
-    toast('You are off this walk. It has enough adults.')
+    announceSent(sent, 'You are off this walk. It has enough adults.')
   else
-    toast('Asking the others. It stays yours until someone takes it.', {
-      action: { label: 'Undo', run: () => act('confirmRide', ids) },
-    })
+    announceSent(sent, 'Asking the others. It stays yours until someone takes it.', () =>
+      act('confirmRide', ids),
+    )
 }
 
 /** "Ann is", "Ben and Isha are". */
@@ -72,18 +72,20 @@ const theyAre = (item: AgendaItem, riders: Rider[]): string =>
 async function withdraw(item: AgendaItem, riders: Rider[], wholeDay: boolean): Promise<void> {
   const { id, date } = item.occurrence
   const when = { firstDate: date, lastDate: date, occurrenceId: wholeDay ? null : id }
-  const absences = await Promise.all(
-    riders.map(async ({ familyId, childId }) => {
-      const sent = await act('markNotRiding', { familyId, childId, ...when })
-      return sent?.id ? [{ familyId, absenceId: sent.id }] : []
-    }),
+  const answers = await Promise.all(
+    riders.map(({ familyId, childId }) => act('markNotRiding', { familyId, childId, ...when })),
   )
-  // A refusal has a toast of its own, which must not be covered.
-  if (absences.flat().length < riders.length) return
-  const run = (): unknown => Promise.all(absences.flat().map((it) => act('undoNotRiding', it)))
-  toast(`${theyAre(item, riders)} ${wholeDay ? 'off all day, in every group' : 'not riding'}.`, {
-    action: { label: 'Undo', run },
+  const absences = riders.flatMap(({ familyId }, index) => {
+    const absenceId = answers[index]?.id
+    return absenceId ? [{ familyId, absenceId }] : []
   })
+  // A refusal has a toast of its own, which must not be covered.
+  if (absences.length < riders.length) return
+  announceSent(
+    answers.find((sent) => sent?.queued) ?? {},
+    `${theyAre(item, riders)} ${wholeDay ? 'off all day, in every group' : 'not riding'}.`,
+    () => Promise.all(absences.map((it) => act('undoNotRiding', it))),
+  )
 }
 
 const notRiding = (item: AgendaItem, riders: Rider[]): Action => ({

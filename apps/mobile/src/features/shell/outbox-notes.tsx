@@ -1,4 +1,4 @@
-import { type Entry, TIDYING } from '@carpool/client'
+import { type Entry, type Sent, TIDYING } from '@carpool/client'
 import { type CommandInput, type CommandName, counted } from '@carpool/domain'
 import type { ReactElement } from 'react'
 import { client } from '@/data/client'
@@ -8,7 +8,7 @@ import { Button } from '@/ui/button'
 import { useIsCramped } from '@/ui/cramped'
 import { Stack } from '@/ui/layout'
 import { Notice } from '@/ui/notice'
-import { toast } from '@/ui/toast'
+import { toast, toastUntil } from '@/ui/toast'
 import { useLasts } from '@/ui/use-lasts'
 
 const NAMES: Partial<Record<CommandName, string>> = {
@@ -25,11 +25,32 @@ const NAMES: Partial<Record<CommandName, string>> = {
   sendMessage: 'Your message',
 }
 
+const NOT_TOLD = 'The others have not been told yet.'
+
 const isRemarked = ({ name }: Entry): boolean => !TIDYING.includes(name)
 const nameOf = ({ name }: Entry): string => NAMES[name] ?? 'Your change'
 
 function useEntries(): Entry[] {
   return useClient(({ outbox }) => outbox.filter((entry) => isRemarked(entry) && !entry.landed))
+}
+
+function untilNoEntry(matches: (entry: Entry) => boolean): Promise<void> {
+  return new Promise((resolve) => {
+    const stop = client.store.subscribe(({ outbox }) => {
+      if (outbox.some(matches)) return
+      stop()
+      resolve()
+    })
+  })
+}
+
+/** Confirms a change. A toast covers the banner, so for a queued one it says what the banner does. */
+export function announceSent({ queued }: Sent, message: string, undo?: () => unknown): void {
+  const action = undo && { label: 'Undo', run: undo }
+  if (queued) {
+    const allSent = untilNoEntry(({ failure }) => !failure)
+    toastUntil(allSent, { message, action, detail: NOT_TOLD }, { message, action })
+  } else toast(message, { action })
 }
 
 /** A refusal can come after its screen has been left, so it is also announced wherever they are. */
@@ -41,8 +62,10 @@ export function announceRefusals(): () => void {
         isRemarked(it) &&
         !before.outbox.some(({ id, failure }) => failure && id === it.id),
     )
-    if (entry)
-      toast(`${nameOf(entry)} did not go through`, { failed: true, detail: entry.failure?.message })
+    if (!entry) return
+    const dealtWith = untilNoEntry(({ id }) => id === entry.id)
+    const message = `${nameOf(entry)} did not go through`
+    toastUntil(dealtWith, { message, failed: true, detail: entry.failure?.message })
   })
 }
 
@@ -70,9 +93,7 @@ export function OfflineBanner(): ReactElement | null {
         icon="offline"
         title={brief ? `${waiting} not sent` : why}
         body={
-          waiting > 0 && !brief
-            ? `${counted(waiting, 'change')} not sent. The others have not been told yet.`
-            : undefined
+          waiting > 0 && !brief ? `${counted(waiting, 'change')} not sent. ${NOT_TOLD}` : undefined
         }
       />
     </Stack>

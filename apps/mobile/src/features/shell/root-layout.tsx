@@ -19,6 +19,7 @@ import { reportError, startMonitoring } from '@/platform/monitoring'
 import { openedLinkToken } from '@/platform/opened-link'
 import { Button } from '@/ui/button'
 import { Dialogs } from '@/ui/dialogs'
+import { Screen } from '@/ui/screen'
 import { Empty, Loading } from '@/ui/states'
 import { useIsDark, useTheme } from '@/ui/theme'
 import { Toasts } from '@/ui/toast'
@@ -42,9 +43,13 @@ function Routes(): ReactElement | null {
     }
   }, [])
 
+  if (phase !== 'starting') return <Stack screenOptions={{ headerShown: false }} />
   // Only a ride link's page waits for the network to start.
-  if (phase === 'starting') return openedLinkToken === undefined ? null : <Loading />
-  return <Stack screenOptions={{ headerShown: false }} />
+  return openedLinkToken === undefined ? null : (
+    <Screen title="Carpool">
+      <Loading />
+    </Screen>
+  )
 }
 
 export function RootLayout(): ReactElement {
