@@ -92,14 +92,16 @@ test('older messages that cannot be fetched say so in their place', async ({ ser
     expect(await page.getByText('The server is down').count()).toBe(0)
   })
 
+  await page.goto('/')
   for (let count = 1; count <= 60; count++)
     await sam.do('sendMessage', { groupId, text: `Message ${count}` })
-  await page.reload()
+  await page.goto(`/groups/${groupId}?tab=chat`)
   await page.getByText('Message 60').hover()
   await expect(async () => {
     await page.mouse.wheel(0, -2000)
     await expect(button(page, 'Try again')).toBeInViewport({ timeout: 200 })
   }).toPass()
+  await seesNo(page, 'The very first')
   await looksRight(page, 'older-chat')
   await page.unrouteAll()
   await tap(page, 'Try again')
