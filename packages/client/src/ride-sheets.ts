@@ -18,6 +18,8 @@ export type RideSheet = ViewOutput<'rideSheet'>
 
 /** A driver with no signal still needs the addresses, so each sheet that is read is kept until its ride is over. */
 export class RideSheets {
+  private stopped = false
+
   constructor(
     private readonly storage: Storage,
     private readonly call: Call,
@@ -30,10 +32,16 @@ export class RideSheets {
 
   async read(ids: RideIds): Promise<Result<RideSheet>> {
     const result = (await this.call(viewEndpoint('rideSheet'), { ...ids })) as Result<RideSheet>
-    if (result.ok) await this.storage.set(keyOf(ids), JSON.stringify(result.value)).catch(() => {})
+    if (result.ok && !this.stopped)
+      await this.storage.set(keyOf(ids), JSON.stringify(result.value)).catch(() => {})
     if (result.ok || result.failure.kind === 'refused') return result
     const kept = await this.kept(ids)
     return kept ? success(kept) : result
+  }
+
+  /** A late answer must not be stored after a sign-out has cleared the device. */
+  stop(): void {
+    this.stopped = true
   }
 
   prune(scopes: Scopes, now: number): Promise<void> {

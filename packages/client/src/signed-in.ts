@@ -79,6 +79,7 @@ export class SignedIn {
     this.stopped = true
     this.socket.stop()
     this.outbox.stop()
+    this.sheets.stop()
     const saving = this.replica.save()
     this.replica.stop()
     await saving

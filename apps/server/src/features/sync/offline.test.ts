@@ -272,6 +272,22 @@ test('offline, a ride cannot start, but its stops keep their times and its sheet
   ]).toEqual(times)
 })
 
+test('a sheet that arrives after a sign-out is not kept', async () => {
+  const {
+    parents: [{ client, host }],
+    ride,
+  } = await mondayRide()
+  const { fetch } = host
+  host.fetch = async (url, init) => {
+    host.fetch = fetch
+    const answer = await fetch(url, init)
+    await client.signOut()
+    return answer
+  }
+  succeeded(await client.rideSheet(ride))
+  expect((await host.storage.keys()).filter((key) => key !== 'clock-offset')).toEqual([])
+})
+
 test('two edits to one ride at once both stand', async () => {
   const {
     server,
