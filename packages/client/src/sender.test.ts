@@ -21,10 +21,11 @@ function weakSignal() {
   const outbox = new Outbox({ set: nothing, remove: nothing }, 1000, deliver, events)
   const sender = new Sender(store, outbox, deliver)
   let taps = 0
-  const tap = (name, input = RIDE) => sender.send({ id: `${++taps}`, name, input, createdAt: 0 })
+  const tap = (name, input = RIDE, createdAt = 0) =>
+    sender.send({ id: `${++taps}`, name, input, createdAt })
 
-  async function takeRide() {
-    const answer = tap('takeRide')
+  async function takeRide(minute = 0) {
+    const answer = tap('takeRide', RIDE, minute * 60_000)
     const { id, lose } = await vi.waitUntil(() => hung.pop(), { interval: 1 })
     return { id, giveUp: () => Promise.all([lose(), answer]) }
   }
@@ -51,4 +52,11 @@ test('reading alerts between a lost reply and the next tap is no change of mind'
   await first.giveUp()
   await tap('readAlerts', { through: 1 })
   expect((await takeRide()).id).toBe(first.id)
+})
+
+test('tries that keep coming are one command, but the same tap long after is a new one', async () => {
+  const { takeRide } = weakSignal()
+  const first = await takeRide()
+  for (const minute of [9, 18]) expect((await takeRide(minute)).id).toBe(first.id)
+  expect((await takeRide(120)).id).not.toBe(first.id)
 })

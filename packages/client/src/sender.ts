@@ -1,4 +1,4 @@
-import { type CommandName, commandNamed, type Done } from '@carpool/domain'
+import { type CommandName, commandNamed, type Done, MINUTE_MS } from '@carpool/domain'
 import type { StoreApi } from 'zustand/vanilla'
 import type { Outbox, Sent } from './outbox'
 import { type Intent, predict } from './predict'
@@ -8,10 +8,13 @@ import type { ClientState } from './state'
 /** The app sends these by itself. Nobody waits for them, and their failure costs nothing. */
 export const TIDYING: CommandName[] = ['readChat', 'readAlerts', 'seeChange']
 
+/** After this long, the same tap is a new wish and not another try. */
+const RETRY_WITHIN_MS = 10 * MINUTE_MS
+
 /** Gives a command to the outbox or, if it may not queue, straight to the server. */
 export class Sender {
   /** The last tap, until it has an answer. Tapping again reuses its id, and so cannot do it twice. */
-  private unanswered: { tap: string; id: string } | undefined
+  private unanswered: { tap: string; id: string; triedAt: number } | undefined
 
   constructor(
     private readonly store: StoreApi<ClientState>,
@@ -41,8 +44,10 @@ export class Sender {
     await this.outbox.flush()
     if (this.outbox.pending.length > 0) return failed(this.store.getState().trouble ?? UNREACHABLE)
     const tap = JSON.stringify([intent.name, intent.input])
-    const { id } = this.unanswered?.tap === tap ? this.unanswered : intent
-    this.unanswered = { tap, id }
+    const last = this.unanswered
+    const isRetry = last?.tap === tap && intent.createdAt - last.triedAt < RETRY_WITHIN_MS
+    const { id } = isRetry ? last : intent
+    this.unanswered = { tap, id, triedAt: intent.createdAt }
     const result = await this.deliver({ ...intent, id })
     if (!troubleIn(result) && this.unanswered?.id === id) this.unanswered = undefined
     return result
