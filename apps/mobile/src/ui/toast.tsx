@@ -24,7 +24,7 @@ const hide = (): void => useToast.setState({ shown: undefined })
 
 export function toast(message: string, more: Omit<Toast, 'message'> = {}): void {
   useToast.setState({ shown: { message, ...more } })
-  AccessibilityInfo.announceForAccessibility(message)
+  AccessibilityInfo.announceForAccessibility([message, more.detail].join('\n').trim())
 }
 
 /** For words that stop being true. If they are still on show by then, they give way to `next`. */

@@ -1,9 +1,16 @@
-import { adultName, type Message, messagesOf, unreadMessages } from '@carpool/domain'
+import {
+  adultName,
+  dayAt,
+  type Message,
+  MINUTE_MS,
+  messagesOf,
+  unreadMessages,
+} from '@carpool/domain'
 import { useIsFocused } from 'expo-router'
 import { type ReactElement, useEffect, useState } from 'react'
 import { client } from '@/data/client'
 import { act } from '@/data/commands'
-import { useClient, useUser } from '@/data/state'
+import { useClient, useNow, useUser } from '@/data/state'
 import { Button, IconButton } from '@/ui/button'
 import { onEnter } from '@/ui/enter-key'
 import { Row, Stack } from '@/ui/layout'
@@ -68,6 +75,7 @@ export function ChatTab({ group, viewer }: InGroup): ReactElement {
   const newestFirst: Message[] = [...older.messages, ...messagesOf(group)].reverse()
   const through = Math.max(0, ...unreadMessages(group, user).map(({ sentAt }) => sentAt))
   const focused = useIsFocused()
+  const today = dayAt(useNow(MINUTE_MS), group.info.zone)
 
   useEffect(() => {
     if (focused && through > 0) void client.send('readChat', { groupId: group.id, through })
@@ -102,6 +110,7 @@ export function ChatTab({ group, viewer }: InGroup): ReactElement {
               before={newestFirst[index + 1]}
               sender={adultName(group, item.senderId)}
               zone={group.info.zone}
+              today={today}
               mine={item.senderId === user.id}
               muted={user.info.mutedUserIds.includes(item.senderId)}
               unsent={index < unsent}

@@ -1,6 +1,5 @@
 import { dayAt, type Message } from '@carpool/domain'
 import { memo, type ReactElement } from 'react'
-import { client } from '@/data/client'
 import { act } from '@/data/commands'
 import { copyText } from '@/platform/sharing'
 import { offer } from '@/ui/dialogs'
@@ -16,6 +15,7 @@ interface Props {
   before: Message | undefined
   sender: string
   zone: string
+  today: string
   mine: boolean
   muted: boolean
   unsent: boolean
@@ -29,6 +29,7 @@ export const MessageBubble = memo(function MessageBubble({
   before,
   sender,
   zone,
+  today,
   mine,
   muted,
   unsent,
@@ -70,7 +71,7 @@ export const MessageBubble = memo(function MessageBubble({
     <Stack gap={8} style={{ paddingTop: before?.senderId === senderId ? 4 : 12 }}>
       {startsDay && (
         <Text variant="caption" ink="secondary" centred>
-          {relativeDay(day, dayAt(client.now(), zone))}
+          {relativeDay(day, today)}
         </Text>
       )}
       <Touchable
