@@ -1,4 +1,4 @@
-import { selectRunningRide } from '@carpool/client'
+import { selectRide, selectRunningRide } from '@carpool/client'
 import { type AgendaItem, MINUTE_MS, type RideIds, SECOND_MS } from '@carpool/domain'
 import { client } from '@/data/client'
 import { shown } from '@/data/commands'
@@ -32,7 +32,7 @@ export function askToStart(ids: RideIds, isWanted: () => boolean): Promise<Agend
       const state = client.store.getState()
       const item = selectRunningRide(state, ids)
       if (item) finish((item.ride.startedAt ?? 0) < oursUntil ? item : undefined)
-      else if (state.phase !== 'signed_in') finish()
+      else if (!selectRide(state, ids)) finish()
     }
 
     async function ask(): Promise<void> {
